@@ -1,0 +1,44 @@
+import type { Metric } from '../catalog/types';
+
+/** Names ending in Deg are in degrees; all others are in torso lengths. */
+export const MEASUREMENT_NAMES = [
+  'stanceWidthAtContact',
+  'strideLengthAtContact',
+  'kneeFlexionAtContactDeg',
+  'wristHeightAtReady',
+  'shoulderTurnAtBackswingDeg',
+  'hipForwardDisplacement',
+  'trunkForwardOffsetAtContact',
+  'wristForwardOffsetAtContact',
+  'wristHeightAtContact',
+  'wristSideReachAtContact',
+  'wristRearwardOffsetAtBackswing',
+  'elbowFlexionAtContactDeg',
+  'elbowRangeThroughSwingDeg',
+  'elbowHeightAtContact',
+  'trunkLeanForwardAtContactDeg',
+  'trunkLeanSideAtContactDeg',
+  'headVerticalDisplacement',
+  'offHandHeightAtBackswing',
+  'wristReachAfterContact',
+  'wristHeightAtFinish',
+  'wristLateralOffsetAtFinish',
+] as const;
+export type MeasurementName = (typeof MEASUREMENT_NAMES)[number];
+
+/** A value is null when the measurement could not be read. */
+export type Measurements = Record<MeasurementName, number | null>;
+
+export interface MetricReading {
+  metric: Metric;
+  visible: boolean;
+  /** The metric's primary measurement. */
+  value: number | null;
+  note: string;
+}
+
+export interface HiddenMetric {
+  metric: Metric;
+  /** User-facing text: what was hidden and where to put the phone next time. */
+  reason: string;
+}

@@ -1,0 +1,26 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { ShotTypeId } from '@sideon/core/catalog/types';
+import type { StrokeSetup } from '@sideon/core/stroke/types';
+
+export type RouteParameters = {
+  Onboarding: undefined;
+  Home: undefined;
+  FaultList: { shotTypeId: ShotTypeId };
+  FaultDetail: { faultId: string };
+  ShotPicker: { setup: StrokeSetup } | undefined;
+  Capture: { setup: StrokeSetup };
+  Trim: { analysisId: string };
+  Paywall: undefined;
+  Processing: { analysisId: string };
+  AnalysisDetail: { analysisId: string };
+  Correction: { analysisId: string };
+  Comparison: { analysisId: string };
+  Settings: undefined;
+  About: undefined;
+  LegalDocument: { documentId: 'terms' | 'privacy' | 'licences' };
+};
+
+export type ScreenProps<Route extends keyof RouteParameters> = StackScreenProps<
+  RouteParameters,
+  Route
+>;

@@ -1,0 +1,28 @@
+import type { AxiosInstance } from 'axios';
+
+import type { Billing } from './billing/types';
+import type { SqlConnection } from './database/types';
+import type { NetworkMonitor } from './network/types';
+import type { FrameDecoder, ModelLoader } from './pose/types';
+import type { KeyValueStorage } from './storage/types';
+import type { AppLifecycle, BackgroundScheduler, SystemSettings } from './system/types';
+import type { VideoInspector, VideoPicker, VideoStorage } from './video/types';
+
+/** Everything that needs a device or the network. The entry point hands it to createApp. */
+export interface AppServices {
+  appLifecycle: AppLifecycle;
+  backgroundScheduler: BackgroundScheduler;
+  billing: Billing;
+  frameDecoder: FrameDecoder;
+  modelLoader: ModelLoader;
+  networkMonitor: NetworkMonitor;
+  openDatabase: () => Promise<SqlConnection>;
+  /** Its baseURL is the address of the backend. */
+  reportHttpClient: AxiosInstance;
+  secureStorage: KeyValueStorage;
+  settingsStorage: KeyValueStorage;
+  systemSettings: SystemSettings;
+  videoInspector: VideoInspector;
+  videoPicker: VideoPicker;
+  videoStorage: VideoStorage;
+}

@@ -1,0 +1,8 @@
+export type SqlValue = string | number | null | Uint8Array;
+
+/** The part of expo-sqlite's SQLiteDatabase that the app uses. */
+export interface SqlConnection {
+  execAsync(source: string): Promise<void>;
+  runAsync(source: string, parameters: SqlValue[]): Promise<{ changes: number }>;
+  getAllAsync<Row>(source: string, parameters: SqlValue[]): Promise<Row[]>;
+}

@@ -1,0 +1,84 @@
+import type { ExtractionProgress, PoseTrack } from '@sideon/core/pose/types';
+import type { StrokeSetup } from '@sideon/core/stroke/types';
+import type { StoreApi } from 'zustand';
+
+import type {
+  Analysis,
+  AnalysisInputs,
+  AnalysisResults,
+  ReportSummary,
+} from '~/services/analysis/types';
+import type { Entitlement, Offer, PurchaseOutcome } from '~/services/billing/types';
+import type { SourceVideo } from '~/services/video/types';
+
+export interface RunProgress extends ExtractionProgress {
+  /** Monotonic over both stages, 0 to 1. */
+  completedFraction: number;
+  /** Null until enough frames are complete to estimate it. */
+  remainingMs: number | null;
+}
+
+/** Actions reject when a write fails; the caller shows the failure. */
+export interface AnalysisState {
+  loadStatus: 'loading' | 'ready' | 'failed';
+  /** Newest first. An entry is replaced by a new object whenever it or its results change. */
+  analyses: Analysis[];
+  /** Newest first. */
+  reportSummaries: ReportSummary[];
+  /** Has an entry for the analysis whose frames are being processed. Updates are throttled. */
+  progressById: Partial<Record<string, RunProgress>>;
+  /** Opens the database, recovers interrupted work and starts the queue. Retries after 'failed'. */
+  load: () => Promise<void>;
+  /** Consumes the source file. Rejects with a VideoImportError. */
+  createDraft: (source: SourceVideo, setup: StrokeSetup) => Promise<Analysis>;
+  /** Analyze, Re-run and corrections. Resolves once the status is 'extracting'. */
+  startAnalysis: (
+    analysisId: string,
+    changes?: Partial<AnalysisInputs>
+  ) => Promise<'started' | 'membership_required'>;
+  /** Restores the status and the results from before the run. */
+  cancelAnalysis: (analysisId: string) => Promise<void>;
+  deleteAnalysis: (analysisId: string) => Promise<void>;
+  deleteAllAnalyses: () => Promise<void>;
+  loadResults: (analysisId: string) => Promise<AnalysisResults>;
+  loadTrack: (resultId: string) => Promise<PoseTrack>;
+}
+
+export interface MembershipState {
+  /** Null when the store has not been reached within the cache's validity period. */
+  entitlement: Entitlement | null;
+  refreshEntitlement: () => Promise<void>;
+  /** Rejects when the store cannot be reached. */
+  loadOffer: () => Promise<Offer>;
+  purchase: () => Promise<PurchaseOutcome | 'unreachable'>;
+  restore: () => Promise<'restored' | 'nothing_to_restore' | 'unreachable'>;
+  openSubscriptionManagement: () => Promise<void>;
+}
+
+export interface Settings {
+  hasCompletedOnboarding: boolean;
+  /** The shot picker's most recent choices. */
+  lastSetup: StrokeSetup;
+  countdownSeconds: number;
+  cameraFacing: 'back' | 'front';
+}
+
+export interface SettingsState {
+  isLoaded: boolean;
+  settings: Settings;
+  load: () => Promise<void>;
+  updateSettings: (changes: Partial<Settings>) => Promise<void>;
+  /** Restores the defaults, except hasCompletedOnboarding. */
+  resetSettings: () => Promise<void>;
+}
+
+export interface NetworkState {
+  isOnline: boolean;
+}
+
+export interface AppStores {
+  analysisStore: StoreApi<AnalysisState>;
+  membershipStore: StoreApi<MembershipState>;
+  networkStore: StoreApi<NetworkState>;
+  settingsStore: StoreApi<SettingsState>;
+}
