@@ -1,0 +1,61 @@
+import type { MeasurementName } from './types';
+import { ANGLES, type Angle, type Metric } from '../catalog/types';
+import { ANKLES, HIPS, HITTING_ARM, SHOULDERS, type JointRole } from '../swing/jointRoles';
+import type { Phase } from '../swing/types';
+
+export interface MeasurementDefinition {
+  metric: Metric;
+  /** Phase whose frame shows the measurement. */
+  phase: Phase;
+  /** Camera angles from which the measurement can be read. */
+  angles: readonly Angle[];
+  /** Measurement error. A value closer than this to a threshold yields neither issue nor praise. */
+  margin: number;
+  /** Joints to highlight in that frame; the first one is the focus. */
+  evidenceJoints: readonly JointRole[];
+}
+
+export const MEASUREMENT_DEFINITIONS: Record<MeasurementName, MeasurementDefinition> = {
+  stanceWidthAtContact: {
+ metric: 'stance', phase: 'contact', angles: ['front', 'behind'], margin: 0.08, evidenceJoints: ANKLES },
+  strideLengthAtContact: {
+ metric: 'stance', phase: 'contact', angles: ['side'], margin: 0.08, evidenceJoints: ANKLES },
+  kneeFlexionAtContactDeg: {
+ metric: 'stance', phase: 'contact', angles: ['side'], margin: 7, evidenceJoints: ['hitting_knee', 'off_knee', ...HIPS, ...ANKLES] },
+  wristHeightAtReady: {
+ metric: 'stance', phase: 'ready', angles: ['side', 'front'], margin: 0.08, evidenceJoints: HITTING_ARM },
+  shoulderTurnAtBackswingDeg: {
+ metric: 'shoulder_turn', phase: 'backswing', angles: ['side', 'front'], margin: 10, evidenceJoints: SHOULDERS },
+  hipForwardDisplacement: {
+ metric: 'weight_transfer', phase: 'finish', angles: ['side'], margin: 0.05, evidenceJoints: [...HIPS, ...ANKLES] },
+  trunkForwardOffsetAtContact: {
+ metric: 'weight_transfer', phase: 'contact', angles: ['side'], margin: 0.08, evidenceJoints: [...HIPS, ...SHOULDERS, ...ANKLES] },
+  wristForwardOffsetAtContact: {
+ metric: 'contact_point', phase: 'contact', angles: ['side'], margin: 0.1, evidenceJoints: HITTING_ARM },
+  wristHeightAtContact: {
+ metric: 'contact_point', phase: 'contact', angles: ['side', 'front'], margin: 0.1, evidenceJoints: HITTING_ARM },
+  wristSideReachAtContact: {
+ metric: 'contact_point', phase: 'contact', angles: ['front'], margin: 0.1, evidenceJoints: HITTING_ARM },
+  wristRearwardOffsetAtBackswing: {
+ metric: 'extension', phase: 'backswing', angles: ['side'], margin: 0.08, evidenceJoints: HITTING_ARM },
+  elbowFlexionAtContactDeg: {
+ metric: 'extension', phase: 'contact', angles: ['side'], margin: 12, evidenceJoints: ['hitting_elbow', 'hitting_shoulder', 'hitting_wrist'] },
+  elbowRangeThroughSwingDeg: {
+ metric: 'extension', phase: 'finish', angles: ['side'], margin: 12, evidenceJoints: ['hitting_elbow', 'hitting_shoulder', 'hitting_wrist'] },
+  elbowHeightAtContact: {
+ metric: 'extension', phase: 'contact', angles: ['front', 'behind'], margin: 0.08, evidenceJoints: ['hitting_elbow', 'hitting_shoulder', 'hitting_wrist'] },
+  trunkLeanForwardAtContactDeg: {
+ metric: 'balance', phase: 'contact', angles: ['side'], margin: 5, evidenceJoints: [...SHOULDERS, ...HIPS] },
+  trunkLeanSideAtContactDeg: {
+ metric: 'balance', phase: 'contact', angles: ['front', 'behind'], margin: 5, evidenceJoints: [...SHOULDERS, ...HIPS] },
+  headVerticalDisplacement: {
+ metric: 'balance', phase: 'contact', angles: ANGLES, margin: 0.05, evidenceJoints: ['nose'] },
+  offHandHeightAtBackswing: {
+ metric: 'balance', phase: 'backswing', angles: ANGLES, margin: 0.1, evidenceJoints: ['off_wrist', 'off_elbow', 'off_shoulder'] },
+  wristReachAfterContact: {
+ metric: 'follow_through', phase: 'finish', angles: ['side'], margin: 0.08, evidenceJoints: HITTING_ARM },
+  wristHeightAtFinish: {
+ metric: 'follow_through', phase: 'finish', angles: ANGLES, margin: 0.1, evidenceJoints: HITTING_ARM },
+  wristLateralOffsetAtFinish: {
+ metric: 'follow_through', phase: 'finish', angles: ['front'], margin: 0.1, evidenceJoints: HITTING_ARM },
+};
