@@ -49,3 +49,6 @@ export interface VideoStorage {
   /** Deletes all picker, camera, thumbnail and frame files from the cache. */
   purgeTemporaryFiles(): Promise<void>;
 }
+
+/** Longest side of a list thumbnail in pixels: a 96-point row on a 3x screen, cropped to fill. */
+export const THUMBNAIL_SIDE_LENGTH = 512;

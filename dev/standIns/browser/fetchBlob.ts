@@ -1,0 +1,7 @@
+export async function fetchBlob(uri: string): Promise<Blob> {
+  const response = await fetch(uri);
+  if (!response.ok) {
+    throw new Error(`GET ${uri} returned status ${response.status}`);
+  }
+  return response.blob();
+}
