@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { type ColorName, colors } from '~/theme/colors';
+import { textStyles, type TextVariant } from '~/theme/typography';
+
+/** The largest system font scale that the layouts are designed for. */
+const MAX_FONT_SCALE = 1.6;
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+  isGlowing?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  isGlowing = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        textStyles[variant],
+        { color: colors[color] },
+        isCentered && styles.centered,
+        isGlowing && styles.glowing,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  glowing: { textShadowColor: colors.accentGlow, textShadowRadius: 12 },
+});
