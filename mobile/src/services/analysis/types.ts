@@ -25,7 +25,8 @@ export interface Analysis extends AnalysisInputs {
   createdAt: number;
   /** Relative to the documents directory. */
   videoPath: string;
-  thumbnailPath: string;
+  /** Null when the thumbnail could not be created. */
+  thumbnailPath: string | null;
   /** Upright. */
   videoSize: Size;
   durationMs: number;
@@ -59,4 +60,22 @@ export interface ReportSummary {
   angle: StrokeSetup['angle'];
   /** In the report's order. */
   faultIds: string[];
+}
+
+/** The fields that a run changes and that Cancel restores. */
+export interface RestorePoint extends AnalysisInputs {
+  status: AnalysisStatus;
+  errorCode: AnalysisErrorCode | null;
+  errorDetails: AnalysisErrorDetails | null;
+  pendingResultId: string | null;
+}
+
+/** An analysis with the fields that only the services use. */
+export interface AnalysisRecord extends Analysis {
+  completedResultId: string | null;
+  pendingResultId: string | null;
+  /** Describes the completed result. */
+  reportSummary: ReportSummary | null;
+  /** One for each unfinished run, latest last. A correction can start while a run is queued. */
+  restorePoints: RestorePoint[];
 }
