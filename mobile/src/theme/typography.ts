@@ -24,6 +24,7 @@ export const textStyles = {
   displaySmall: createDisplayStyle(14, 20),
   displayLabel: createDisplayStyle(12, 16),
   headline: { fontFamily: fontFamilies.bodyStrong, fontSize: 25, lineHeight: 33 },
+  subheading: { fontFamily: fontFamilies.bodyStrong, fontSize: 20, lineHeight: 27 },
   title: { fontFamily: fontFamilies.bodyStrong, fontSize: 17, lineHeight: 24 },
   bodyLarge: { fontFamily: fontFamilies.body, fontSize: 17, lineHeight: 26 },
   body: { fontFamily: fontFamilies.body, fontSize: 15, lineHeight: 23 },
