@@ -32,6 +32,12 @@ export interface ShotType {
   name: string;
   bestAngle: Angle;
   order: number;
+  /** Fix step of a report with no issue. */
+  keepCue: string;
+  /** Drill of a report with no issue. */
+  drill: string;
+  /** Location and duration of that drill, for example "Wall drill, 5 min". */
+  drillSummary: string;
 }
 
 export interface Fault {
@@ -49,6 +55,8 @@ export interface Fault {
   praise: string;
   /** One short imperative sentence, used as a fix step. */
   fixCue: string;
+  /** Second fix step of a report in which this fault is the only issue. */
+  followUpCue: string;
   /** Two to four words drawn over the frame that shows the fault. */
   evidenceLabel: string;
   /** Location and duration of the drill, for example "Wall drill, 5 min". */
