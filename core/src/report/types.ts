@@ -1,5 +1,6 @@
 import type { Angle, Hand, ShotTypeId } from '../catalog/types';
 import type { HiddenMetric, Measurements, MetricReading } from '../metrics/types';
+import type { StrokeReading, StrokeRequest } from '../stroke/types';
 
 export interface JointSummary {
   hittingHand: Hand;
@@ -36,4 +37,10 @@ export interface WrittenReport extends ReportText {
 
 export interface Report extends WrittenReport {
   hidden: HiddenMetric[];
+}
+
+/** One analyzed stroke: what the player declared and what was read. */
+export interface MeasuredStroke {
+  request: StrokeRequest;
+  stroke: StrokeReading;
 }
