@@ -1,0 +1,86 @@
+import type { Point3D } from '@sideon/core/pose/types';
+
+export const UP: Point3D = { x: 0, y: 1, z: 0 };
+
+export function add(a: Point3D, b: Point3D): Point3D {
+  return { x: a.x + b.x, y: a.y + b.y, z: a.z + b.z };
+}
+
+export function subtract(a: Point3D, b: Point3D): Point3D {
+  return { x: a.x - b.x, y: a.y - b.y, z: a.z - b.z };
+}
+
+export function scale(vector: Point3D, factor: number): Point3D {
+  return { x: vector.x * factor, y: vector.y * factor, z: vector.z * factor };
+}
+
+/** Returns origin plus each vector multiplied by its factor. */
+export function addScaled(origin: Point3D, ...terms: [Point3D, number][]): Point3D {
+  return terms.reduce((sum, [vector, factor]) => add(sum, scale(vector, factor)), origin);
+}
+
+export function dot(a: Point3D, b: Point3D): number {
+  return a.x * b.x + a.y * b.y + a.z * b.z;
+}
+
+export function cross(a: Point3D, b: Point3D): Point3D {
+  return { x: a.y * b.z - a.z * b.y, y: a.z * b.x - a.x * b.z, z: a.x * b.y - a.y * b.x };
+}
+
+export function getLength(vector: Point3D): number {
+  return dot(vector, vector) ** 0.5;
+}
+
+export function getDistance(a: Point3D, b: Point3D): number {
+  return getLength(subtract(a, b));
+}
+
+export function normalize(vector: Point3D): Point3D {
+  return scale(vector, 1 / getLength(vector));
+}
+
+export function getDirection(from: Point3D, to: Point3D): Point3D {
+  return normalize(subtract(to, from));
+}
+
+/** Returns the unit vector nearest to `vector` that is perpendicular to the unit vector `axis`. */
+export function orthogonalize(vector: Point3D, axis: Point3D): Point3D {
+  return normalize(addScaled(vector, [axis, -dot(vector, axis)]));
+}
+
+export function interpolatePoints(from: Point3D, to: Point3D, fraction: number): Point3D {
+  return add(from, scale(subtract(to, from), fraction));
+}
+
+export function getMidpoint(a: Point3D, b: Point3D): Point3D {
+  return interpolatePoints(a, b, 0.5);
+}
+
+/** A positive angle turns +z toward -x: a person who faces the net turns to their right. */
+export function rotateYaw(vector: Point3D, yawDeg: number): Point3D {
+  const sine = Math.sin(toRadians(yawDeg));
+  const cosine = Math.cos(toRadians(yawDeg));
+  return {
+    x: vector.x * cosine - vector.z * sine,
+    y: vector.y,
+    z: vector.x * sine + vector.z * cosine,
+  };
+}
+
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+export function toDegrees(radians: number): number {
+  return (radians * 180) / Math.PI;
+}
+
+export function clamp(value: number, minimum: number, maximum: number): number {
+  return Math.min(maximum, Math.max(minimum, value));
+}
+
+/** Rises from 0 at `start` to 1 at `end`, with zero slope at both. */
+export function getSmoothStep(value: number, start: number, end: number): number {
+  const fraction = clamp((value - start) / (end - start), 0, 1);
+  return fraction * fraction * (3 - 2 * fraction);
+}
