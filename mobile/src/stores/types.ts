@@ -1,4 +1,4 @@
-import type { ExtractionProgress, PoseTrack } from '@sideon/core/pose/types';
+import type { PoseTrack } from '@sideon/core/pose/types';
 import type { StrokeSetup } from '@sideon/core/stroke/types';
 import type { StoreApi } from 'zustand';
 
@@ -7,16 +7,12 @@ import type {
   AnalysisInputs,
   AnalysisResults,
   ReportSummary,
+  RunProgress,
 } from '~/services/analysis/types';
 import type { Entitlement, Offer, PurchaseOutcome } from '~/services/billing/types';
 import type { SourceVideo } from '~/services/video/types';
 
-export interface RunProgress extends ExtractionProgress {
-  /** Monotonic over both stages, 0 to 1. */
-  completedFraction: number;
-  /** Null until enough frames are complete to estimate it. */
-  remainingMs: number | null;
-}
+export type { RunProgress };
 
 /** Actions reject when a write fails; the caller shows the failure. */
 export interface AnalysisState {
@@ -27,7 +23,11 @@ export interface AnalysisState {
   reportSummaries: ReportSummary[];
   /** Has an entry for the analysis whose frames are being processed. Updates are throttled. */
   progressById: Partial<Record<string, RunProgress>>;
-  /** Opens the database, recovers interrupted work and starts the queue. Retries after 'failed'. */
+  /**
+   * Opens the database, recovers interrupted work and starts the queue. The status is 'ready' once
+   * the newest analyses are listed; the older ones follow. It never rejects, and retries after
+   * 'failed'.
+   */
   load: () => Promise<void>;
   /** Consumes the source file. Rejects with a VideoImportError. */
   createDraft: (source: SourceVideo, setup: StrokeSetup) => Promise<Analysis>;

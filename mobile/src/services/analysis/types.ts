@@ -1,9 +1,10 @@
 import type { ShotTypeId } from '@sideon/core/catalog/types';
-import type { PlayerPoint, Size } from '@sideon/core/pose/types';
+import type { ExtractionProgress, PlayerPoint, Size } from '@sideon/core/pose/types';
 import type { Report } from '@sideon/core/report/types';
 import type { AnalysisErrorCode, AnalysisErrorDetails } from '@sideon/core/stroke/AnalysisError';
 import type {
   ContactSelection,
+  StrokeAnalysis,
   StrokeReading,
   StrokeRequest,
   StrokeSetup,
@@ -45,6 +46,12 @@ export interface AnalysisResult {
   report: Report | null;
 }
 
+/** The output of an extraction, before it is stored. */
+export interface ExtractedResult extends StrokeAnalysis {
+  id: string;
+  request: StrokeRequest;
+}
+
 export interface AnalysisResults {
   /** The latest run that has a report. */
   completed: AnalysisResult | null;
@@ -78,4 +85,11 @@ export interface AnalysisRecord extends Analysis {
   reportSummary: ReportSummary | null;
   /** One for each unfinished run, latest last. A correction can start while a run is queued. */
   restorePoints: RestorePoint[];
+}
+
+export interface RunProgress extends ExtractionProgress {
+  /** Monotonic over both stages, 0 to 1. */
+  completedFraction: number;
+  /** Null until enough frames are complete to estimate it. */
+  remainingMs: number | null;
 }

@@ -1,0 +1,102 @@
+import type { StrokeSetup } from '@sideon/core/stroke/types';
+import pLimit from 'p-limit';
+
+import type { AnalysisRepository } from './AnalysisRepository';
+import { type ImportServices, importVideo } from './importVideo';
+import type { Analysis } from './types';
+
+import { isDiskFullError } from '~/services/database/isDiskFullError';
+import { VideoImportError } from '~/services/video/VideoImportError';
+import type { SourceVideo } from '~/services/video/types';
+
+interface FileDependencies extends ImportServices {
+  createId: () => string;
+}
+
+/**
+ * The operations that change both rows and files. Files are created before their row and deleted
+ * after it, so a crash leaves only files without a row, which the next launch purges. Operations
+ * run one at a time, so that a purge never sees a half-finished import. All records must be loaded.
+ */
+export class AnalysisFiles {
+  private readonly limit = pLimit(1);
+
+  constructor(
+    private readonly repository: AnalysisRepository,
+    private readonly dependencies: FileDependencies
+  ) {}
+
+  createDraft(source: SourceVideo, setup: StrokeSetup): Promise<Analysis> {
+    return this.limit(async () => {
+      const { createId, videoStorage } = this.dependencies;
+      const analysisId = createId();
+      try {
+        const draft = await importVideo(this.dependencies, analysisId, source, setup);
+        await this.repository.addRecord(draft);
+        return draft;
+      } catch (error) {
+        await videoStorage.deleteAnalysisFiles(analysisId);
+        await videoStorage.deleteTemporaryFile(source.uri);
+        throw convertToImportError(error);
+      }
+    });
+  }
+
+  deleteAnalysis(analysisId: string): Promise<void> {
+    return this.limit(async () => {
+      await this.deleteRows([analysisId]);
+      await this.deleteFiles([analysisId]);
+      await this.repository.eraseDeletedRows();
+    });
+  }
+
+  deleteAllAnalyses(): Promise<void> {
+    return this.limit(async () => {
+      await this.deleteRows(this.repository.getRecords().map((record) => record.id));
+      await this.deleteUnreferencedData();
+    });
+  }
+
+  /** Finishes what a crash interrupted. Call it only at launch, while no temporary file is in use. */
+  purgeOrphans(): Promise<void> {
+    return this.limit(() => this.deleteUnreferencedData());
+  }
+
+  private async deleteRows(analysisIds: string[]): Promise<void> {
+    try {
+      await this.repository.deleteRecords(analysisIds);
+    } catch (error) {
+      if (!isDiskFullError(error)) {
+        throw error;
+      }
+      // Deleting rows needs space for the write-ahead log, which the videos provide.
+      await this.deleteFiles(analysisIds);
+      await this.repository.deleteRecords(analysisIds);
+    }
+  }
+
+  private async deleteFiles(analysisIds: string[]): Promise<void> {
+    for (const analysisId of analysisIds) {
+      await this.dependencies.videoStorage.deleteAnalysisFiles(analysisId);
+    }
+  }
+
+  private async deleteUnreferencedData(): Promise<void> {
+    const { videoStorage } = this.dependencies;
+    await videoStorage.purgeTemporaryFiles();
+    const referencedIds = new Set(this.repository.getRecords().map((record) => record.id));
+    const storedIds = await videoStorage.listAnalysisIds();
+    await this.deleteFiles(storedIds.filter((analysisId) => !referencedIds.has(analysisId)));
+    await this.repository.eraseDeletedRows();
+  }
+}
+
+function convertToImportError(error: unknown): VideoImportError {
+  if (error instanceof VideoImportError) {
+    return error;
+  }
+  const reason = isDiskFullError(error) ? 'storage_full' : 'unavailable';
+  return new VideoImportError(reason, `Saving the draft failed: ${String(error)}`, {
+    cause: error,
+  });
+}

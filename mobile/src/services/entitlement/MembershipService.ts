@@ -1,0 +1,89 @@
+import pLimit from 'p-limit';
+import pTimeout from 'p-timeout';
+
+import { EntitlementCache } from './EntitlementCache';
+
+import type { AppServices } from '~/services/AppServices';
+import type { Entitlement, Offer, PurchaseOutcome } from '~/services/billing/types';
+import { checkIsOnline } from '~/services/network/checkIsOnline';
+import { logError } from '~/utils/logError';
+
+/** Analyze waits for the store, so a store that hangs must give way to the cache. */
+const ENTITLEMENT_TIMEOUT_MS = 4_000;
+
+/** What a completed purchase proves when the store gives no details afterwards. */
+const PURCHASED_ENTITLEMENT: Entitlement = { active: true, inTrial: false, expiresAt: null };
+
+export type MembershipServices = Pick<AppServices, 'billing' | 'networkMonitor' | 'secureStorage'>;
+
+/**
+ * Decides what the store's answers mean. Offline the store is not asked, because both stores then
+ * answer from a cache of their own, which would extend the 7 days without limit.
+ */
+export class MembershipService {
+  /** Orders the cache's updates, so that an older answer never replaces a newer one. */
+  private readonly limit = pLimit(1);
+  private readonly cache: EntitlementCache;
+
+  constructor(private readonly services: MembershipServices) {
+    this.cache = new EntitlementCache(services.secureStorage);
+  }
+
+  getCachedEntitlement(): Promise<Entitlement | null> {
+    return this.cache.getTrustedEntitlement();
+  }
+
+  /** Updates the cache, and resolves with false when the store could not be reached. */
+  refreshEntitlement(): Promise<boolean> {
+    return this.limit(async () => {
+      const entitlement = await this.queryStore('getEntitlement', () =>
+        pTimeout(this.services.billing.getEntitlement(), ENTITLEMENT_TIMEOUT_MS)
+      );
+      if (entitlement !== null) {
+        await this.cache.saveEntitlement(entitlement);
+      }
+      return entitlement !== null;
+    });
+  }
+
+  async loadOffer(): Promise<Offer> {
+    const offer = await this.queryStore('getOffer', () => this.services.billing.getOffer());
+    if (offer === null) {
+      throw new Error('The store could not be reached for getOffer.');
+    }
+    return offer;
+  }
+
+  async purchase(): Promise<PurchaseOutcome | 'unreachable'> {
+    const outcome = await this.queryStore('purchase', () => this.services.billing.purchase());
+    if (outcome === 'purchased' && !(await this.refreshEntitlement())) {
+      await this.limit(() => this.cache.saveEntitlement(PURCHASED_ENTITLEMENT));
+    }
+    return outcome ?? 'unreachable';
+  }
+
+  async restore(): Promise<'restored' | 'nothing_to_restore' | 'unreachable'> {
+    const entitlement = await this.queryStore('restore', () => this.services.billing.restore());
+    if (entitlement === null) {
+      return 'unreachable';
+    }
+    await this.limit(() => this.cache.saveEntitlement(entitlement));
+    return entitlement.active ? 'restored' : 'nothing_to_restore';
+  }
+
+  /** Resolves with null when the phone is offline or the query rejects. */
+  private async queryStore<Answer>(
+    methodName: string,
+    query: () => Promise<Answer>
+  ): Promise<Answer | null> {
+    if (!(await checkIsOnline(this.services.networkMonitor))) {
+      return null;
+    }
+    try {
+      return await query();
+    } catch (error) {
+      logError(`Billing.${methodName} failed.`, error);
+      return null;
+    }
+  }
+}

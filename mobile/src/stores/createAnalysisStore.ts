@@ -1,0 +1,123 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { AnalysisState } from './types';
+
+import type { AppServices } from '~/services/AppServices';
+import { AnalysisFiles } from '~/services/analysis/AnalysisFiles';
+import { AnalysisRepository } from '~/services/analysis/AnalysisRepository';
+import { type ExtractionDependencies, ExtractionQueue } from '~/services/analysis/ExtractionQueue';
+import { ReportQueue } from '~/services/analysis/ReportQueue';
+import type { RunProgress } from '~/services/analysis/types';
+import { Database } from '~/services/database/Database';
+import { createReportWriter } from '~/services/reportWriter/createReportWriter';
+import { logError } from '~/utils/logError';
+
+/** Home appears with this many rows, a full screen, however long the history is. */
+const FIRST_PAGE_SIZE = 10;
+
+type AnalysisServiceName =
+  | 'appLifecycle'
+  | 'backgroundScheduler'
+  | 'openDatabase'
+  | 'reportHttpClient'
+  | 'videoInspector';
+
+export interface AnalysisDependencies
+  extends ExtractionDependencies, Pick<AppServices, AnalysisServiceName> {
+  checkIsMember: () => Promise<boolean>;
+}
+
+/** Also sets the background task's handler, which loads the store itself and needs no view. */
+export function createAnalysisStore(dependencies: AnalysisDependencies): StoreApi<AnalysisState> {
+  const repository = new AnalysisRepository(new Database(dependencies.openDatabase));
+  const files = new AnalysisFiles(repository, dependencies);
+  const extractionQueue = new ExtractionQueue(repository, dependencies, publishProgress);
+  const reportWriter = createReportWriter(dependencies.reportHttpClient);
+  const reportQueue = new ReportQueue(repository, reportWriter, dependencies);
+  let launch: Promise<void> | null = null;
+
+  function publishRecords(): void {
+    const analyses = repository.getRecords();
+    const previousSummaries = store.getState().reportSummaries;
+    const summaries = analyses.flatMap((record) => record.reportSummary ?? []);
+    store.setState({
+      analyses,
+      reportSummaries: shallow(summaries, previousSummaries) ? previousSummaries : summaries,
+    });
+  }
+
+  function publishProgress(analysisId: string, progress: RunProgress | null): void {
+    const { [analysisId]: _replaced, ...others } = store.getState().progressById;
+    store.setState({ progressById: progress ? { ...others, [analysisId]: progress } : others });
+  }
+
+  async function runLaunch(): Promise<void> {
+    store.setState({ loadStatus: 'loading' });
+    await repository.loadRecords(FIRST_PAGE_SIZE);
+    store.setState({ loadStatus: 'ready' });
+    await repository.loadRecords();
+    extractionQueue.start();
+    reportQueue.start();
+    void dependencies.backgroundScheduler
+      .registerTask()
+      .catch((error: unknown) => logError('Registering the background task failed.', error));
+    await files
+      .purgeOrphans()
+      .catch((error: unknown) => logError('Purging orphaned files failed.', error));
+  }
+
+  async function load(): Promise<void> {
+    launch ??= runLaunch();
+    try {
+      await launch;
+    } catch (error) {
+      logError('Loading the analyses failed.', error);
+      launch = null;
+      store.setState({ loadStatus: 'failed' });
+    }
+  }
+
+  /** Delays an action until every record is loaded, since it would otherwise miss the older ones. */
+  function afterLaunch<Arguments extends unknown[], Result>(
+    action: (...parameters: Arguments) => Promise<Result>
+  ): (...parameters: Arguments) => Promise<Result> {
+    return async (...parameters) => {
+      if (launch === null) {
+        throw new Error(`The analyses are not loaded: loadStatus ${store.getState().loadStatus}.`);
+      }
+      await launch;
+      return action(...parameters);
+    };
+  }
+
+  const store = createStore<AnalysisState>(() => ({
+    loadStatus: 'loading',
+    analyses: [],
+    reportSummaries: [],
+    progressById: {},
+    load,
+    createDraft: afterLaunch((source, setup) => files.createDraft(source, setup)),
+    startAnalysis: afterLaunch(async (analysisId, changes = {}) => {
+      if (!(await dependencies.checkIsMember())) {
+        return 'membership_required';
+      }
+      await repository.applyEvent(analysisId, { type: 'runStarted', changes });
+      return 'started';
+    }),
+    cancelAnalysis: afterLaunch((analysisId) =>
+      repository.applyEvent(analysisId, { type: 'runCancelled' })
+    ),
+    deleteAnalysis: afterLaunch((analysisId) => files.deleteAnalysis(analysisId)),
+    deleteAllAnalyses: afterLaunch(() => files.deleteAllAnalyses()),
+    loadResults: afterLaunch((analysisId) => repository.loadResults(analysisId)),
+    loadTrack: afterLaunch((resultId) => repository.loadTrack(resultId)),
+  }));
+
+  repository.subscribe(publishRecords);
+  dependencies.backgroundScheduler.setTaskHandler(async () => {
+    await load();
+    await reportQueue.drain();
+  });
+  return store;
+}
