@@ -3,7 +3,7 @@ import type { AxiosInstance } from 'axios';
 import type { Billing } from './billing/types';
 import type { SqlConnection } from './database/types';
 import type { NetworkMonitor } from './network/types';
-import type { FrameDecoder, ModelLoader } from './pose/types';
+import type { FrameDecoder, GlContextProvider, ModelLoader } from './pose/types';
 import type { KeyValueStorage } from './storage/types';
 import type { AppLifecycle, BackgroundScheduler, SystemSettings } from './system/types';
 import type { VideoInspector, VideoPicker, VideoStorage } from './video/types';
@@ -14,6 +14,7 @@ export interface AppServices {
   backgroundScheduler: BackgroundScheduler;
   billing: Billing;
   frameDecoder: FrameDecoder;
+  glContextProvider: GlContextProvider;
   modelLoader: ModelLoader;
   networkMonitor: NetworkMonitor;
   openDatabase: () => Promise<SqlConnection>;

@@ -1,4 +1,7 @@
+import type { ModelName } from '@sideon/core/pose/inference';
 import type { Size, TimeRange } from '@sideon/core/pose/types';
+
+import type { GlContext } from './GlContext';
 
 /** An upright frame. The receiver calls release() once. */
 export interface DecodedFrame extends Size {
@@ -31,7 +34,7 @@ export interface FrameDecoder {
   openVideo(videoUri: string): Promise<OpenedVideo>;
 }
 
-export type ModelName = 'detector' | 'lite' | 'heavy';
+export type { ModelName };
 
 /** One interpreter on its own thread. */
 export interface ModelInstance {
@@ -48,4 +51,10 @@ export interface ModelLoader {
   readonly parallelInstanceCount: number;
   /** Loads a new instance, or rejects with AnalysisError('model_unavailable'). */
   loadModel(name: ModelName): Promise<ModelInstance>;
+}
+
+export interface GlContextProvider {
+  /** Creates a context that has no view. */
+  createContext(): Promise<GlContext>;
+  destroyContext(gl: GlContext): Promise<void>;
 }

@@ -1,0 +1,26 @@
+import type { Point } from './types';
+
+export function applySigmoid(logit: number): number {
+  return 1 / (1 + Math.exp(-logit));
+}
+
+export function clamp(value: number, minimum: number, maximum: number): number {
+  return Math.min(Math.max(value, minimum), maximum);
+}
+
+export function sum(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+export function getCentroid(points: Point[]): Point {
+  return {
+    x: sum(points.map(({ x }) => x)) / points.length,
+    y: sum(points.map(({ y }) => y)) / points.length,
+  };
+}
+
+/** Returns the first item with the lowest cost, or null when items is empty. */
+export function findMinimum<Item>(items: Item[], getCost: (item: Item) => number): Item | null {
+  const costs = items.map(getCost);
+  return items[costs.indexOf(Math.min(...costs))] ?? null;
+}
