@@ -1,0 +1,6 @@
+import { Module } from '@nestjs/common';
+
+import { LanguageModelService } from './languageModel.service';
+
+@Module({ providers: [LanguageModelService], exports: [LanguageModelService] })
+export class LanguageModelModule {}
