@@ -1,6 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
 import type { Billing } from './billing/types';
+import type { CameraPermissions, ScreenRotation, StartSound, VideoRecorder } from './camera/types';
 import type { SqlConnection } from './database/types';
 import type { NetworkMonitor } from './network/types';
 import type { FrameDecoder, GlContextProvider, ModelLoader } from './pose/types';
@@ -13,6 +14,7 @@ export interface AppServices {
   appLifecycle: AppLifecycle;
   backgroundScheduler: BackgroundScheduler;
   billing: Billing;
+  cameraPermissions: CameraPermissions;
   frameDecoder: FrameDecoder;
   glContextProvider: GlContextProvider;
   modelLoader: ModelLoader;
@@ -20,10 +22,13 @@ export interface AppServices {
   openDatabase: () => Promise<SqlConnection>;
   /** Its baseURL is the address of the backend. */
   reportHttpClient: AxiosInstance;
+  screenRotation: ScreenRotation;
   secureStorage: KeyValueStorage;
   settingsStorage: KeyValueStorage;
+  startSound: StartSound;
   systemSettings: SystemSettings;
   videoInspector: VideoInspector;
   videoPicker: VideoPicker;
+  videoRecorder: VideoRecorder;
   videoStorage: VideoStorage;
 }
