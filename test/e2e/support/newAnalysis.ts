@@ -1,0 +1,65 @@
+import { expect, type Page } from '@playwright/test';
+import { getShotType } from '@sideon/core/catalog/catalog';
+import type { StrokeSetup } from '@sideon/core/stroke/types';
+
+/** Pose extraction on two loaded cores, with WebAssembly models and software WebGL. */
+export const ANALYSIS_TIMEOUT_MS = 240_000;
+
+export interface Clip {
+  filePath: string;
+  setup: StrokeSetup;
+}
+
+export async function tapButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name, exact: true }).tap();
+}
+
+/** Ignores the screens beneath the top one, which the stack keeps mounted. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true });
+}
+
+async function selectOption(page: Page, group: string, option: string) {
+  await page
+    .getByRole('radiogroup', { name: group })
+    .getByRole('radio', { name: new RegExp(`^${option}`, 'i') })
+    .tap();
+}
+
+/** Goes from Home to the shot picker and fills it in. */
+export async function chooseSetup(page: Page, setup: StrokeSetup) {
+  await tapButton(page, 'New analysis');
+  await page.getByRole('radio', { name: getShotType(setup.shotTypeId).name, exact: true }).tap();
+  if (setup.isTwoHanded) {
+    await selectOption(page, 'Hands on the paddle', 'Two hands');
+  }
+  await selectOption(page, 'Camera angle', setup.angle);
+  await selectOption(page, 'Paddle hand', setup.hittingHand);
+}
+
+/** Taps the import button of the current screen and picks the file. */
+export async function pickFile(page: Page, filePath: string) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await tapButton(page, 'Import a video');
+  await (await fileChooser).setFiles(filePath);
+}
+
+/** Goes from Home to Trim. */
+export async function importClip(page: Page, { filePath, setup }: Clip) {
+  await chooseSetup(page, setup);
+  await pickFile(page, filePath);
+  await expect(page.getByRole('button', { name: 'Analyze', exact: true })).toBeVisible();
+}
+
+export async function waitForReport(page: Page) {
+  await expect(page.getByRole('heading', { name: 'Fix steps' })).toBeVisible({
+    timeout: ANALYSIS_TIMEOUT_MS,
+  });
+}
+
+/** Goes from Home to Analysis detail. The billing state must be 'trial' or 'paid'. */
+export async function analyzeClip(page: Page, clip: Clip) {
+  await importClip(page, clip);
+  await tapButton(page, 'Analyze');
+  await waitForReport(page);
+}
