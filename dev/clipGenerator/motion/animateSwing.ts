@@ -52,7 +52,7 @@ function getBodyPose(style: SwingStyle, offsetMs: number): BodyPose {
   for (const control of Object.keys(pose) as (keyof BodyPose)[]) {
     pose[control] = getControlValue(style, control, offsetMs);
   }
-  return pose;
+  return { ...pose, kneeFlexionDeg: pose.kneeFlexionDeg * style.stroke.kneeFlexionScale };
 }
 
 /** The body is at rest at the ready position, the backswing and the finish, but not at contact. */

@@ -1,5 +1,6 @@
 import { getFaultRulesForShot } from '@sideon/core/catalog/faultRules';
 import { MEASUREMENT_DEFINITIONS } from '@sideon/core/metrics/measurementDefinitions';
+import type { MeasurementName } from '@sideon/core/metrics/types';
 import type { StrokeSetup } from '@sideon/core/stroke/types';
 
 import { animateSwing } from './animateSwing';
@@ -9,14 +10,26 @@ import { mirrorMotion } from './skeleton';
 import { SWING_STYLES, TWO_HANDED_BACKHAND_STYLE } from './swingStyles';
 import type { Motion } from './types';
 
-/** Distance from a threshold, in margins, at which a fault is clearly present or clearly absent. */
-const PRESENT_MARGIN_COUNT = 2;
+/** Distance from its threshold, in margins, at which a fault is clearly absent. */
 const ABSENT_MARGIN_COUNT = 1.5;
 /** Showing a requested fault takes priority over keeping the rest of the swing clearly sound. */
 const ABSENT_WEIGHT = 0.1;
 
+/** At the limit of its reach the wrist cannot follow its path, and loses its speed at contact. */
+const UNLOCKED_ELBOW: MeasurementBound = {
+  measurement: 'elbowFlexionAtContactDeg',
+  direction: 'above',
+  limit: 24,
+  unit: 8,
+  weight: ABSENT_WEIGHT,
+};
+
 export interface SwingOptions extends Omit<StrokeSetup, 'angle'> {
   faultIds: readonly string[];
+  /** Distance of each requested fault past its threshold, in margins. */
+  faultSeverity: number;
+  /** Defaults to the app's margins. */
+  margins?: Record<MeasurementName, number>;
   contactTimesMs: readonly number[];
 }
 
@@ -25,7 +38,7 @@ export function createSwingMotion(options: SwingOptions): Motion {
   const { shotTypeId, hittingHand, isTwoHanded, contactTimesMs } = options;
   const style = fitSwingStyle(
     isTwoHanded ? TWO_HANDED_BACKHAND_STYLE : SWING_STYLES[shotTypeId],
-    createBounds(options),
+    [...createBounds(options), UNLOCKED_ELBOW],
     (candidate) =>
       measureSwing(
         animateSwing(candidate, isTwoHanded, contactTimesMs),
@@ -37,7 +50,8 @@ export function createSwingMotion(options: SwingOptions): Motion {
   return hittingHand === 'right' ? motion : mirrorMotion(motion);
 }
 
-function createBounds({ shotTypeId, isTwoHanded, faultIds }: SwingOptions): MeasurementBound[] {
+function createBounds(options: SwingOptions): MeasurementBound[] {
+  const { shotTypeId, isTwoHanded, faultIds, faultSeverity } = options;
   const rules = getFaultRulesForShot(shotTypeId);
   const unknownFaultId = faultIds.find((id) => !rules.some((rule) => rule.faultId === id));
   if (unknownFaultId) {
@@ -51,8 +65,8 @@ function createBounds({ shotTypeId, isTwoHanded, faultIds }: SwingOptions): Meas
     }
     const isPresent = faultIds.includes(faultId);
     const isAbove = (direction === 'above') === isPresent;
-    const { margin } = MEASUREMENT_DEFINITIONS[measurement];
-    const clearance = margin * (isPresent ? PRESENT_MARGIN_COUNT : ABSENT_MARGIN_COUNT);
+    const margin = options.margins?.[measurement] ?? MEASUREMENT_DEFINITIONS[measurement].margin;
+    const clearance = margin * (isPresent ? faultSeverity : ABSENT_MARGIN_COUNT);
     return {
       measurement,
       direction: isAbove ? 'above' : 'below',

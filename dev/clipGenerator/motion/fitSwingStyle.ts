@@ -33,6 +33,7 @@ const STROKE_RANGES: Partial<Record<keyof StrokeControls, ControlRange>> = {
   stanceWidth: [0.16, 0.9, 0.03],
   strideLength: [-0.8, 0.8, 0.03],
   travel: [-1.2, 2.2, 0.03],
+  kneeFlexionScale: [0.05, 1.4, 0.2],
   followThroughScale: [0.3, 1.2, 0.06],
 };
 

@@ -36,6 +36,7 @@ function createControls(
     stanceWidth,
     strideLength,
     travel: 0,
+    kneeFlexionScale: 1,
     followThroughScale: 1,
     forwardSwingMs,
     followThroughMs,

@@ -41,6 +41,8 @@ export interface StrokeControls {
   strideLength: number;
   /** Distance that the player steps toward the net during the stroke. */
   travel: number;
+  /** Multiplies the knee flexion of every pose. */
+  kneeFlexionScale: number;
   /** 1 plays the follow-through in full; less shortens its path and duration alike. */
   followThroughScale: number;
   forwardSwingMs: number;

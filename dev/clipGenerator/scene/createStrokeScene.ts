@@ -5,14 +5,15 @@ import { getOppositeHand } from '@sideon/core/swing/jointRoles';
 
 import { createCamera, type CameraOptions } from './camera';
 import { getPaddlePose } from './getPaddlePose';
-import type { OutfitName, Scene } from './types';
+import { BALL_RADIUS, type OutfitName, type Scene } from './types';
 import { findNearestTime } from '../motion/animateSwing';
-import { createSwingMotion } from '../motion/createSwingMotion';
+import { createSwingMotion, type SwingOptions } from '../motion/createSwingMotion';
 import { measureSwing, type MeasuredSwing } from '../motion/measureSwing';
 import type { Motion } from '../motion/types';
 
 const GRAVITY = 9.81;
-const BALL_RADIUS = 0.037;
+/** The player stands in the right-hand service court. */
+const CENTER_LINE_OFFSET = 1.2;
 /** The ball is shown for this long before and after contact. */
 const BALL_FLIGHT_MS = 900;
 
@@ -35,6 +36,9 @@ const SHOT_SETTINGS: Record<
 
 export interface StrokeSceneOptions extends Partial<StrokeSetup> {
   faultIds?: readonly string[];
+  /** Distance of each fault past its threshold, in margins. The default is 2. */
+  faultSeverity?: number;
+  margins?: SwingOptions['margins'];
   /** At least 2.8 s apart. */
   contactTimesMs?: readonly number[];
   durationMs?: number;
@@ -53,16 +57,18 @@ export interface StrokeScene extends Scene, MeasuredSwing {
 /** By default a sound right-handed forehand drive from the side: 3 s, with contact at 1.6 s. */
 export function createStrokeScene(options: StrokeSceneOptions = {}): StrokeScene {
   const { shotTypeId = 'forehand_drive', angle = 'side', hittingHand = 'right' } = options;
-  const { isTwoHanded = false, faultIds = [], outfit = 'coral' } = options;
-  const { contactTimesMs = [1600], durationMs = 3000 } = options;
+  const { isTwoHanded = false, faultIds = [], faultSeverity = 2, outfit = 'coral' } = options;
+  const { contactTimesMs = [1600], durationMs = 3000, margins } = options;
   const setup = { shotTypeId, angle, hittingHand, isTwoHanded };
-  const motion = options.motion ?? createSwingMotion({ ...setup, faultIds, contactTimesMs });
+  const motion = options.motion ?? createSwingMotion({ ...setup, faultIds, faultSeverity, margins, contactTimesMs });
   const ballSide = shotTypeId === 'backhand_drive' ? getOppositeHand(hittingHand) : hittingHand;
   const camera = createCamera(angle, {
     side: ballSide,
     ...(shotTypeId === 'overhead' && { distance: 4.6, target: { x: 0, y: 1.25, z: 0.15 } }),
     ...options.camera,
   });
+  // The net is drawn behind the player, so it must never stand between them and the camera.
+  const netDistance = Math.max(SHOT_SETTINGS[shotTypeId].netDistance, angle === 'front' ? camera.position.z + 1 : 0);
 
   return {
     setup,
@@ -72,7 +78,7 @@ export function createStrokeScene(options: StrokeSceneOptions = {}): StrokeScene
       camera,
       figures: [{ skeleton: motion(tMs), outfit, paddleHand: hittingHand }],
       ball: getBallPosition(motion, setup, findNearestTime(contactTimesMs, tMs), tMs),
-      netPosition: { x: 0, y: 0, z: SHOT_SETTINGS[shotTypeId].netDistance },
+      netPosition: { x: CENTER_LINE_OFFSET, y: 0, z: netDistance },
     }),
   };
 }

@@ -3,6 +3,8 @@ import type { Point3D, Size } from '@sideon/core/pose/types';
 
 import type { Skeleton } from '../motion/types';
 
+export const BALL_RADIUS = 0.037;
+
 /** Pinhole camera. The three axes are unit vectors in the skeleton's coordinates. */
 export interface Camera {
   position: Point3D;
