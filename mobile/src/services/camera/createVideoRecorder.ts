@@ -1,6 +1,6 @@
 import type { CameraHandle, Recording, VideoRecorder } from './types';
 import { CACHE_DIRECTORY_NAMES, deleteCacheDirectory, findCacheFile } from '../storage/cacheFiles';
-import { BYTES_PER_MEGABYTE, hasFreeBytes, isDiskFullError } from '../storage/diskSpace';
+import { BYTES_PER_MEGABYTE, hasFreeBytes, isCausedByFullDisk } from '../storage/diskSpace';
 import { VideoImportError } from '../video/VideoImportError';
 import type { SourceVideo } from '../video/types';
 
@@ -27,7 +27,7 @@ async function recordVideo(camera: CameraHandle): Promise<SourceVideo> {
     if (partialFile !== null && partialFile.size > 0) {
       return { uri: partialFile.uri };
     }
-    throw isDiskFullError(error)
+    throw isCausedByFullDisk(error)
       ? new VideoImportError('storage_full', 'The disk is too full to record', { cause: error })
       : error;
   }

@@ -13,6 +13,6 @@ export function hasFreeBytes(byteCount: number): boolean {
 }
 
 /** The libraries have no error code for a full disk, and iOS localizes the message. */
-export function isDiskFullError(error: unknown): boolean {
+export function isCausedByFullDisk(error: unknown): boolean {
   return DISK_FULL_PATTERN.test(String(error)) || !hasFreeBytes(NEARLY_FULL_BYTES);
 }

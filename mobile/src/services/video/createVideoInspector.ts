@@ -13,7 +13,7 @@ import {
   type VideoMetadata,
 } from './types';
 import { deleteCacheFile } from '../storage/cacheFiles';
-import { isDiskFullError } from '../storage/diskSpace';
+import { isCausedByFullDisk } from '../storage/diskSpace';
 import { retryAfterInactivity } from '../system/retryAfterInactivity';
 import type { AppLifecycle } from '../system/types';
 
@@ -25,7 +25,7 @@ function toImportError(error: unknown): VideoImportError {
   if (error instanceof VideoImportError) {
     return error;
   }
-  const reason = isDiskFullError(error) ? 'storage_full' : 'corrupt';
+  const reason = isCausedByFullDisk(error) ? 'storage_full' : 'corrupt';
   return new VideoImportError(reason, `The file cannot be decoded: ${error}`, { cause: error });
 }
 

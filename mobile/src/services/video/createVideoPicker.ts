@@ -3,14 +3,14 @@ import { type ImagePickerResult, launchImageLibraryAsync } from 'expo-image-pick
 import { VideoImportError } from './VideoImportError';
 import type { SourceVideo, VideoPicker } from './types';
 import { CACHE_DIRECTORY_NAMES, deleteCacheDirectory, findCacheFile } from '../storage/cacheFiles';
-import { isDiskFullError } from '../storage/diskSpace';
+import { isCausedByFullDisk } from '../storage/diskSpace';
 
 /**
  * The library copies the file and then rejects if it cannot read the metadata, without saying why.
  * That copy is returned, so that the inspector names the cause.
  */
 function recoverFromPickerError(error: unknown): SourceVideo {
-  if (isDiskFullError(error)) {
+  if (isCausedByFullDisk(error)) {
     deleteCacheDirectory(CACHE_DIRECTORY_NAMES.picker);
     throw new VideoImportError('storage_full', 'No disk space for the copy', { cause: error });
   }

@@ -16,7 +16,7 @@ import {
   isInCache,
 } from '../storage/cacheFiles';
 import { createLocalOnlyDirectory } from '../storage/createLocalOnlyDirectory';
-import { isDiskFullError } from '../storage/diskSpace';
+import { isCausedByFullDisk } from '../storage/diskSpace';
 
 async function storeFile(
   analysisId: string,
@@ -29,7 +29,7 @@ async function storeFile(
     directory.create({ idempotent: true });
     await new File(sourceUri)[transfer](new File(directory, fileName), { overwrite: true });
   } catch (error) {
-    throw isDiskFullError(error)
+    throw isCausedByFullDisk(error)
       ? new VideoImportError('storage_full', `No disk space for ${fileName}`, { cause: error })
       : error;
   }

@@ -7,7 +7,7 @@ import { createSequentialBackend } from './createSequentialBackend';
 import { openPlayerBackend } from './openPlayerBackend';
 import type { DecodingBackend } from './types';
 import { getVideoFramesModule } from '../../../../modules/video-frames/getVideoFramesModule';
-import { isDiskFullError } from '../../storage/diskSpace';
+import { isCausedByFullDisk } from '../../storage/diskSpace';
 import { retryAfterInactivity } from '../../system/retryAfterInactivity';
 import type { AppLifecycle } from '../../system/types';
 import type { FrameDecoder, OpenedVideo } from '../types';
@@ -28,7 +28,7 @@ export function createFrameDecoder(appLifecycle: AppLifecycle): FrameDecoder {
     try {
       return await retryAfterInactivity(appLifecycle, operation);
     } catch (error) {
-      const code = isDiskFullError(error) ? 'storage_full' : 'video_unreadable';
+      const code = isCausedByFullDisk(error) ? 'storage_full' : 'video_unreadable';
       throw new AnalysisError(code, `Decoding failed: ${error}`, { cause: error });
     }
   }
