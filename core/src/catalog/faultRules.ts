@@ -130,3 +130,16 @@ export function getFaultRule(faultId: string): FaultRule {
 export function getFaultRulesForShot(shotTypeId: ShotTypeId): FaultRule[] {
   return FAULT_RULES.filter((rule) => rule.shotTypeId === shotTypeId);
 }
+
+/** Returns how far a value lies on the faulty side of the threshold; null if none applies. */
+export function getThresholdExcess(
+  rule: FaultRule,
+  value: number,
+  isTwoHanded: boolean
+): number | null {
+  const threshold = isTwoHanded ? rule.twoHandedThreshold : rule.threshold;
+  if (threshold === null) {
+    return null;
+  }
+  return rule.direction === 'above' ? value - threshold : threshold - value;
+}

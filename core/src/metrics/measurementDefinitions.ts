@@ -9,6 +9,8 @@ export interface MeasurementDefinition {
   phase: Phase;
   /** Camera angles from which the measurement can be read. */
   angles: readonly Angle[];
+  /** True for a length along or across the court, which an oblique camera mixes up. */
+  needsSquareView: boolean;
   /** Measurement error. A value closer than this to a threshold yields neither issue nor praise. */
   margin: number;
   /** Joints to highlight in that frame; the first one is the focus. */

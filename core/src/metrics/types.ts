@@ -42,3 +42,23 @@ export interface HiddenMetric {
   /** User-facing text: what was hidden and where to put the phone next time. */
   reason: string;
 }
+
+/** Why a measurement or a metric could not be read. */
+export type HiddenCause =
+  | 'angle'
+  | 'wrong_hand'
+  | 'wrong_angle'
+  | 'oblique_view'
+  | 'camera_motion'
+  | 'clip_starts_late'
+  | 'clip_ends_early'
+  | 'legs_out_of_frame'
+  | 'legs_covered'
+  | 'arm_out_of_frame'
+  | 'arm_covered'
+  | 'upper_body_hidden'
+  | 'ambiguous';
+
+export type MeasurementResult =
+  | { value: number; cause: null }
+  | { value: null; cause: HiddenCause };

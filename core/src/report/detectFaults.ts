@@ -1,5 +1,5 @@
 import type { JointSummary } from './types';
-import { getFaultRule, getFaultRulesForShot } from '../catalog/faultRules';
+import { getFaultRule, getFaultRulesForShot, getThresholdExcess } from '../catalog/faultRules';
 import type { Angle, ShotTypeId } from '../catalog/types';
 import { MEASUREMENT_DEFINITIONS } from '../metrics/measurementDefinitions';
 
@@ -23,12 +23,10 @@ export function evaluateFault(
   const rule = getFaultRule(faultId);
   const { angles, margin } = MEASUREMENT_DEFINITIONS[rule.measurement];
   const value = jointSummary.measurements[rule.measurement];
-  const threshold = jointSummary.isTwoHanded ? rule.twoHandedThreshold : rule.threshold;
-  if (value === null || threshold === null || !angles.includes(angle)) {
+  const excess = value === null ? null : getThresholdExcess(rule, value, jointSummary.isTwoHanded);
+  if (excess === null || !angles.includes(angle)) {
     return 'unreadable';
   }
-
-  const excess = rule.direction === 'above' ? value - threshold : threshold - value;
   if (excess > margin) {
     return 'present';
   }

@@ -1,3 +1,6 @@
+import type { JointPath } from './jointPath';
+import type { Segment } from './segments';
+
 export const PHASES = ['ready', 'backswing', 'contact', 'finish'] as const;
 export type Phase = (typeof PHASES)[number];
 
@@ -8,3 +11,21 @@ export interface Swing {
   contactMs: number;
   finishMs: number;
 }
+
+/** A movement of the hitting wrist that qualifies as a swing. */
+export interface SwingCandidate {
+  segment: Segment;
+  /** The hitting wrist relative to the shoulders, through the whole segment. */
+  wristPath: JointPath;
+  /** Direction of the net according to the declared angle. */
+  netAzimuthRad: number;
+  /** 1 in real time; in slow motion, the factor by which every interval is longer. */
+  timeScale: number;
+  /** Estimated contact, which can lie between two frames. */
+  contactMs: number;
+  /** Grows with the wrist's travel and speed. It only ranks the candidates of one clip. */
+  strength: number;
+}
+
+/** Phase times that can lie between frames, or outside the segment when the clip cuts one off. */
+export type SwingTiming = Swing;

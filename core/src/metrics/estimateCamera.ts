@@ -1,0 +1,82 @@
+import type { StrokeMotion } from './strokeMotion';
+import type { Point } from '../pose/types';
+import { getAzimuthDifferenceDeg, interpolatePoints, subtractPoints } from '../swing/geometry';
+import { samplePath } from '../swing/jointPath';
+import { estimateGazeAzimuthRad } from '../swing/netAzimuth';
+import { filterByTime, findMaximum, findNearestInTime, getMedian } from '../swing/statistics';
+import type { SwingCandidate, SwingTiming } from '../swing/types';
+
+/** Real-time interval after contact in which the player watches the ball leave. */
+const GAZE_START_MS = 50;
+const GAZE_END_MS = 500;
+/** The centre of mass lies this far along the line from the hips to the shoulders. */
+const CENTER_OF_MASS_FRACTION = 0.25;
+/** Long enough that a foot's travel exceeds its tracking noise, and shorter than a step. */
+const DRIFT_INTERVAL_MS = 150;
+
+/** The camera's placement and motion, as far as a pose reveals them. */
+export interface CameraEstimate {
+  netAzimuthRad: number;
+  /** Angle between that direction and the one that the declared camera angle implies. */
+  yawErrorDeg: number;
+  /** Clockwise rotation of the true vertical in the image. */
+  rollRad: number;
+  /** Apparent velocity of the ground in torso lengths a millisecond. */
+  drift: Point;
+}
+
+/** A standing body keeps its centre of mass over its feet on average, which gives the vertical. */
+function estimateRollRad(motion: StrokeMotion): number {
+  const hips = motion.getPath('hips');
+  const shoulders = motion.getPath('shoulders');
+  const rollsRad = motion.getPath('ankles').flatMap((ankles, index) => {
+    const centerOfMass = interpolatePoints(hips[index], shoulders[index], CENTER_OF_MASS_FRACTION);
+    const upright = subtractPoints(centerOfMass, ankles);
+    return ankles.isVisible ? [Math.atan2(upright.x, upright.y)] : [];
+  });
+  return rollsRad.length > 0 ? getMedian(rollsRad) : 0;
+}
+
+/** One foot is planted most of the time, so the slower foot moves with the ground. */
+function estimateDrift(motion: StrokeMotion, timing: SwingTiming, timeScale: number): Point {
+  const intervalMs = DRIFT_INTERVAL_MS * timeScale;
+  const anklePaths = [motion.getPath('hitting_ankle'), motion.getPath('off_ankle')];
+  const shifts = filterByTime(motion.getPath('ankles'), timing.backswingMs, timing.finishMs)
+    .filter(({ isVisible }) => isVisible)
+    .map(({ tMs }) =>
+      findMaximum(
+        anklePaths.map((path) =>
+          subtractPoints(
+            samplePath(path, tMs + intervalMs / 2),
+            samplePath(path, tMs - intervalMs / 2)
+          )
+        ),
+        ({ x, y }) => -Math.hypot(x, y)
+      )
+    );
+  if (shifts.length === 0) {
+    return { x: 0, y: 0 };
+  }
+  return {
+    x: getMedian(shifts.map(({ x }) => x)) / intervalMs,
+    y: getMedian(shifts.map(({ y }) => y)) / intervalMs,
+  };
+}
+
+export function estimateCamera(
+  motion: StrokeMotion,
+  candidate: SwingCandidate,
+  timing: SwingTiming
+): CameraEstimate {
+  const { contactMs, timeScale } = candidate;
+  const gazeStartMs = findNearestInTime(motion.frames, contactMs + GAZE_START_MS * timeScale).tMs;
+  const netAzimuthRad = estimateGazeAzimuthRad(
+    filterByTime(motion.frames, gazeStartMs, gazeStartMs + GAZE_END_MS * timeScale)
+  );
+  return {
+    netAzimuthRad,
+    yawErrorDeg: getAzimuthDifferenceDeg(netAzimuthRad, candidate.netAzimuthRad),
+    rollRad: estimateRollRad(motion),
+    drift: estimateDrift(motion, timing, timeScale),
+  };
+}

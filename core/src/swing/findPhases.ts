@@ -1,0 +1,69 @@
+import { getImageDistance, projectOnAzimuth } from './geometry';
+import { filterByTime, findMaximum, findNearestInTime } from './statistics';
+import type { Swing, SwingCandidate, SwingTiming } from './types';
+import type { ShotTypeId } from '../catalog/types';
+
+/** Real-time intervals from contact. */
+const READY_LEAD_MS = 850;
+const MAX_BACKSWING_LEAD_MS = 800;
+const OVERHEAD_BACKSWING_LEAD_MS = 300;
+const PEAK_SPEED_LAG_MS = 200;
+const MAX_FINISH_LAG_MS = 600;
+/** The swing has finished when the wrist slows to this fraction of its peak speed. */
+const FINISH_SPEED_FRACTION = 0.2;
+
+/** The backswing is the rearmost position of the wrist. */
+function findBackswingMs(candidate: SwingCandidate): number {
+  const { wristPath, contactMs, timeScale, netAzimuthRad } = candidate;
+  const earliestMs = contactMs - MAX_BACKSWING_LEAD_MS * timeScale;
+  const samples = filterByTime(wristPath, earliestMs, contactMs);
+  if (samples.length === 0) {
+    return earliestMs;
+  }
+  const rearmost = findMaximum(samples, (wrist) => -projectOnAzimuth(wrist, netAzimuthRad));
+  // A segment that starts with the wrist already moving forward does not show the backswing.
+  return rearmost === wristPath[0] ? earliestMs : rearmost.tMs;
+}
+
+function findFinishMs({ wristPath, contactMs, timeScale }: SwingCandidate): number {
+  const latestMs = contactMs + MAX_FINISH_LAG_MS * timeScale;
+  const samples = filterByTime(wristPath, contactMs, latestMs);
+  const speeds = samples.slice(1).map((wrist, index) => ({
+    tMs: wrist.tMs,
+    value: getImageDistance(wrist, samples[index]) / (wrist.tMs - samples[index].tMs),
+  }));
+  const earlySpeeds = filterByTime(speeds, contactMs, contactMs + PEAK_SPEED_LAG_MS * timeScale);
+  if (earlySpeeds.length === 0) {
+    return latestMs;
+  }
+  const peak = findMaximum(earlySpeeds, ({ value }) => value);
+  const slowSample = speeds.find(
+    ({ tMs, value }) => tMs > peak.tMs && value < FINISH_SPEED_FRACTION * peak.value
+  );
+  return slowSample?.tMs ?? latestMs;
+}
+
+export function findPhases(candidate: SwingCandidate, shotTypeId: ShotTypeId): SwingTiming {
+  const { contactMs, timeScale } = candidate;
+  return {
+    readyMs: contactMs - READY_LEAD_MS * timeScale,
+    backswingMs:
+      shotTypeId === 'overhead'
+        ? contactMs - OVERHEAD_BACKSWING_LEAD_MS * timeScale
+        : findBackswingMs(candidate),
+    contactMs,
+    finishMs: findFinishMs(candidate),
+  };
+}
+
+/** Returns the frames of the candidate's segment that are nearest to its phases. */
+export function findPhaseFrames(candidate: SwingCandidate, shotTypeId: ShotTypeId): Swing {
+  const timing = findPhases(candidate, shotTypeId);
+  const snapToFrame = (tMs: number): number => findNearestInTime(candidate.segment.frames, tMs).tMs;
+  return {
+    readyMs: snapToFrame(timing.readyMs),
+    backswingMs: snapToFrame(timing.backswingMs),
+    contactMs: snapToFrame(timing.contactMs),
+    finishMs: snapToFrame(timing.finishMs),
+  };
+}
