@@ -38,7 +38,10 @@ function findResultCause(results: NamedResult[], context: MeasurementContext): H
   const judgedResults = results.filter(({ name }) =>
     rules.some(({ measurement }) => measurement === name)
   );
-  if (judgedResults.length > 0 && judgedResults.every(({ cause }) => SETUP_CAUSES.includes(cause))) {
+  if (
+    judgedResults.length > 0 &&
+    judgedResults.every(({ cause }) => SETUP_CAUSES.includes(cause))
+  ) {
     return judgedResults[0].cause;
   }
   return results.every(({ value }) => value === null) ? results[0].cause : null;

@@ -79,7 +79,8 @@ export const MEASUREMENT_FORMULAS: Record<MeasurementName, (view: StrokeView) =>
 
   elbowHeightAtContact(view) {
     // A ball met above the shoulder requires a raised elbow.
-    const isLowContact = getOffset(view, 'hitting_shoulder', 'hitting_wrist', view.contactMs).up < 0;
+    const isLowContact =
+      getOffset(view, 'hitting_shoulder', 'hitting_wrist', view.contactMs).up < 0;
     return isLowContact
       ? getOffset(view, 'hitting_shoulder', 'hitting_elbow', view.contactMs).up
       : NaN;

@@ -49,7 +49,11 @@ export function createStrokeMotion(candidate: SwingCandidate, hittingHand: Hand)
     const [firstPath, secondPath] = MIDPOINT_ROLES[landmark].map(getPath);
     return firstPath.map((first, index) => {
       const second = secondPath[index];
-      return createSample(getMidpoint(first, second), first.tMs, first.isVisible && second.isVisible);
+      return createSample(
+        getMidpoint(first, second),
+        first.tMs,
+        first.isVisible && second.isVisible
+      );
     });
   }
 

@@ -60,5 +60,4 @@ export type HiddenCause =
   | 'ambiguous';
 
 export type MeasurementResult =
-  | { value: number; cause: null }
-  | { value: null; cause: HiddenCause };
+  { value: number; cause: null } | { value: null; cause: HiddenCause };

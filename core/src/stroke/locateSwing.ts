@@ -64,7 +64,10 @@ export function locateSwing(
     const wristCause = findVisibilityCause('contact_point', track.frames, setup.hittingHand);
     throw wristCause
       ? new AnalysisError('insufficient_visibility', `No swing is visible: ${wristCause}.`)
-      : new AnalysisError('no_swing', `The ${setup.hittingHand} wrist makes no ${setup.shotTypeId}.`);
+      : new AnalysisError(
+          'no_swing',
+          `The ${setup.hittingHand} wrist makes no ${setup.shotTypeId}.`
+        );
   }
   const selected = selection
     ? selectNearestSwing(candidates, selection.tMs)

@@ -16,8 +16,7 @@ export interface StrokeSetup {
 
 /** A declared value that the pose contradicts, with the value that fits. */
 export type SetupMismatch =
-  | { field: 'hittingHand'; suggestedValue: Hand }
-  | { field: 'angle'; suggestedValue: Angle };
+  { field: 'hittingHand'; suggestedValue: Hand } | { field: 'angle'; suggestedValue: Angle };
 
 /** The player's override of the automatically selected swing. */
 export interface ContactSelection {

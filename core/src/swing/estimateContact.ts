@@ -43,7 +43,10 @@ function findForwardCue(swingPath: JointPath, search: ContactSearch): ContactCue
   const speeds = differentiateSignal(rise);
   const peakSpeed = Math.max(...speeds.map(({ value }) => value));
   const reliability = Math.max(Math.abs(Math.cos(netAzimuthRad)), DEPTH_CUE_WEIGHT);
-  return { value: getPeakMs(speeds, peakSpeed / 2) + PADDLE_LAG_MS * timeScale, weight: reliability * getRiseHeight(rise) };
+  return {
+    value: getPeakMs(speeds, peakSpeed / 2) + PADDLE_LAG_MS * timeScale,
+    weight: reliability * getRiseHeight(rise),
+  };
 }
 
 /** The wrist drops below the ball and meets it early on the way up. Every angle shows this. */
