@@ -2,10 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { type ColorName, colors } from '~/theme/colors';
-import { textStyles, type TextVariant } from '~/theme/typography';
-
-/** The largest system font scale that the layouts are designed for. */
-const MAX_FONT_SCALE = 1.6;
+import { MAX_FONT_SCALE, textStyles, type TextVariant } from '~/theme/typography';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

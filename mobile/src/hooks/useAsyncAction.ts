@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { useShowSnackbar } from '~/contexts/SnackbarContext';
+import { logError } from '~/utils/logError';
 
 export interface AsyncAction<Arguments extends unknown[] = []> {
   run: (...args: Arguments) => void;
@@ -29,7 +30,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
     try {
       await action(...args);
     } catch (error) {
-      console.warn(failureMessage, error);
+      logError(failureMessage, error);
       showSnackbar(failureMessage);
     } finally {
       isRunningRef.current = false;

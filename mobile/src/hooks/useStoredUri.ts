@@ -1,29 +1,22 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
+
+import { useAsyncValue } from './useAsyncValue';
 
 import { useAppContext } from '~/contexts/AppContext';
 
-export type StoredUri = { status: 'loading' | 'missing' } | { status: 'ready'; uri: string };
+type StoredUri = { status: 'loading' | 'missing' } | { status: 'ready'; uri: string };
 
 /** Resolves a path relative to the documents directory. An unreadable file counts as missing. */
-export function useStoredUri(path: string): StoredUri {
+export function useStoredUri(path: string | null): StoredUri {
   const { videoStorage } = useAppContext().services;
-  const [resolved, setResolved] = useState<{ path: string; uri: string | null } | null>(null);
+  const resolveUri = useCallback(
+    async () => (path === null ? null : videoStorage.resolveUri(path)),
+    [path, videoStorage]
+  );
+  const uri = useAsyncValue(resolveUri);
 
-  useEffect(() => {
-    let isCurrent = true;
-    function storeUri(uri: string | null): void {
-      if (isCurrent) {
-        setResolved({ path, uri });
-      }
-    }
-    videoStorage.resolveUri(path).then(storeUri, () => storeUri(null));
-    return () => {
-      isCurrent = false;
-    };
-  }, [path, videoStorage]);
-
-  if (resolved?.path !== path) {
-    return { status: 'loading' };
+  if (uri.status === 'ready' && uri.value !== null) {
+    return { status: 'ready', uri: uri.value };
   }
-  return resolved.uri === null ? { status: 'missing' } : { status: 'ready', uri: resolved.uri };
+  return { status: uri.status === 'loading' ? 'loading' : 'missing' };
 }

@@ -11,3 +11,14 @@ export const PRESSED_OPACITY = 0.65;
 export const DISABLED_OPACITY = 0.4;
 
 export const GLOW_SHADOW = `0 0 16px ${colors.accentGlow}`;
+
+export const HEADER_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.xs;
+
+/** contentContainerStyle of a list that fills a screen. */
+export const listContentStyle = {
+  flexGrow: 1,
+  gap: spacing.md,
+  paddingHorizontal: spacing.edge,
+  paddingTop: spacing.sm,
+  paddingBottom: spacing.lg,
+} as const;

@@ -6,6 +6,9 @@ export const fontFamilies = {
   bodyStrong: 'Poppins_600SemiBold',
 } as const;
 
+/** The largest system font scale that the layouts are designed for. */
+export const MAX_FONT_SCALE = 1.6;
+
 const DISPLAY_TRACKING_EM = 0.08;
 
 function createDisplayStyle(fontSize: number, lineHeight: number): TextStyle {

@@ -10,7 +10,7 @@ import type { FigureScene } from '~/utils/figure/types';
 /** Sizes in torso lengths. */
 const FOCUS_RADIUS = 0.29;
 const ARROWHEAD_LENGTH = 0.18;
-const SHADOW_OVERHANG = 0.55;
+const SHADOW_OVERHANG = 0.4;
 
 interface LineFigureProps {
   scene: FigureScene;

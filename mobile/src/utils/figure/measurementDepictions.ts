@@ -22,8 +22,6 @@ interface MeasurementDepiction extends Partial<Record<FaultRule['direction'], De
 
 const getWrist: JointSelector = (skeleton) => skeleton.hittingArm.end;
 const getElbow: JointSelector = (skeleton) => skeleton.hittingArm.middle;
-const getShoulder: JointSelector = (skeleton) => skeleton.hittingArm.root;
-const getOffShoulder: JointSelector = (skeleton) => skeleton.offArm.root;
 const getOffWrist: JointSelector = (skeleton) => skeleton.offArm.end;
 const getHead: JointSelector = (skeleton) => skeleton.head;
 const getNeck: JointSelector = (skeleton) => skeleton.neck;
@@ -31,6 +29,10 @@ const getPelvis: JointSelector = (skeleton) => skeleton.pelvis;
 const getLeadKnee: JointSelector = (skeleton) => skeleton.leadLeg.middle;
 const getLeadAnkle: JointSelector = (skeleton) => skeleton.leadLeg.end;
 const getTrailAnkle: JointSelector = (skeleton) => skeleton.trailLeg.end;
+const getChest: JointSelector = ({ neck, pelvis }) => ({
+  x: (2 * neck.x + pelvis.x) / 3,
+  y: (2 * neck.y + pelvis.y) / 3,
+});
 const getMidStance: JointSelector = ({ leadLeg, trailLeg }) => ({
   x: (leadLeg.end.x + trailLeg.end.x) / 2,
   y: 0,
@@ -39,8 +41,8 @@ const getMidStance: JointSelector = ({ leadLeg, trailLeg }) => ({
 const HIP_VERTICAL = { axis: 'vertical', through: getPelvis } as const;
 const SHOULDER_LEVEL = { axis: 'horizontal', through: getNeck } as const;
 
-const STRAIGHT_LEGS = { kneeFlexionDeg: 0, hipShift: 0, trailFootLift: 0 };
-const WEIGHT_BACK = { hipShift: -0.45, forwardLeanDeg: -14, leadFootLift: 0.08, trailFootLift: 0 };
+const STRAIGHT_LEGS = { kneeFlexionDeg: 0, hipShift: 0, trailFootLift: 0, shoulderTurnDeg: 0 };
+const WEIGHT_BACK = { hipShift: -0.34, kneeFlexionDeg: 4, forwardLeanDeg: -14, leadFootLift: 0.08, trailFootLift: 0 };
 
 function isArmOverhead(pose: FigurePose): boolean {
   return pose.wristTarget[1] > 0.5;
@@ -75,7 +77,7 @@ export const MEASUREMENT_DEPICTIONS: Record<MeasurementName, MeasurementDepictio
     }),
   },
   shoulderTurnAtBackswingDeg: {
-    focus: [getShoulder, getOffShoulder],
+    focus: [getChest],
     below: (pose) => ({
       shoulderTurnDeg: -4,
       stride: pose.stride * 0.4,
@@ -92,12 +94,12 @@ export const MEASUREMENT_DEPICTIONS: Record<MeasurementName, MeasurementDepictio
       rule.threshold < 0
         ? { ...WEIGHT_BACK, travel: -0.4, leadFootLift: 0.25 }
         : { travel: 0, hipShift: -0.15, forwardLeanDeg: 0, trailFootLift: 0 },
-    above: () => ({ travel: 1.15, trailFootLift: 0.7, kneeFlexionDeg: 30, forwardLeanDeg: 30 }),
+    above: () => ({ travel: 0.9, hipShift: 0.4, trailFootLift: 0.85, kneeFlexionDeg: 35, forwardLeanDeg: 30, wristTarget: [0.6, -0.1, 0] }),
   },
   trunkForwardOffsetAtContact: {
     focus: [getPelvis],
     guide: { axis: 'vertical', through: getMidStance },
-    emphasis: { hipShift: 0.32 },
+    emphasis: { hipShift: 0.3, kneeFlexionDeg: 14 },
     below: () => WEIGHT_BACK,
   },
   wristForwardOffsetAtContact: {
@@ -107,10 +109,11 @@ export const MEASUREMENT_DEPICTIONS: Record<MeasurementName, MeasurementDepictio
       if (isArmOverhead(pose)) {
         return { wristTarget: [-0.6, 0.92, 0.15], forwardLeanDeg: -14, shoulderTurnDeg: 30 };
       }
-      const [, up, side] = pose.wristTarget;
+      const isBallAtChest = pose.wristTarget[1] > -0.3;
       return {
-        wristTarget: [-0.2, Math.min(up - 0.15, -0.45), side],
-        elbowDirection: [-1, -0.2, 0],
+        wristTarget: isBallAtChest ? [0.22, -0.48, 0.1] : [pose.isBackhand ? -0.5 : -0.22, -0.98, 0.2],
+        elbowDirection: [pose.isBackhand ? 1 : -1, -0.2, 0],
+        paddleBias: isBallAtChest ? [0.2, 0.7, 0] : [-0.5, 0, 0],
         forwardLeanDeg: pose.forwardLeanDeg / 2,
       };
     },
@@ -123,7 +126,7 @@ export const MEASUREMENT_DEPICTIONS: Record<MeasurementName, MeasurementDepictio
   wristSideReachAtContact: {
     focus: [getWrist],
     guide: HIP_VERTICAL,
-    below: () => ({ wristTarget: [0.3, -0.7, -0.05], paddleBias: [-0.6, 0, 0.7] }),
+    below: () => ({ wristTarget: [0.3, -0.92, -0.08], paddleBias: [-0.6, 0, 0.5] }),
     above: () => ({ wristTarget: [0.1, -0.35, 1.1], sideLeanDeg: 14, paddleBias: [0, 0, 0] }),
   },
   wristRearwardOffsetAtBackswing: {
@@ -158,13 +161,13 @@ export const MEASUREMENT_DEPICTIONS: Record<MeasurementName, MeasurementDepictio
     },
   },
   trunkLeanForwardAtContactDeg: {
-    focus: [getNeck],
+    focus: [getChest],
     guide: HIP_VERTICAL,
     below: () => ({ forwardLeanDeg: -22, hipShift: -0.15, kneeFlexionDeg: 20, trailFootLift: 0 }),
     above: () => ({ forwardLeanDeg: 78, kneeFlexionDeg: 20, wristTarget: [0.5, -0.95, 0.1] }),
   },
   trunkLeanSideAtContactDeg: {
-    focus: [getNeck],
+    focus: [getChest],
     guide: HIP_VERTICAL,
     above: (pose) => ({ sideLeanDeg: isArmOverhead(pose) ? -40 : 40, leadFootLift: 0.12 }),
   },
@@ -172,7 +175,7 @@ export const MEASUREMENT_DEPICTIONS: Record<MeasurementName, MeasurementDepictio
     focus: [getHead],
     guide: { axis: 'horizontal', through: getHead },
     startPhase: 'contact',
-    above: () => ({ ...STRAIGHT_LEGS, stride: 0.8, stanceWidth: 0.5, forwardLeanDeg: 0 }),
+    above: () => ({ ...STRAIGHT_LEGS, stride: 0.8, stanceWidth: 0.5, forwardLeanDeg: 8 }),
   },
   offHandHeightAtBackswing: {
     focus: [getOffWrist],
@@ -183,7 +186,7 @@ export const MEASUREMENT_DEPICTIONS: Record<MeasurementName, MeasurementDepictio
     focus: [getWrist],
     guide: { axis: 'vertical', through: getNeck },
     below: () => ({
-      wristTarget: [0.22, -0.78, 0.2],
+      wristTarget: [0.42, -0.8, 0.2],
       elbowDirection: [-1, -0.3, 0],
       paddleBias: [0.3, 0, 0],
       shoulderTurnDeg: 20,

@@ -1,6 +1,6 @@
 import type { Angle, Hand } from '@sideon/core/catalog/types';
 
-import { solveJoints } from './solveJoints';
+import { PADDLE_DISTANCE, solveJoints } from './solveJoints';
 import type { FigurePose, Limb, Point, Skeleton, ViewBox } from './types';
 import { toRadians, type Vector } from './vector';
 
@@ -42,11 +42,17 @@ export function projectPose(pose: FigurePose, angle: Angle, hittingHand: Hand): 
   };
 }
 
+/** The paddle is drawn at full length, however far it points toward the camera. */
+function getPaddleCenter({ hittingArm: { end: wrist }, paddle }: Skeleton<Point>): Point {
+  const scale = PADDLE_DISTANCE / Math.hypot(paddle.x - wrist.x, paddle.y - wrist.y);
+  return { x: wrist.x + (paddle.x - wrist.x) * scale, y: wrist.y + (paddle.y - wrist.y) * scale };
+}
+
 /** Returns a box that contains every skeleton and the ground. */
 export function getViewBox(skeletons: Skeleton<Point>[]): ViewBox {
   const extremities = skeletons.flatMap((skeleton) => [
     skeleton.head,
-    skeleton.paddle,
+    getPaddleCenter(skeleton),
     skeleton.hittingArm.middle,
     skeleton.offArm.end,
     skeleton.leadLeg.end,

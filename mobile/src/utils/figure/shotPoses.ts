@@ -29,29 +29,30 @@ const DRIVE_CONTACT: PoseChanges = {
   kneeFlexionDeg: 32,
   hipShift: 0.14,
   forwardLeanDeg: 12,
-  shoulderTurnDeg: 25,
-  wristTarget: [0.88, -0.5, 0.42],
-  paddleBias: [0.2, 0.3, 0.3],
-  offWristTarget: [0.3, -0.12, -0.5],
+  shoulderTurnDeg: 22,
+  wristTarget: [0.95, -0.48, 0.36],
+  paddleBias: [0.2, 0.3, 0.4],
+  offWristTarget: [-0.85, -0.4, -0.5],
 };
 
 const DRIVE_BACKSWING: PoseChanges = {
   hipShift: -0.15,
   forwardLeanDeg: 8,
   shoulderTurnDeg: 70,
-  wristTarget: [-0.3, -0.68, 0.45],
-  elbowDirection: [-0.2, -1, -0.5],
+  wristTarget: [-0.48, -0.75, 0.4],
+  elbowDirection: [0.3, -1, -0.5],
   paddleBias: [-0.9, 1.3, 0],
   offWristTarget: [0.85, -0.2, 0.4],
 };
 
 const DRIVE_FINISH: PoseChanges = {
-  hipShift: 0.35,
+  kneeFlexionDeg: 16,
+  hipShift: 0.24,
   trailFootLift: 0.15,
-  shoulderTurnDeg: -35,
+  shoulderTurnDeg: -50,
   wristTarget: [1.05, 0.2, -0.15],
   paddleBias: [0, 0.5, 0],
-  offWristTarget: [-0.3, -0.7, -0.3],
+  offWristTarget: [-0.55, -0.7, -0.3],
 };
 
 /** contact changes the ready position; backswing and finish change contact. */
@@ -105,10 +106,10 @@ const SHOT_POSES: Record<ShotTypeId, Record<Exclude<Phase, 'ready'>, PoseChanges
       shoulderTurnDeg: 25,
       wristTarget: [0.72, -0.8, 0.25],
       paddleBias: [0.4, 0, 0.2],
-      offWristTarget: [-0.75, -0.3, -0.55],
+      offWristTarget: [-1, -0.25, -0.45],
     },
     backswing: { wristTarget: [0.05, -1.05, 0.25], paddleBias: [0, -0.3, 0] },
-    finish: { hipShift: 0.2, shoulderTurnDeg: -15, wristTarget: [1.1, -0.1, 0.1] },
+    finish: { hipShift: 0.15, kneeFlexionDeg: 36, wristTarget: [1.05, -0.25, 0.3] },
   },
   dink: {
     contact: {
@@ -120,7 +121,7 @@ const SHOT_POSES: Record<ShotTypeId, Record<Exclude<Phase, 'ready'>, PoseChanges
       shoulderTurnDeg: 12,
       wristTarget: [0.72, -0.82, 0.1],
       paddleBias: [0.1, -0.2, 0.2],
-      offWristTarget: [-0.55, -0.5, -0.65],
+      offWristTarget: [-0.92, -0.3, -0.55],
     },
     backswing: { wristTarget: [0.45, -0.95, 0.1] },
     finish: { wristTarget: [1, -0.48, 0.1], paddleBias: [0, -0.2, 0.2] },
@@ -131,12 +132,12 @@ const SHOT_POSES: Record<ShotTypeId, Record<Exclude<Phase, 'ready'>, PoseChanges
       stanceWidth: 1.5,
       kneeFlexionDeg: 46,
       shoulderTurnDeg: 15,
-      wristTarget: [0.95, -0.15, 0.1],
+      wristTarget: [0.97, -0.15, 0.3],
       paddleBias: [-0.2, 1.1, 0.2],
       offWristTarget: [0.3, -0.62, -0.35],
     },
-    backswing: { wristTarget: [0.62, -0.25, 0.15] },
-    finish: { wristTarget: [1.05, -0.2, 0.1] },
+    backswing: { wristTarget: [0.8, -0.3, 0.15] },
+    finish: { wristTarget: [1.03, -0.2, 0.3] },
   },
   overhead: {
     contact: {
@@ -147,11 +148,11 @@ const SHOT_POSES: Record<ShotTypeId, Record<Exclude<Phase, 'ready'>, PoseChanges
       hipShift: 0.18,
       forwardLeanDeg: 8,
       sideLeanDeg: -4,
-      shoulderTurnDeg: -30,
-      wristTarget: [0.48, 1.02, 0.15],
+      shoulderTurnDeg: -55,
+      wristTarget: [0.45, 1.05, 0.15],
       elbowDirection: [1, -0.2, 0.5],
       paddleBias: [0, 0.2, 0],
-      offWristTarget: [0.3, -0.55, -0.25],
+      offWristTarget: [-0.35, -0.8, -0.35],
     },
     backswing: {
       trailFootLift: 0,

@@ -18,7 +18,7 @@ const HIP_HALF_WIDTH = 0.18;
 const HEAD_DISTANCE = 0.36;
 const FOOT_LENGTH = 0.26;
 const ANKLE_HEIGHT = 0.1;
-const PADDLE_DISTANCE = 0.46;
+export const PADDLE_DISTANCE = 0.46;
 
 /** The hips turn less than the shoulders. */
 const HIP_TURN_RATIO = 0.6;

@@ -1,0 +1,55 @@
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+
+import { AppText } from '~/atoms/AppText';
+import type { IconName } from '~/atoms/Icon';
+import { AnalysisScope } from '~/components/AnalysisScope';
+import { MenuList } from '~/components/MenuList';
+import { Screen } from '~/components/Screen';
+import { ScreenHeader } from '~/components/ScreenHeader';
+import { Section } from '~/components/Section';
+import { SwingSequence } from '~/components/figure/SwingSequence';
+import type { ScreenProps } from '~/navigation/types';
+import { LEGAL_DOCUMENTS, type LegalDocumentId } from '~/utils/legalDocuments';
+
+const DOCUMENT_LINKS: { documentId: LegalDocumentId; icon: IconName }[] = [
+  { documentId: 'privacy', icon: 'shield-lock-outline' },
+  { documentId: 'terms', icon: 'file-document-outline' },
+  { documentId: 'licences', icon: 'license' },
+];
+
+export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
+  return (
+    <Screen header={<ScreenHeader title="About" onBack={navigation.goBack} />}>
+      <SwingSequence height={112} />
+      <AppText>
+        SideOn finds your joints in each frame and tells you what your body did. It never grades you,
+        and every report says what the camera hid.
+      </AppText>
+      <AnalysisScope />
+      <Section label="Privacy" icon="shield-lock-outline">
+        <AppText>
+          Your video never leaves your phone. Only the shot you chose and measurements such as knee
+          bend are sent, to write your report.
+        </AppText>
+      </Section>
+      <Section label="Credits" icon="heart-outline">
+        <AppText>
+          Joints are found by Google's BlazePose model, under the Apache License 2.0. The typefaces
+          are Orbitron and Poppins, under the SIL Open Font License.
+        </AppText>
+      </Section>
+      <MenuList
+        items={DOCUMENT_LINKS.map(({ documentId, icon }) => ({
+          label: LEGAL_DOCUMENTS[documentId].title,
+          icon,
+          trailingIcon: 'chevron-right',
+          onPress: () => navigation.navigate('LegalDocument', { documentId }),
+        }))}
+      />
+      <AppText variant="caption" color="textMuted" isCentered>
+        SideOn {Constants.expoConfig?.version}
+      </AppText>
+    </Screen>
+  );
+}

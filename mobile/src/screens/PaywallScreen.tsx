@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '~/atoms/AppText';
+import { Button } from '~/atoms/Button';
+import { IconButton } from '~/atoms/IconButton';
+import { Checklist } from '~/components/Checklist';
+import { Notice } from '~/components/Notice';
+import { Screen } from '~/components/Screen';
+import { WordmarkHeader } from '~/components/WordmarkHeader';
+import { SwingSequence } from '~/components/figure/SwingSequence';
+import { PlanCard } from '~/components/membership/PlanCard';
+import { usePaywall } from '~/hooks/usePaywall';
+import type { ScreenProps } from '~/navigation/types';
+import { spacing } from '~/theme/layout';
+import { LEGAL_DOCUMENTS } from '~/utils/legalDocuments';
+import { describeRenewal, STORE_OUTCOME_MESSAGES } from '~/utils/membershipText';
+
+const BENEFITS = [
+  'Analyze as many shots as you like',
+  'One thing to fix first, and a drill for it',
+  'Your video never leaves your phone',
+];
+
+const LINKED_DOCUMENT_IDS = ['terms', 'privacy'] as const;
+
+export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
+  const { offer, outcome, purchase, restore } = usePaywall();
+  const hasTrial = offer.status === 'ready' && offer.value.trialDayCount !== null;
+
+  const footer = (
+    <>
+      <PlanCard offer={offer} />
+      {outcome && (
+        <Notice
+          icon={outcome === 'pending' ? 'clock-outline' : 'alert-circle-outline'}
+          color="warning"
+          message={STORE_OUTCOME_MESSAGES[outcome]}
+        />
+      )}
+      <View>
+        {offer.status === 'failed' ? (
+          <Button label="Try again" icon="refresh" onPress={offer.retry} />
+        ) : (
+          <Button
+            label={hasTrial ? 'Start free trial' : 'Subscribe'}
+            isDisabled={offer.status === 'loading' || restore.isRunning}
+            isBusy={purchase.isRunning}
+            onPress={purchase.run}
+          />
+        )}
+        <Button
+          label="Restore purchases"
+          variant="text"
+          isDisabled={purchase.isRunning}
+          isBusy={restore.isRunning}
+          onPress={restore.run}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <WordmarkHeader>
+          <IconButton icon="close" label="Close" onPress={navigation.goBack} />
+        </WordmarkHeader>
+      }
+      footer={footer}>
+      <View style={styles.pitch}>
+        <SwingSequence height={124} />
+        <AppText role="heading" variant="displayLarge" color="accent" isGlowing isCentered>
+          See your own swing
+        </AppText>
+        <Checklist items={BENEFITS} />
+      </View>
+      <View>
+        {offer.status === 'ready' && (
+          <AppText variant="caption" color="textMuted" isCentered>
+            {describeRenewal(offer.value)}
+          </AppText>
+        )}
+        <View style={styles.links}>
+          {LINKED_DOCUMENT_IDS.map((documentId) => (
+            <Button
+              key={documentId}
+              label={LEGAL_DOCUMENTS[documentId].title}
+              variant="text"
+              onPress={() => navigation.navigate('LegalDocument', { documentId })}
+            />
+          ))}
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pitch: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginBottom: -spacing.xl },
+});
