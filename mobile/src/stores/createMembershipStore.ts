@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { MembershipState } from './types';
+import type { MembershipState, NetworkState } from './types';
 
 import type { AppServices } from '~/services/AppServices';
 import {
@@ -9,7 +9,8 @@ import {
 } from '~/services/entitlement/MembershipService';
 
 export function createMembershipStore(
-  services: MembershipServices & Pick<AppServices, 'appLifecycle'>
+  services: MembershipServices & Pick<AppServices, 'appLifecycle'>,
+  networkStore: StoreApi<NetworkState>
 ): StoreApi<MembershipState> {
   const membership = new MembershipService(services);
 
@@ -40,6 +41,6 @@ export function createMembershipStore(
   }));
   services.billing.subscribeToUpdates(refreshEntitlement);
   services.appLifecycle.subscribe(refreshIfTrue);
-  services.networkMonitor.subscribe(refreshIfTrue);
+  networkStore.subscribe((state, previous) => refreshIfTrue(state.isOnline && !previous.isOnline));
   return store;
 }

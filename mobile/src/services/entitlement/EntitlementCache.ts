@@ -27,7 +27,9 @@ export class EntitlementCache {
    * was set back. expiresAt is ignored, because a renewal cannot be seen offline.
    */
   async getTrustedEntitlement(): Promise<Entitlement | null> {
-    this.entry ??= await this.readEntry();
+    const storedEntry = this.entry ?? (await this.readEntry());
+    // An entry that was saved during the read is newer than the stored one.
+    this.entry ??= storedEntry;
     if (this.entry === null) {
       return null;
     }

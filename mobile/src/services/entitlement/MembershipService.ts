@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
 
 import { EntitlementCache } from './EntitlementCache';
@@ -21,9 +20,9 @@ export type MembershipServices = Pick<AppServices, 'billing' | 'networkMonitor' 
  * answer from a cache of their own, which would extend the 7 days without limit.
  */
 export class MembershipService {
-  /** Orders the cache's updates, so that an older answer never replaces a newer one. */
-  private readonly limit = pLimit(1);
   private readonly cache: EntitlementCache;
+  private queryCount = 0;
+  private savedQueryNumber = 0;
 
   constructor(private readonly services: MembershipServices) {
     this.cache = new EntitlementCache(services.secureStorage);
@@ -34,16 +33,15 @@ export class MembershipService {
   }
 
   /** Updates the cache, and resolves with false when the store could not be reached. */
-  refreshEntitlement(): Promise<boolean> {
-    return this.limit(async () => {
-      const entitlement = await this.queryStore('getEntitlement', () =>
-        pTimeout(this.services.billing.getEntitlement(), ENTITLEMENT_TIMEOUT_MS)
-      );
-      if (entitlement !== null) {
-        await this.cache.saveEntitlement(entitlement);
-      }
-      return entitlement !== null;
-    });
+  async refreshEntitlement(): Promise<boolean> {
+    const queryNumber = this.getNextQueryNumber();
+    const entitlement = await this.queryStore('getEntitlement', () =>
+      pTimeout(this.services.billing.getEntitlement(), ENTITLEMENT_TIMEOUT_MS)
+    );
+    if (entitlement !== null) {
+      await this.saveAnswer(entitlement, queryNumber);
+    }
+    return entitlement !== null;
   }
 
   async loadOffer(): Promise<Offer> {
@@ -57,7 +55,7 @@ export class MembershipService {
   async purchase(): Promise<PurchaseOutcome | 'unreachable'> {
     const outcome = await this.queryStore('purchase', () => this.services.billing.purchase());
     if (outcome === 'purchased' && !(await this.refreshEntitlement())) {
-      await this.limit(() => this.cache.saveEntitlement(PURCHASED_ENTITLEMENT));
+      await this.saveAnswer(PURCHASED_ENTITLEMENT, this.getNextQueryNumber());
     }
     return outcome ?? 'unreachable';
   }
@@ -67,8 +65,21 @@ export class MembershipService {
     if (entitlement === null) {
       return 'unreachable';
     }
-    await this.limit(() => this.cache.saveEntitlement(entitlement));
+    await this.saveAnswer(entitlement, this.getNextQueryNumber());
     return entitlement.active ? 'restored' : 'nothing_to_restore';
+  }
+
+  private getNextQueryNumber(): number {
+    this.queryCount += 1;
+    return this.queryCount;
+  }
+
+  /** Queries overlap, and a slow answer from before a purchase must not replace one from after. */
+  private async saveAnswer(entitlement: Entitlement, queryNumber: number): Promise<void> {
+    if (queryNumber > this.savedQueryNumber) {
+      this.savedQueryNumber = queryNumber;
+      await this.cache.saveEntitlement(entitlement);
+    }
   }
 
   /** Resolves with null when the phone is offline or the query rejects. */

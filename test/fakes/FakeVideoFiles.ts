@@ -1,0 +1,103 @@
+import { VideoImportError } from '~/services/video/VideoImportError';
+import type {
+  SourceVideo,
+  Still,
+  VideoInspector,
+  VideoMetadata,
+  VideoStorage,
+} from '~/services/video/types';
+
+const CACHE_DIRECTORY = 'file:///cache/';
+const DEFAULT_METADATA: VideoMetadata = { width: 720, height: 1280, durationMs: 3_000 };
+
+/** A video's metadata, or the error that decoding it gives. */
+type VideoContent = VideoMetadata | VideoImportError;
+
+/** The phone's cache and documents directories, in memory. */
+export class FakeVideoFiles implements VideoStorage, VideoInspector {
+  /** The directory that the stored paths are relative to. iOS changes it with each update. */
+  documentsDirectory = 'file:///container-1/Documents/';
+  isDiskFull = false;
+  /** By URI. An image has the content null. */
+  readonly temporaryFiles = new Map<string, VideoContent | null>();
+  /** By path, which is "<analysisId>/<name>". */
+  readonly storedFiles = new Map<string, VideoContent | null>();
+  private temporaryFileCount = 0;
+
+  /** Adds a file to the cache, as the camera or the picker does. */
+  addSourceVideo(content: Partial<VideoMetadata> | VideoImportError = {}): SourceVideo {
+    const video = content instanceof Error ? content : { ...DEFAULT_METADATA, ...content };
+    return { uri: this.addTemporaryFile('mp4', video) };
+  }
+
+  async storeVideo(analysisId: string, sourceUri: string): Promise<string> {
+    const path = this.copyFile(sourceUri, `${analysisId}/video.mp4`);
+    this.temporaryFiles.delete(sourceUri);
+    return path;
+  }
+
+  async storeThumbnail(analysisId: string, sourceUri: string): Promise<string> {
+    return this.copyFile(sourceUri, `${analysisId}/thumbnail.jpg`);
+  }
+
+  async resolveUri(path: string): Promise<string | null> {
+    return this.storedFiles.has(path) ? this.documentsDirectory + path : null;
+  }
+
+  async listAnalysisIds(): Promise<string[]> {
+    return [...new Set([...this.storedFiles.keys()].map((path) => path.split('/')[0]))];
+  }
+
+  async deleteAnalysisFiles(analysisId: string): Promise<void> {
+    this.storedFiles.delete(`${analysisId}/video.mp4`);
+    this.storedFiles.delete(`${analysisId}/thumbnail.jpg`);
+  }
+
+  async deleteTemporaryFile(uri: string): Promise<void> {
+    this.temporaryFiles.delete(uri);
+  }
+
+  async purgeTemporaryFiles(): Promise<void> {
+    this.temporaryFiles.clear();
+  }
+
+  async inspectVideo(videoUri: string): Promise<VideoMetadata> {
+    const content = this.storedFiles.get(videoUri.replace(this.documentsDirectory, ''));
+    if (!content || content instanceof Error) {
+      throw content ?? new VideoImportError('corrupt', `No video exists at ${videoUri}.`);
+    }
+    return content;
+  }
+
+  async createThumbnail(): Promise<Still> {
+    return this.createStill();
+  }
+
+  async createStills(_videoUri: string, timesMs: number[]): Promise<Still[]> {
+    return timesMs.map(() => this.createStill());
+  }
+
+  private createStill(): Still {
+    const uri = this.addTemporaryFile('jpg', null);
+    return { uri, release: () => this.temporaryFiles.delete(uri) };
+  }
+
+  private addTemporaryFile(extension: string, content: VideoContent | null): string {
+    this.temporaryFileCount += 1;
+    const uri = `${CACHE_DIRECTORY}${this.temporaryFileCount}.${extension}`;
+    this.temporaryFiles.set(uri, content);
+    return uri;
+  }
+
+  private copyFile(sourceUri: string, path: string): string {
+    const content = this.temporaryFiles.get(sourceUri);
+    if (content === undefined) {
+      throw new Error(`No file exists at sourceUri ${sourceUri}.`);
+    }
+    if (this.isDiskFull) {
+      throw new VideoImportError('storage_full', `No space is left for ${path}.`);
+    }
+    this.storedFiles.set(path, content);
+    return path;
+  }
+}
