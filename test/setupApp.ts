@@ -16,4 +16,7 @@ jest.mock('@shopify/react-native-skia', () => ({
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
-jest.mock('expo-video', () => ({ VideoView: 'VideoView' }));
+jest.mock('expo-video', () => ({
+  VideoView: 'VideoView',
+  useVideoPlayer: require('./fakes/FakeVideoPlayer').useFakeVideoPlayer,
+}));

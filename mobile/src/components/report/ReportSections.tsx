@@ -1,0 +1,79 @@
+import { METRIC_LABELS } from '@sideon/core/catalog/labels';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FixStep } from './FixStep';
+import { type IssueActions, IssueList } from './IssueList';
+import { ReportSection } from './ReportSection';
+
+import { AppText } from '~/atoms/AppText';
+import { Card } from '~/atoms/Card';
+import type { AnalysisReview } from '~/hooks/useAnalysisReview';
+import { spacing } from '~/theme/layout';
+import { getFindings } from '~/utils/findings';
+
+interface ReportSectionsProps extends IssueActions {
+  review: AnalysisReview;
+}
+
+export function ReportSections({ review, ...issueActions }: ReportSectionsProps): ReactElement {
+  const { result } = review;
+  const { working, issues, fixSteps, drill, hidden } = useMemo(() => getFindings(result), [result]);
+
+  return (
+    <>
+      <ReportSection label="Working" icon="check-circle-outline" color="success">
+        <Card style={styles.list}>
+          {working.map((text) => (
+            <AppText key={text}>{text}</AppText>
+          ))}
+        </Card>
+      </ReportSection>
+
+      <ReportSection label="Issues" icon="alert-circle-outline" color="warning">
+        {issues.length === 0 && (
+          <Card>
+            <AppText variant="bodyStrong">No issues found</AppText>
+            <AppText color="textMuted">Nothing that the camera saw was clearly off.</AppText>
+          </Card>
+        )}
+        <IssueList issues={issues} review={review} {...issueActions} />
+      </ReportSection>
+
+      <ReportSection label="Fix steps" icon="format-list-numbered">
+        {fixSteps.map((text, index) => (
+          <FixStep
+            key={text}
+            stepNumber={index + 1}
+            text={text}
+            isPrimary={index === 0 && issues.length > 0}
+          />
+        ))}
+      </ReportSection>
+
+      <ReportSection label="Drill" icon="tennis-ball" color="success">
+        <Card>
+          <AppText>{drill}</AppText>
+        </Card>
+      </ReportSection>
+
+      <ReportSection label="Camera hid" icon="eye-off-outline" color="textMuted">
+        <Card variant="dashed" style={styles.list}>
+          {hidden.length === 0 && (
+            <AppText color="textMuted">Nothing. The camera saw everything we read.</AppText>
+          )}
+          {hidden.map(({ metric, reason }) => (
+            <View key={metric} accessible>
+              <AppText variant="bodyStrong">{METRIC_LABELS[metric]}</AppText>
+              <AppText color="textMuted">{reason}</AppText>
+            </View>
+          ))}
+        </Card>
+      </ReportSection>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+});

@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+
+import { logError } from '~/utils/logError';
+
+type LoadState<Value> = { status: 'loading' | 'failed' } | { status: 'ready'; value: Value };
+
+export type AsyncValue<Value> = LoadState<Value> & { retry: () => void };
+
+/** Calls load whenever its identity changes, and keeps the previous value until it settles. */
+export function useAsyncValue<Value>(load: () => Promise<Value>): AsyncValue<Value> {
+  const [state, setState] = useState<LoadState<Value>>({ status: 'loading' });
+  const [retryCount, setRetryCount] = useState(0);
+
+  useEffect(() => {
+    let isCurrent = true;
+    load().then(
+      (value) => isCurrent && setState({ status: 'ready', value }),
+      (error: unknown) => {
+        logError('Loading a stored value failed.', error);
+        return isCurrent && setState({ status: 'failed' });
+      }
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [load, retryCount]);
+
+  function retry(): void {
+    setState({ status: 'loading' });
+    setRetryCount(retryCount + 1);
+  }
+
+  return { ...state, retry };
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { StackNavigationProp } from '@react-navigation/stack';
+
+import { useOpenOverHome } from './useOpenOverHome';
+import { useStartAnalysis } from './useStartAnalysis';
+import { useAnalysisStore } from './useStores';
+
+import type { RouteParameters } from '~/navigation/types';
+import type { Analysis, AnalysisInputs } from '~/services/analysis/types';
+import type { FailureAction } from '~/utils/failureContents';
+
+interface FailureActions {
+  handlers: Record<FailureAction, () => void>;
+  restartWith: (changes: Partial<AnalysisInputs>) => void;
+  isRestarting: boolean;
+  /** True when the run that failed was a re-run of an analysis that has a report. */
+  hasEarlierReport: boolean;
+}
+
+export function useFailureActions(analysis: Analysis): FailureActions {
+  const navigation = useNavigation<StackNavigationProp<RouteParameters>>();
+  const { id, shotTypeId, angle, hittingHand, isTwoHanded } = analysis;
+  const start = useStartAnalysis(id);
+  const openOverHome = useOpenOverHome(id);
+  const hasEarlierReport = useAnalysisStore((state) =>
+    state.reportSummaries.some(({ analysisId }) => analysisId === id)
+  );
+  const setup = { shotTypeId, angle, hittingHand, isTwoHanded };
+
+  return {
+    handlers: {
+      retry: () => start.run({}),
+      trim: () => navigation.navigate('Trim', { analysisId: id }),
+      film: () => navigation.navigate('ShotPicker', { setup }),
+      findings: () => openOverHome('AnalysisDetail'),
+    },
+    restartWith: start.run,
+    isRestarting: start.isRunning,
+    hasEarlierReport,
+  };
+}

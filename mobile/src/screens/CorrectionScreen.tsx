@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '~/components/Screen';
+import { ScreenHeader } from '~/components/ScreenHeader';
+import { WithAnalysis } from '~/components/WithAnalysis';
+import { useAnalysisReview } from '~/hooks/useAnalysisReview';
+import type { ScreenProps } from '~/navigation/types';
+import type { Analysis } from '~/services/analysis/types';
+import { CorrectionView } from '~/views/CorrectionView';
+import { FailureView } from '~/views/FailureView';
+import { ReviewFallbackView } from '~/views/ReviewFallbackView';
+
+function CorrectionContent({ analysis }: { analysis: Analysis }): ReactElement {
+  const load = useAnalysisReview(analysis);
+  const review = load.status === 'ready' ? load.value : null;
+
+  if (review === null) {
+    return <ReviewFallbackView load={load} />;
+  }
+  if (review.videoUri === null) {
+    return <FailureView analysis={analysis} errorCode="video_missing" />;
+  }
+  return <CorrectionView key={review.result.id} review={review} videoUri={review.videoUri} />;
+}
+
+export function CorrectionScreen({ route, navigation }: ScreenProps<'Correction'>): ReactElement {
+  return (
+    <WithAnalysis analysisId={route.params.analysisId}>
+      {(analysis) => (
+        <Screen
+          layout="fill"
+          header={<ScreenHeader title="Correct it" onBack={navigation.goBack} />}>
+          <CorrectionContent analysis={analysis} />
+        </Screen>
+      )}
+    </WithAnalysis>
+  );
+}

@@ -1,0 +1,42 @@
+import type { SetupMismatch, StrokeRequest, StrokeSetup } from '@sideon/core/stroke/types';
+
+import { ANGLE_PHRASES } from './angleText';
+
+import type { AnalysisInputs } from '~/services/analysis/types';
+
+/** The inputs that repeat a stored run, whatever a later failed run has changed. */
+export function getRequestInputs(request: StrokeRequest): AnalysisInputs {
+  const { setup, window, playerPoint, contactSelection } = request;
+  return {
+    ...setup,
+    trimStartMs: window.startMs,
+    trimEndMs: window.endMs,
+    playerPoint,
+    contactSelection,
+  };
+}
+
+export interface MismatchPrompt {
+  title: string;
+  message: string;
+  actionLabel: string;
+  changes: Partial<StrokeSetup>;
+}
+
+export function getMismatchPrompt({ field, suggestedValue }: SetupMismatch): MismatchPrompt {
+  if (field === 'hittingHand') {
+    return {
+      title: `Is the paddle in your ${suggestedValue} hand?`,
+      message: `Your ${suggestedValue} arm makes the swing in this clip, but you chose the other hand.`,
+      actionLabel: `Use ${suggestedValue} hand`,
+      changes: { hittingHand: suggestedValue },
+    };
+  }
+  const phrase = ANGLE_PHRASES[suggestedValue];
+  return {
+    title: `Was this filmed ${phrase}?`,
+    message: `The clip looks filmed ${phrase}, but you chose another camera angle.`,
+    actionLabel: `Use ${suggestedValue} angle`,
+    changes: { angle: suggestedValue },
+  };
+}

@@ -1,0 +1,100 @@
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ReviewFallbackView } from './ReviewFallbackView';
+
+import { ChoiceChips } from '~/components/ChoiceChips';
+import { WithAnalysis } from '~/components/WithAnalysis';
+import { ChangeList } from '~/components/comparison/ChangeList';
+import { ComparisonPlayer } from '~/components/comparison/ComparisonPlayer';
+import { Callout } from '~/components/report/Callout';
+import { type AnalysisReview, useAnalysisReview } from '~/hooks/useAnalysisReview';
+import type { Analysis, ReportSummary } from '~/services/analysis/types';
+import { spacing } from '~/theme/layout';
+import { formatDayAndTime } from '~/utils/formatDate';
+
+/** The chips are not virtualized, so a long history offers only its newest reports. */
+const MAX_CHOICE_COUNT = 30;
+
+interface ReviewPairProps {
+  review: AnalysisReview;
+  otherAnalysis: Analysis;
+}
+
+function ReviewPair({ review, otherAnalysis }: ReviewPairProps): ReactElement {
+  const load = useAnalysisReview(otherAnalysis, true);
+  const other = load.status === 'ready' ? load.value : null;
+  if (other === null) {
+    return <ReviewFallbackView load={load} />;
+  }
+  const isOtherEarlier = otherAnalysis.createdAt <= review.analysis.createdAt;
+  const [earlier, later] = isOtherEarlier ? [other, review] : [review, other];
+
+  return (
+    <ScrollView>
+      {earlier.videoUri !== null && later.videoUri !== null ? (
+        <ComparisonPlayer
+          key={`${earlier.result.id} ${later.result.id}`}
+          earlier={earlier}
+          earlierUri={earlier.videoUri}
+          later={later}
+          laterUri={later.videoUri}
+        />
+      ) : (
+        <View style={styles.missingVideo}>
+          <Callout
+            icon="video-off-outline"
+            color="warning"
+            title="A video is no longer on this phone"
+            message="You can still read what changed."
+          />
+        </View>
+      )}
+      <View style={styles.changes}>
+        <ChangeList earlier={earlier.result} later={later.result} />
+      </View>
+    </ScrollView>
+  );
+}
+
+interface ComparisonViewProps {
+  review: AnalysisReview;
+  /** The reports to choose from, newest first. */
+  summaries: ReportSummary[];
+  defaultSummary: ReportSummary;
+}
+
+export function ComparisonView({
+  review,
+  summaries,
+  defaultSummary,
+}: ComparisonViewProps): ReactElement {
+  const [chosenId, setChosenId] = useState(defaultSummary.analysisId);
+  const { analysisId } = summaries.find((summary) => summary.analysisId === chosenId) ?? defaultSummary;
+  const others = summaries.filter((summary) => summary !== defaultSummary);
+  const choices = [defaultSummary, ...others].slice(0, MAX_CHOICE_COUNT);
+
+  return (
+    <>
+      {choices.length > 1 && (
+          <ChoiceChips
+            label="Compare with"
+            options={choices.map((summary) => ({
+              value: summary.analysisId,
+              label: formatDayAndTime(summary.createdAt),
+            }))}
+            value={analysisId}
+            onChange={setChosenId}
+          />
+      )}
+      <WithAnalysis key={analysisId} analysisId={analysisId}>
+        {(otherAnalysis) => <ReviewPair review={review} otherAnalysis={otherAnalysis} />}
+      </WithAnalysis>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  missingVideo: { paddingHorizontal: spacing.edge },
+  changes: { padding: spacing.edge },
+});

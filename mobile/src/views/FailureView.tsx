@@ -1,0 +1,56 @@
+import type { AnalysisErrorCode } from '@sideon/core/stroke/AnalysisError';
+import type { ReactElement } from 'react';
+
+import { Button } from '~/atoms/Button';
+import { MessageState } from '~/components/MessageState';
+import { ScrollContent } from '~/components/ScrollContent';
+import { useFailureActions } from '~/hooks/useFailureActions';
+import type { Analysis } from '~/services/analysis/types';
+import { getMismatchPrompt } from '~/utils/analysisInputs';
+import { FAILURE_CONTENTS, type FailureAction } from '~/utils/failureContents';
+
+const ACTION_LABELS: Record<FailureAction, string> = {
+  retry: 'Try again',
+  trim: 'Trim again',
+  film: 'Film it again',
+  findings: 'See the findings',
+};
+
+interface FailureViewProps {
+  analysis: Analysis;
+  errorCode: AnalysisErrorCode;
+}
+
+export function FailureView({ analysis, errorCode }: FailureViewProps): ReactElement {
+  const { handlers, restartWith, isRestarting, hasEarlierReport } = useFailureActions(analysis);
+  const content = FAILURE_CONTENTS[errorCode];
+  const setupMismatch = errorCode === 'setup_mismatch' && analysis.errorDetails?.setupMismatch;
+  const mismatch = setupMismatch ? getMismatchPrompt(setupMismatch) : null;
+  const { title, message } = mismatch ?? content;
+
+  return (
+    <ScrollContent>
+      <MessageState icon={content.icon} color="warning" title={title} message={message}>
+        {mismatch && (
+          <Button
+            label={mismatch.actionLabel}
+            isBusy={isRestarting}
+            onPress={() => restartWith(mismatch.changes)}
+          />
+        )}
+        {content.actions.map((action, index) => (
+          <Button
+            key={action}
+            label={ACTION_LABELS[action]}
+            variant={index === 0 && !mismatch ? 'filled' : 'outlined'}
+            isBusy={action === 'retry' && isRestarting}
+            onPress={handlers[action]}
+          />
+        ))}
+        {hasEarlierReport && !content.actions.includes('findings') && (
+          <Button label="See the earlier report" variant="text" onPress={handlers.findings} />
+        )}
+      </MessageState>
+    </ScrollContent>
+  );
+}

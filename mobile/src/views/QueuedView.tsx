@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '~/atoms/Button';
+import { MessageState } from '~/components/MessageState';
+import { ScrollContent } from '~/components/ScrollContent';
+
+interface QueuedViewProps {
+  onOpenFindings: () => void;
+  onLeave: () => void;
+}
+
+export function QueuedView({ onOpenFindings, onLeave }: QueuedViewProps): ReactElement {
+  return (
+    <ScrollContent>
+      <MessageState
+        icon="cloud-off-outline"
+        color="warning"
+        title="Waiting for a connection"
+        message="Your report is queued and will be written as soon as you have a signal. Your phone has already read the shot.">
+        <Button label="See the findings" onPress={onOpenFindings} />
+        <Button label="Back to my shots" variant="outlined" onPress={onLeave} />
+      </MessageState>
+    </ScrollContent>
+  );
+}

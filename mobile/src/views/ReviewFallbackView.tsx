@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Button } from '~/atoms/Button';
+import { LoadingState } from '~/components/LoadingState';
+import { MessageState } from '~/components/MessageState';
+import { ScrollContent } from '~/components/ScrollContent';
+import type { AsyncValue } from '~/hooks/useAsyncValue';
+
+/** Shown in place of a result that is loading, could not be loaded or does not exist. */
+export function ReviewFallbackView({ load }: { load: AsyncValue<unknown> }): ReactElement {
+  const navigation = useNavigation();
+
+  if (load.status === 'loading') {
+    return <LoadingState label="Opening your shot" />;
+  }
+  return (
+    <ScrollContent>
+      {load.status === 'failed' ? (
+        <MessageState
+          icon="alert-circle-outline"
+          color="danger"
+          title="We couldn't open this shot"
+          message="Nothing is lost. Please try again.">
+          <Button label="Try again" onPress={load.retry} />
+        </MessageState>
+      ) : (
+        <MessageState
+          icon="file-hidden"
+          title="No report yet"
+          message="This shot hasn't been analyzed. Open it from your shots to finish.">
+          <Button label="Go back" onPress={navigation.goBack} />
+        </MessageState>
+      )}
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,67 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '~/atoms/AppText';
+import { Button } from '~/atoms/Button';
+import { ScrollContent } from '~/components/ScrollContent';
+import { ExtractionPreview } from '~/components/processing/ExtractionPreview';
+import { RunSteps } from '~/components/processing/RunSteps';
+import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useAnalysisStore } from '~/hooks/useStores';
+import type { Analysis } from '~/services/analysis/types';
+import { colors } from '~/theme/colors';
+import { radii, spacing } from '~/theme/layout';
+
+const MIN_PREVIEW_HEIGHT = 140;
+
+interface RunProgressViewProps {
+  analysis: Analysis;
+  videoUri: string | null;
+}
+
+export function RunProgressView({ analysis, videoUri }: RunProgressViewProps): ReactElement {
+  // Auto-lock would suspend the app, and extraction with it.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const cancelAnalysis = useAnalysisStore((state) => state.cancelAnalysis);
+  const cancellation = useAsyncAction(
+    () => cancelAnalysis(analysis.id),
+    "We couldn't cancel. Please try again."
+  );
+
+  return (
+    <>
+      <ScrollContent>
+        <View style={styles.preview}>
+          {videoUri !== null && <ExtractionPreview analysis={analysis} videoUri={videoUri} />}
+        </View>
+        <RunSteps analysis={analysis} />
+      </ScrollContent>
+      <View style={styles.footer}>
+        <AppText variant="caption" color="textMuted" isCentered>
+          You can go back. The analysis carries on.
+        </AppText>
+        <Button
+          label="Cancel"
+          variant="outlined"
+          isBusy={cancellation.isRunning}
+          onPress={cancellation.run}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    flexGrow: 1,
+    minHeight: MIN_PREVIEW_HEIGHT,
+    marginBottom: spacing.lg,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    backgroundColor: colors.surface,
+  },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.edge, paddingBottom: spacing.md },
+});

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '~/atoms/AppText';
+import { Button } from '~/atoms/Button';
+import { Chip } from '~/atoms/Chip';
+import { Touchable } from '~/atoms/Touchable';
+import { VideoStage } from '~/components/player/VideoStage';
+import { OverviewBar } from '~/components/trim/OverviewBar';
+import { TrimHandles } from '~/components/trim/TrimHandles';
+import { WindowLength } from '~/components/trim/WindowLength';
+import { useStartAnalysis } from '~/hooks/useStartAnalysis';
+import { useTrim } from '~/hooks/useTrim';
+import type { Analysis } from '~/services/analysis/types';
+import { spacing } from '~/theme/layout';
+
+const MIN_STAGE_HEIGHT = 160;
+
+interface TrimViewProps {
+  analysis: Analysis;
+  videoUri: string;
+}
+
+export function TrimView({ analysis, videoUri }: TrimViewProps): ReactElement {
+  const trim = useTrim(analysis, videoUri);
+  const start = useStartAnalysis(analysis.id);
+  const { committedWindow, playback } = trim;
+
+  function analyze(): void {
+    start.run({ trimStartMs: committedWindow.startMs, trimEndMs: committedWindow.endMs });
+  }
+
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+        <View style={styles.preview}>
+          <VideoStage analysis={analysis} playback={playback} style={StyleSheet.absoluteFill} />
+          <Touchable
+            aria-label={playback.isPlaying ? 'Pause' : 'Play'}
+            onPress={trim.togglePreview}
+            style={styles.playButton}>
+            <Chip
+              label={playback.isPlaying ? 'Pause' : 'Play'}
+              icon={playback.isPlaying ? 'pause' : 'play'}
+              color="text"
+              isOverVideo
+            />
+          </Touchable>
+        </View>
+        <View style={styles.heading}>
+          <AppText variant="bodyStrong" style={styles.instruction}>
+            Drag to frame one shot
+          </AppText>
+          <WindowLength initialWindow={committedWindow} liveWindow={trim.liveWindow} />
+        </View>
+        <TrimHandles trim={trim} videoUri={videoUri} />
+        <OverviewBar trim={trim} />
+      </ScrollView>
+      <View style={styles.footer}>
+        <Button label="Analyze" isBusy={start.isRunning} onPress={analyze} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  preview: { flexGrow: 1, minHeight: MIN_STAGE_HEIGHT },
+  playButton: {
+    position: 'absolute',
+    left: spacing.md,
+    bottom: spacing.xs,
+    justifyContent: 'center',
+  },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.edge,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  instruction: { flex: 1 },
+  footer: { paddingHorizontal: spacing.edge, paddingTop: spacing.lg, paddingBottom: spacing.md },
+});
