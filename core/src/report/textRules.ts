@@ -30,7 +30,7 @@ const METRIC_PATTERNS: Record<Metric, RegExp> = {
   extension:
     /\b(exten(d|s)\w*|elbows?|backswings?|take-?back|(straight|bent) arm|arm (\w+ )?(straight\w*|bent))\b/i,
   balance:
-    /\b(\w*balanc\w+|lean(s|ed|ing)?|tilt\w*|toppl\w+|wobbl\w+|upright|head (\w+ )?(still|steady|level|rose|up|down))\b/i,
+    /\b((im|un)?balanc\w+|lean(s|ed|ing)?|tilt\w*|toppl\w+|wobbl\w+|upright|head (\w+ )?(still|steady|level|rose|up|down))\b/i,
   follow_through: /\b(follow\w*[ -]?through|finish\w*)\b/i,
 };
 

@@ -1,20 +1,18 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
 
 import type { RunningServer } from './listen';
 
 export const SERVER_DIRECTORY = path.resolve(__dirname, '../../../server');
 
-/** Node arguments of each entry point. tsx cannot run the source: it emits no decorator metadata. */
-const ENTRY_ARGUMENTS = {
-  source: ['--require', 'ts-node/register/transpile-only', 'src/main.ts'],
-  build: ['dist/main.js'],
-};
+/** Node arguments that run the backend's source. tsx cannot: it emits no decorator metadata. */
+export const SOURCE_ARGUMENTS = ['--require', 'ts-node/register/transpile-only', 'src/main.ts'];
 
 export interface BackendProcess extends RunningServer {
-  pid: number;
+  child: ChildProcess;
 }
 
 /**
@@ -22,26 +20,27 @@ export interface BackendProcess extends RunningServer {
  * on, so the caller's stdout stays free for JSON.
  */
 export async function spawnBackend(
-  entry: keyof typeof ENTRY_ARGUMENTS,
+  nodeArguments: string[],
   environment: NodeJS.ProcessEnv
 ): Promise<BackendProcess> {
-  const child = spawn(process.execPath, ENTRY_ARGUMENTS[entry], {
+  const child = spawn(process.execPath, nodeArguments, {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, ...environment },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
   });
+  const stdout = child.stdout as Readable;
   const exitPromise = once(child, 'exit');
   const terminateChild = (): boolean => child.kill();
   process.once('exit', terminateChild);
   child.once('exit', () => process.off('exit', terminateChild));
 
-  for await (const line of createInterface({ input: child.stdout })) {
+  for await (const line of createInterface({ input: stdout })) {
     const url = /Listening on (http:\/\/[\w.:[\]]+)/.exec(line)?.[1];
-    if (url && child.pid) {
-      child.stdout.on('data', (chunk: Buffer) => process.stderr.write(chunk)).resume();
+    if (url) {
+      stdout.on('data', (chunk: Buffer) => process.stderr.write(chunk)).resume();
       return {
         url,
-        pid: child.pid,
+        child,
         async close() {
           terminateChild();
           await exitPromise;

@@ -1,5 +1,5 @@
 import { LOOPBACK_HOST, type ListenOptions, type RunningServer } from './listen';
-import { spawnBackend } from './spawnBackend';
+import { SOURCE_ARGUMENTS, spawnBackend } from './spawnBackend';
 import { STAND_IN_MODEL_NAME, startLanguageModelStandIn } from './startLanguageModelStandIn';
 
 export interface BackendOptions extends ListenOptions {
@@ -17,12 +17,12 @@ export async function startBackend({
 }: BackendOptions = {}): Promise<RunningServer> {
   const environment = { HOST: host, PORT: String(port), CORS_ORIGINS: corsOrigins.join(',') };
   if (process.env.LANGUAGE_MODEL_URL) {
-    return spawnBackend('source', environment);
+    return spawnBackend(SOURCE_ARGUMENTS, environment);
   }
 
   const model = await startLanguageModelStandIn();
   try {
-    const backend = await spawnBackend('source', {
+    const backend = await spawnBackend(SOURCE_ARGUMENTS, {
       ...environment,
       LANGUAGE_MODEL_URL: model.url,
       LANGUAGE_MODEL_NAME: STAND_IN_MODEL_NAME,

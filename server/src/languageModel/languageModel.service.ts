@@ -88,7 +88,10 @@ export class LanguageModelService {
       }
       return content;
     } catch (error) {
-      throw this.createUnavailableException(describeFailure(error, signal));
+      if (signal.aborted) {
+        throw new ServiceUnavailableException('The request was canceled');
+      }
+      throw this.createUnavailableException(describeFailure(error));
     } finally {
       clearTimeout(timer);
     }
@@ -102,10 +105,7 @@ export class LanguageModelService {
 }
 
 /** Never serializes an axios error, which holds the API key. */
-function describeFailure(error: unknown, callerSignal: AbortSignal): string {
-  if (callerSignal.aborted) {
-    return 'the client disconnected';
-  }
+function describeFailure(error: unknown): string {
   if (isAxiosError(error)) {
     return error.code === 'ERR_CANCELED' ? 'timeout' : `${error.code}: ${error.message}`;
   }

@@ -99,5 +99,7 @@ const KEY_TERMS_BY_WORD: ReadonlyMap<string, string> = new Map(
 
 /** Returns, in order, the terms of lower-case `words` that decide what a coaching text means. */
 export function listKeyTerms(words: string[]): string[] {
-  return words.flatMap((word) => KEY_TERMS_BY_WORD.get(word) ?? (/^\d/.test(word) ? word : []));
+  return words
+    .filter((word) => KEY_TERMS_BY_WORD.has(word) || /^\d/.test(word))
+    .map((word) => KEY_TERMS_BY_WORD.get(word) ?? word);
 }
