@@ -1,32 +1,45 @@
-import { clamp, getCentroid, sum } from './arithmetic';
+import { clamp, getCentroid } from './arithmetic';
 import type { Landmarks } from './decodeLandmarks';
 import { LANDMARK_INPUT } from './inference';
 import type { Point } from './types';
 
-/** Mean red, green and blue of the shirt, then of the shorts, each from 0 to 1. */
-export type Appearance = number[];
+/** Red, green and blue, each from 0 to 1. */
+export type Color = number[];
 
-const CHANNELS = [0, 1, 2];
-/** Sample positions along the torso from shoulder to hip, and along the thigh from hip to knee. */
-const SHIRT_FRACTIONS = [0.25, 0.35, 0.45, 0.55, 0.65, 0.75];
-const SHORTS_FRACTIONS = [0, 0.1, 0.2, 0.3];
-
-function samplePoints(from: Point, to: Point, fractions: number[]): Point[] {
-  return fractions.map((fraction) => ({
-    x: from.x + (to.x - from.x) * fraction,
-    y: from.y + (to.y - from.y) * fraction,
-  }));
+/** Pixels sampled from a person's clothes. Some of them show an arm, a paddle or the court. */
+export interface Appearance {
+  shirt: Color[];
+  shorts: Color[];
 }
 
-function getMeanColor(input: Float32Array, points: Point[]): number[] {
+const CHANNELS = [0, 1, 2];
+/** Sample positions from the shoulders to the hips, and from a hip to its knee. */
+const SHIRT_FRACTIONS = [0.15, 0.3, 0.45, 0.6, 0.75];
+const SHORTS_FRACTIONS = [0.05, 0.3];
+/** Sideways sample offsets, in lengths of the body part. They stay on a body seen side-on. */
+const SIDEWAYS_FRACTIONS = [-0.14, 0, 0.14];
+/** An arm across the body can cover all but about this fraction of a garment's samples. */
+const MIN_UNCOVERED_FRACTION = 0.3;
+/** Shadow changes brightness more than hue, so a difference in brightness counts for less. */
+const BRIGHTNESS_WEIGHT = 0.5;
+
+function readColor(input: Float32Array, { x, y }: Point): Color {
   const { sideLength } = LANDMARK_INPUT;
-  const offsets = points.map(({ x, y }) => {
-    const column = clamp(Math.floor(x * sideLength), 0, sideLength - 1);
-    const row = clamp(Math.floor(y * sideLength), 0, sideLength - 1);
-    return (row * sideLength + column) * CHANNELS.length;
-  });
-  return CHANNELS.map(
-    (channel) => sum(offsets.map((offset) => input[offset + channel])) / offsets.length
+  const column = clamp(Math.floor(x * sideLength), 0, sideLength - 1);
+  const row = clamp(Math.floor(y * sideLength), 0, sideLength - 1);
+  const offset = (row * sideLength + column) * CHANNELS.length;
+  return CHANNELS.map((channel) => input[offset + channel]);
+}
+
+function sampleBodyPart(input: Float32Array, from: Point, to: Point, fractions: number[]): Color[] {
+  const axis = { x: to.x - from.x, y: to.y - from.y };
+  return fractions.flatMap((along) =>
+    SIDEWAYS_FRACTIONS.map((across) =>
+      readColor(input, {
+        x: from.x + axis.x * along - axis.y * across,
+        y: from.y + axis.y * along + axis.x * across,
+      })
+    )
   );
 }
 
@@ -34,23 +47,41 @@ function getMeanColor(input: Float32Array, points: Point[]): number[] {
 export function measureAppearance(input: Float32Array, { joints }: Landmarks): Appearance {
   const shoulderCenter = getCentroid([joints.left_shoulder, joints.right_shoulder]);
   const hipCenter = getCentroid([joints.left_hip, joints.right_hip]);
-  const shirtPoints = [
-    ...samplePoints(shoulderCenter, hipCenter, SHIRT_FRACTIONS),
-    ...samplePoints(joints.left_shoulder, joints.right_hip, SHIRT_FRACTIONS),
-    ...samplePoints(joints.right_shoulder, joints.left_hip, SHIRT_FRACTIONS),
-  ];
-  const shortsPoints = [
-    ...samplePoints(joints.left_hip, joints.left_knee, SHORTS_FRACTIONS),
-    ...samplePoints(joints.right_hip, joints.right_knee, SHORTS_FRACTIONS),
-  ];
-  return [...getMeanColor(input, shirtPoints), ...getMeanColor(input, shortsPoints)];
+  return {
+    shirt: sampleBodyPart(input, shoulderCenter, hipCenter, SHIRT_FRACTIONS),
+    shorts: [
+      ...sampleBodyPart(input, joints.left_hip, joints.left_knee, SHORTS_FRACTIONS),
+      ...sampleBodyPart(input, joints.right_hip, joints.right_knee, SHORTS_FRACTIONS),
+    ],
+  };
 }
 
-/** Returns the root mean square difference: 0 for the same clothes, 1 for black against white. */
-export function getAppearanceDistance(first: Appearance, second: Appearance): number {
-  return Math.sqrt(sum(first.map((value, index) => (value - second[index]) ** 2)) / first.length);
+function getQuantile(values: number[], fraction: number): number {
+  return [...values].sort((first, second) => first - second)[Math.floor(values.length * fraction)];
 }
 
-export function blendAppearances(from: Appearance, to: Appearance, fraction: number): Appearance {
-  return from.map((value, index) => value + (to[index] - value) * fraction);
+export function getMedianColor(samples: Color[]): Color {
+  return CHANNELS.map((channel) =>
+    getQuantile(
+      samples.map((color) => color[channel]),
+      0.5
+    )
+  );
+}
+
+function getColorDistance(first: Color, second: Color): number {
+  const [red, green, blue] = CHANNELS.map((channel) => first[channel] - second[channel]);
+  const brightness = (red + green + blue) / CHANNELS.length;
+  return Math.hypot(
+    brightness * BRIGHTNESS_WEIGHT,
+    red - brightness,
+    green - brightness,
+    blue - brightness
+  );
+}
+
+/** Returns how far the best-matching samples are from a garment's colour: 0.5 for black and white. */
+export function getGarmentDistance(samples: Color[], garmentColor: Color): number {
+  const distances = samples.map((color) => getColorDistance(color, garmentColor));
+  return getQuantile(distances, MIN_UNCOVERED_FRACTION);
 }

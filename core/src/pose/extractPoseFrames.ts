@@ -10,8 +10,6 @@ import { MIN_WINDOW_MS } from '../stroke/types';
 
 /** The analysis fails when the player is missing from this percentage of the frames or more. */
 const NO_PERSON_PERCENTAGE = 30;
-/** In this time a running player stays inside the previous crop. It is 4 frames at 30 fps. */
-const ANCHOR_INTERVAL_MS = 130;
 
 function assertMinimumDuration(timesMs: number[], window: TimeRange): void {
   // Each end of a window can fall up to one frame interval outside its frames.
@@ -63,21 +61,21 @@ export async function extractPoseFrames(
   const { frameIndex, frameSize, pose: seed } = await selectPlayer(source, timesMs, playerPoint);
   recordPose(frameIndex, seed);
 
-  const anchorStride = Math.max(1, Math.round(ANCHOR_INTERVAL_MS / getMeanFrameInterval(timesMs)));
+  const frameIntervalMs = getMeanFrameInterval(timesMs);
   const earlierTimesMs = timesMs.slice(0, frameIndex);
   await trackPlayer({
     stream: openBackwardStream(source, earlierTimesMs),
     frameCount: earlierTimesMs.length,
+    frameIntervalMs,
     seed,
-    anchorStride,
     onPose: (streamIndex, pose) => recordPose(frameIndex - 1 - streamIndex, pose),
   });
   const laterTimesMs = timesMs.slice(frameIndex + 1);
   await trackPlayer({
     stream: source.openStream(laterTimesMs),
     frameCount: laterTimesMs.length,
+    frameIntervalMs,
     seed,
-    anchorStride,
     onPose: (streamIndex, pose) => recordPose(frameIndex + 1 + streamIndex, pose),
   });
   return { frameSize, frames };

@@ -14,7 +14,9 @@ const MAX_DUPLICATE_SIZE_RATIO = 1.5;
 /** Bounds the cost of a frame with a crowd in it. */
 const MAX_CANDIDATE_COUNT = 8;
 /** On objects that resemble a person the model gives a pose, but its heatmaps stay flat. */
-const MIN_MEAN_HEATMAP_PEAK = 0.3;
+const MIN_MEAN_HEATMAP_PEAK = 0.45;
+/** Players stand on their feet, whereas false poses lie in any direction. */
+const MAX_BODY_ROTATION_RAD = Math.PI / 3;
 
 function removeDuplicates<Item extends { region: Region }>(items: Item[]): Item[] {
   const uniqueItems: Item[] = [];
@@ -37,6 +39,14 @@ export function getPoseQuality({ joints }: Pose): number {
   return peaks.length === 0 ? 0 : sum(peaks) / peaks.length;
 }
 
+export function isPlausiblePerson(pose: Pose | null): pose is Pose {
+  return (
+    pose !== null &&
+    getPoseQuality(pose) >= MIN_MEAN_HEATMAP_PEAK &&
+    Math.abs(pose.region.rotationRad) <= MAX_BODY_ROTATION_RAD
+  );
+}
+
 function mergePeople(poses: Pose[]): Pose[] {
   const posesByQuality = [...poses].sort((a, b) => getPoseQuality(b) - getPoseQuality(a));
   return removeDuplicates(posesByQuality).sort((a, b) => b.pixelsPerMeter - a.pixelsPerMeter);
@@ -55,11 +65,7 @@ export async function findPeopleInTiles(frame: InferenceFrame, tiles: Region[]):
       .slice(0, MAX_CANDIDATE_COUNT)
       .map(({ region }) => estimateAlignedPose(frame, 'lite', region))
   );
-  return mergePeople(
-    poses
-      .filter((pose) => pose !== null)
-      .filter((pose) => getPoseQuality(pose) >= MIN_MEAN_HEATMAP_PEAK)
-  );
+  return mergePeople(poses.filter(isPlausiblePerson));
 }
 
 /**

@@ -1,3 +1,4 @@
+import { interpolate } from './arithmetic';
 import type { Point, Region } from './types';
 
 /** The landmark models were trained on crops this much larger than the circle around the body. */
@@ -38,9 +39,9 @@ function getRotationDifference(from: Region, to: Region): number {
 
 export function interpolateRegions(from: Region, to: Region, fraction: number): Region {
   return {
-    centerX: from.centerX + (to.centerX - from.centerX) * fraction,
-    centerY: from.centerY + (to.centerY - from.centerY) * fraction,
-    sideLength: from.sideLength + (to.sideLength - from.sideLength) * fraction,
+    centerX: interpolate(from.centerX, to.centerX, fraction),
+    centerY: interpolate(from.centerY, to.centerY, fraction),
+    sideLength: interpolate(from.sideLength, to.sideLength, fraction),
     rotationRad: from.rotationRad + getRotationDifference(from, to) * fraction,
   };
 }

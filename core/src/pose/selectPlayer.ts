@@ -3,7 +3,7 @@ import type { Pose } from './estimatePose';
 import { findPeople, findPeopleInTiles } from './findPeople';
 import { mapFrames } from './frameStreams';
 import { truncateFrameTime } from './frameTimes';
-import { getIdentityDistance, isSamePerson } from './identity';
+import { createIdentity, getIdentityDistance, matchesIdentity } from './identity';
 import type { FrameSource, InferenceFrame } from './inference';
 import { createTile, getTileSideLengths } from './tiles';
 import type { Box, PlayerPoint, Point, Size } from './types';
@@ -127,12 +127,13 @@ export async function selectPlayer(
 ): Promise<PlayerSeed> {
   const sightings = await surveyFrames(source, timesMs, playerPoint);
   const typicalSighting = findMinimum(sightings, ({ pose }) =>
-    sum(sightings.map((other) => getIdentityDistance(pose, other.pose)))
+    sum(sightings.map((other) => getIdentityDistance(other.pose, createIdentity(pose))))
   );
   if (!typicalSighting) {
     throw new AnalysisError('no_person', 'No surveyed frame contains a person.');
   }
   assertSinglePlayer(sightings, timesMs);
+  const identity = createIdentity(typicalSighting.pose);
   // The earliest sighting leaves the fewest frames for backward tracking, which decodes slowly.
-  return sightings.find(({ pose }) => isSamePerson(pose, typicalSighting.pose)) ?? typicalSighting;
+  return sightings.find(({ pose }) => matchesIdentity(pose, identity)) ?? typicalSighting;
 }

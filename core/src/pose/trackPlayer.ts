@@ -1,48 +1,43 @@
-import { PlayerTracker } from './PlayerTracker';
+import {
+  type Anchor,
+  ANCHOR_INTERVAL_MS,
+  createAnchor,
+  findNextAnchor,
+  MAX_STEP_OFFSET,
+} from './anchors';
 import { TaskWindow } from './TaskWindow';
 import { estimateAlignedPose, type Pose } from './estimatePose';
 import { readFrames } from './frameStreams';
-import { isSamePerson } from './identity';
+import { matchesIdentity } from './identity';
 import type { FrameStream, InferenceFrame } from './inference';
 import { getCenterOffset, interpolateRegions } from './regions';
 import type { Region } from './types';
 
-/** Bounds the decoded frames in memory while leaving enough work for four model instances. */
-const MAX_PENDING_FRAME_COUNT = 6;
-/** Anchors farther apart than this, in region side lengths, have a cut between them. */
-const MAX_INTERPOLATED_OFFSET = 0.35;
-
-/** A frame on which the tracker ran. */
-interface Anchor {
-  pose: Pose | null;
-  /** The last pose that the tracker found up to this frame. */
-  lastPose: Pose;
-}
+/** One group finds its anchor while the one before it runs and the one after it is decoded. */
+const MAX_PENDING_GROUP_COUNT = 2;
 
 export interface TrackingRun {
   /** Yields the frames that follow the seed's frame, in the direction of tracking. */
   stream: FrameStream;
   frameCount: number;
+  frameIntervalMs: number;
   seed: Pose;
-  /** Number of frames from one anchor to the next. */
-  anchorStride: number;
   /** Receives each frame's position in the stream and its pose, in no fixed order. */
   onPose: (streamIndex: number, pose: Pose | null) => void;
 }
 
 /** Returns the crops to try, in order, on a frame at the given fraction between two anchors. */
 function getCandidateCrops(from: Anchor, to: Anchor, fraction: number): Region[] {
-  const fromRegion = from.lastPose.region;
-  const toRegion = to.lastPose.region;
   if (!to.pose) {
-    return [fromRegion];
+    return [from.region];
   }
   if (!from.pose) {
-    return [toRegion];
+    return [to.region];
   }
-  return getCenterOffset(fromRegion, toRegion) <= MAX_INTERPOLATED_OFFSET
-    ? [interpolateRegions(fromRegion, toRegion, fraction)]
-    : [fromRegion, toRegion];
+  // Anchors more than a step apart have a cut between them, and the frame is on either side of it.
+  return getCenterOffset(from.region, to.region) <= MAX_STEP_OFFSET
+    ? [interpolateRegions(from.region, to.region, fraction)]
+    : [from.region, to.region];
 }
 
 async function estimatePoseBetween(
@@ -53,11 +48,28 @@ async function estimatePoseBetween(
 ): Promise<Pose | null> {
   for (const crop of getCandidateCrops(from, to, fraction)) {
     const pose = await estimateAlignedPose(frame, 'lite', crop);
-    if (pose && (isSamePerson(pose, from.lastPose) || isSamePerson(pose, to.lastPose))) {
+    if (pose && (matchesIdentity(pose, from.identity) || matchesIdentity(pose, to.identity))) {
       return pose;
     }
   }
   return null;
+}
+
+/** Estimates the frames that lead up to an anchor. The last of frames is the anchor's own. */
+async function estimateGroup(
+  frames: InferenceFrame[],
+  from: Anchor,
+  to: Anchor,
+  onPose: (offset: number, pose: Pose | null) => void
+): Promise<void> {
+  await Promise.all(
+    frames.map(async (frame, offset) => {
+      const fraction = (offset + 1) / frames.length;
+      const pose = fraction === 1 ? to.pose : await estimatePoseBetween(frame, from, to, fraction);
+      frame.release();
+      onPose(offset, pose);
+    })
+  );
 }
 
 /**
@@ -66,31 +78,23 @@ async function estimatePoseBetween(
  * follow, and the result does not depend on the number of model instances or on their timing.
  */
 export async function trackPlayer(run: TrackingRun): Promise<void> {
-  const { stream, frameCount, seed, anchorStride, onPose } = run;
-  const tracker = new PlayerTracker(seed);
-  const tasks = new TaskWindow(MAX_PENDING_FRAME_COUNT);
-  let previousAnchor: Anchor = { pose: seed, lastPose: seed };
+  const { stream, frameCount, frameIntervalMs, seed, onPose } = run;
+  const groupLength = Math.max(1, Math.round(ANCHOR_INTERVAL_MS / frameIntervalMs));
+  const groups = new TaskWindow(MAX_PENDING_GROUP_COUNT);
+  let latestAnchor = Promise.resolve(createAnchor(seed));
 
-  for (let firstIndex = 0; firstIndex < frameCount; firstIndex += anchorStride) {
-    const frames = await readFrames(stream, Math.min(anchorStride, frameCount - firstIndex));
-    const anchorOffset = frames.length - 1;
-    const pose = await tracker.locatePlayer(frames[anchorOffset]);
-    const anchor: Anchor = { pose, lastPose: pose ?? previousAnchor.lastPose };
-
-    for (const [offset, frame] of frames.entries()) {
-      const estimation =
-        offset === anchorOffset
-          ? Promise.resolve(pose)
-          : estimatePoseBetween(frame, previousAnchor, anchor, (offset + 1) / frames.length);
-      await tasks.add(
-        estimation.then((framePose) => {
-          frame.release();
-          onPose(firstIndex + offset, framePose);
-        })
-      );
-    }
-    previousAnchor = anchor;
+  for (let firstIndex = 0; firstIndex < frameCount; firstIndex += groupLength) {
+    const frames = await readFrames(stream, Math.min(groupLength, frameCount - firstIndex));
+    const previousAnchor = latestAnchor;
+    latestAnchor = previousAnchor.then((anchor) =>
+      findNextAnchor(frames[frames.length - 1], anchor)
+    );
+    await groups.add(
+      Promise.all([previousAnchor, latestAnchor]).then(([from, to]) =>
+        estimateGroup(frames, from, to, (offset, pose) => onPose(firstIndex + offset, pose))
+      )
+    );
   }
-  await tasks.waitForAll();
+  await groups.waitForAll();
   await stream.close();
 }

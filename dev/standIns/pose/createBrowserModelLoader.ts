@@ -1,7 +1,8 @@
 import { AnalysisError } from '@sideon/core/stroke/AnalysisError';
-import { wrap } from 'comlink';
+import { type Remote, wrap } from 'comlink';
 
-import type { WorkerModel } from './modelWorker';
+import type { ModelWorker } from './modelWorker';
+import { fetchBlob } from '../browser/fetchBlob';
 
 import type { ModelInstance, ModelLoader, ModelName } from '~/services/pose/types';
 
@@ -21,15 +22,12 @@ export interface BrowserModelOptions {
   onInference?: (modelName: ModelName, inferenceMs: number) => void;
 }
 
-/** A worker's script must have the page's origin, which the asset server's does not. */
-async function startWorker(scriptUrl: string): Promise<Worker> {
-  const response = await fetch(scriptUrl);
-  if (!response.ok) {
-    throw new Error(`GET ${scriptUrl} returned status ${response.status}.`);
-  }
-  const objectUrl = URL.createObjectURL(await response.blob());
-  const worker = new Worker(objectUrl);
-  URL.revokeObjectURL(objectUrl);
+async function startWorker(assetsUrl: string): Promise<Remote<ModelWorker>> {
+  // A worker's script must have the page's origin, which the asset server's does not.
+  const scriptUrl = URL.createObjectURL(await fetchBlob(`${assetsUrl}/modelWorker.js`));
+  const worker = wrap<ModelWorker>(new Worker(scriptUrl));
+  URL.revokeObjectURL(scriptUrl);
+  await worker.loadRuntime(`${assetsUrl}/wasm`);
   return worker;
 }
 
@@ -39,23 +37,23 @@ export function createBrowserModelLoader(
   options: BrowserModelOptions = {}
 ): ModelLoader {
   const fileNames = { ...MODEL_FILE_NAMES, ...options.fileNames };
+  // A phone links the runtime into the app, so a worker that has compiled it outlives its model.
+  const idleWorkers: Remote<ModelWorker>[] = [];
 
   async function loadInstance(modelName: ModelName): Promise<ModelInstance> {
-    const worker = await startWorker(`${assetsUrl}/modelWorker.js`);
-    const model = wrap<WorkerModel>(worker);
-    try {
-      await model.load(`${assetsUrl}/wasm`, `${assetsUrl}/mediapipe/${fileNames[modelName]}`);
-    } catch (error) {
-      worker.terminate();
-      throw error;
-    }
+    const worker = idleWorkers.pop() ?? (await startWorker(assetsUrl));
+    await worker.loadModel(`${assetsUrl}/mediapipe/${fileNames[modelName]}`);
     return {
       async run(input) {
-        const { outputs, inferenceMs } = await model.run(input as Float32Array<ArrayBuffer>);
+        const { outputs, inferenceMs } = await worker.run(input as Float32Array<ArrayBuffer>);
         options.onInference?.(modelName, inferenceMs);
         return outputs;
       },
-      dispose: () => worker.terminate(),
+      dispose() {
+        // The worker handles its messages in order, so the next load follows this one.
+        void worker.unloadModel();
+        idleWorkers.push(worker);
+      },
     };
   }
 

@@ -1,17 +1,17 @@
 import { type CompiledModel, loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
 import { expose, transfer } from 'comlink';
 
-export interface InferenceResult {
+interface InferenceResult {
   outputs: Float32Array[];
   inferenceMs: number;
 }
 
 /** One LiteRT interpreter on one thread, as react-native-fast-tflite has on a phone. */
-export class WorkerModel {
+export class ModelWorker {
   private model!: CompiledModel;
 
-  async load(wasmDirectoryUrl: string, modelUrl: string): Promise<void> {
-    // Emscripten's options: it would look for the wasm beside the worker, and log each sparse tensor.
+  async loadRuntime(wasmDirectoryUrl: string): Promise<void> {
+    // By default Emscripten looks for the wasm beside the worker, and logs each sparse tensor.
     Object.assign(self, {
       Module: {
         locateFile: (fileName: string) => `${wasmDirectoryUrl}/${fileName}`,
@@ -19,6 +19,9 @@ export class WorkerModel {
       },
     });
     await loadLiteRt(wasmDirectoryUrl);
+  }
+
+  async loadModel(modelUrl: string): Promise<void> {
     this.model = await loadAndCompile(modelUrl, { accelerator: 'wasm' });
   }
 
@@ -34,6 +37,10 @@ export class WorkerModel {
       outputs.map(({ buffer }) => buffer)
     );
   }
+
+  unloadModel(): void {
+    this.model.delete();
+  }
 }
 
-expose(new WorkerModel());
+expose(new ModelWorker());

@@ -27,10 +27,12 @@ export class ModelRunner {
     private readonly modelLoader: ModelLoader,
     private readonly signal: AbortSignal
   ) {
+    const instanceCount = modelLoader.parallelInstanceCount;
     this.poolsByModel = {
-      detector: this.createPools('detector', DETECTOR_INPUT),
-      lite: this.createPools('lite', LANDMARK_INPUT),
-      heavy: this.createPools('heavy', LANDMARK_INPUT),
+      // The detector runs on few frames, so more instances would cost more to load than they save.
+      detector: this.createPools('detector', DETECTOR_INPUT, Math.ceil(instanceCount / 2)),
+      lite: this.createPools('lite', LANDMARK_INPUT, instanceCount),
+      heavy: this.createPools('heavy', LANDMARK_INPUT, instanceCount),
     };
   }
 
@@ -56,15 +58,18 @@ export class ModelRunner {
     }
   }
 
-  private createPools(modelName: ModelName, format: InputFormat): ModelPools {
-    const { parallelInstanceCount } = this.modelLoader;
+  private createPools(
+    modelName: ModelName,
+    format: InputFormat,
+    instanceCount: number
+  ): ModelPools {
     return {
       format,
       inputs: new ResourcePool(
-        parallelInstanceCount + SPARE_INPUT_COUNT,
+        instanceCount + SPARE_INPUT_COUNT,
         async () => new Float32Array(format.sideLength ** 2 * RGB_CHANNEL_COUNT)
       ),
-      instances: new ResourcePool(parallelInstanceCount, () => {
+      instances: new ResourcePool(instanceCount, () => {
         throwIfAborted(this.signal);
         return this.modelLoader.loadModel(modelName);
       }),
