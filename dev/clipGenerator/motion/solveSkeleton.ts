@@ -44,6 +44,10 @@ const OFF_ELBOW_SWIVEL_DEG = 15;
 const FORWARD: Point3D = { x: 0, y: 0, z: 1 };
 const LEFT: Point3D = { x: 1, y: 0, z: 0 };
 
+type Face = Pick<Skeleton, 'nose' | 'left_ear' | 'right_ear'>;
+type Arm = Record<'shoulder' | 'elbow' | 'wrist', Point3D>;
+type Leg = Record<'hip' | 'knee' | 'ankle' | 'heel' | 'toe', Point3D>;
+
 /** Unit axes of the chest. */
 interface ChestAxes {
   left: Point3D;
@@ -68,17 +72,36 @@ export function solveSkeleton(pose: BodyPose, footing: Footing, hipFloorPoint: P
 
   const wristOffset = { x: -pose.wristSide, y: pose.wristHeight, z: pose.wristForward };
   const offWristOffset = { x: -pose.offWristSide, y: pose.offWristHeight, z: pose.offWristForward };
+  const head = solveHead(shoulderCenter, chest, pose.shoulderTurnDeg);
+  const leftArm = solveArm('left', shoulderCenter, chest, add(hipCenter, offWristOffset), OFF_ELBOW_SWIVEL_DEG);
+  const rightArm = solveArm('right', shoulderCenter, chest, add(hipCenter, wristOffset), pose.elbowSwivelDeg);
+  const leftLeg = solveLeg(getHip(hipCenter, 'left'), footing.left);
+  const rightLeg = solveLeg(getHip(hipCenter, 'right'), footing.right);
   return {
-    ...solveHead(shoulderCenter, chest, pose.shoulderTurnDeg),
-    ...solveArm('right', shoulderCenter, chest, add(hipCenter, wristOffset), pose.elbowSwivelDeg),
-    ...solveArm('left', shoulderCenter, chest, add(hipCenter, offWristOffset), OFF_ELBOW_SWIVEL_DEG),
-    ...solveLeg('right', getHip(hipCenter, 'right'), footing.right),
-    ...solveLeg('left', getHip(hipCenter, 'left'), footing.left),
-  } as Skeleton;
+    nose: head.nose,
+    left_ear: head.left_ear,
+    right_ear: head.right_ear,
+    left_shoulder: leftArm.shoulder,
+    right_shoulder: rightArm.shoulder,
+    left_elbow: leftArm.elbow,
+    right_elbow: rightArm.elbow,
+    left_wrist: leftArm.wrist,
+    right_wrist: rightArm.wrist,
+    left_hip: leftLeg.hip,
+    right_hip: rightLeg.hip,
+    left_knee: leftLeg.knee,
+    right_knee: rightLeg.knee,
+    left_ankle: leftLeg.ankle,
+    right_ankle: rightLeg.ankle,
+    left_heel: leftLeg.heel,
+    right_heel: rightLeg.heel,
+    left_toe: leftLeg.toe,
+    right_toe: rightLeg.toe,
+  };
 }
 
 /** Places the nose and the ears on a head whose centre and unit axes are given. */
-export function getFaceJoints(center: Point3D, up: Point3D, facing: Point3D): Partial<Skeleton> {
+export function getFaceJoints(center: Point3D, up: Point3D, facing: Point3D): Face {
   const left = cross(up, facing);
   return {
     nose: addScaled(center, [facing, 0.105], [up, -0.015]),
@@ -97,7 +120,7 @@ function getChestAxes({ leanSideDeg, leanForwardDeg, shoulderTurnDeg }: BodyPose
   return { left, up, facing: cross(left, up) };
 }
 
-function solveHead(shoulderCenter: Point3D, chest: ChestAxes, turnDeg: number): Partial<Skeleton> {
+function solveHead(shoulderCenter: Point3D, chest: ChestAxes, turnDeg: number): Face {
   const up = normalize(addScaled(chest.up, [UP, 1.5]));
   const facing = orthogonalize(rotateYaw(FORWARD, turnDeg * HEAD_TURN_RATIO), up);
   const neckDirection = normalize(addScaled(chest.up, [up, 1], [facing, 0.25]));
@@ -110,7 +133,7 @@ function solveArm(
   chest: ChestAxes,
   target: Point3D,
   swivelDeg: number
-): Partial<Skeleton> {
+): Arm {
   const sideSign = getSideSign(side);
   const shoulder = addScaled(shoulderCenter, [chest.left, sideSign * SHOULDER_HALF_WIDTH]);
   const direction = getDirection(shoulder, target);
@@ -129,9 +152,9 @@ function solveArm(
     sideSign * Math.sin(toRadians(swivelDeg)),
   ]);
   return {
-    [`${side}_shoulder`]: shoulder,
-    [`${side}_elbow`]: solveMiddleJoint(shoulder, wrist, UPPER_ARM_LENGTH, FOREARM_LENGTH, bend),
-    [`${side}_wrist`]: wrist,
+    shoulder,
+    elbow: solveMiddleJoint(shoulder, wrist, UPPER_ARM_LENGTH, FOREARM_LENGTH, bend),
+    wrist,
   };
 }
 
@@ -144,7 +167,7 @@ function limitArmReach(distance: number): number {
     : easeStart + easeRange * Math.tanh((distance - easeStart) / easeRange);
 }
 
-function solveLeg(side: Hand, hip: Point3D, foot: FootPlacement): Partial<Skeleton> {
+function solveLeg(hip: Point3D, foot: FootPlacement): Leg {
   const flatAnkleHeight = ANKLE_HEIGHT + foot.lift;
   const lowestAnkleHeight = hip.y - getVerticalReach(MAX_LEG_REACH, getFloorDistance(hip, foot));
   const target = { x: foot.x, y: Math.max(flatAnkleHeight, lowestAnkleHeight), z: foot.z };
@@ -156,11 +179,11 @@ function solveLeg(side: Hand, hip: Point3D, foot: FootPlacement): Partial<Skelet
   const footAxis = addScaled(scale(heading, Math.sqrt(1 - pitchSine ** 2)), [UP, -pitchSine]);
   const sole = addScaled(ankle, [orthogonalize(UP, footAxis), -0.055]);
   return {
-    [`${side}_hip`]: hip,
-    [`${side}_knee`]: solveMiddleJoint(hip, ankle, THIGH_LENGTH, SHIN_LENGTH, heading),
-    [`${side}_ankle`]: ankle,
-    [`${side}_heel`]: addScaled(sole, [footAxis, -0.05]),
-    [`${side}_toe`]: addScaled(sole, [footAxis, ANKLE_TO_TOE]),
+    hip,
+    knee: solveMiddleJoint(hip, ankle, THIGH_LENGTH, SHIN_LENGTH, heading),
+    ankle,
+    heel: addScaled(sole, [footAxis, -0.05]),
+    toe: addScaled(sole, [footAxis, ANKLE_TO_TOE]),
   };
 }
 
