@@ -32,10 +32,10 @@ export function getFaultsForShot(shotTypeId: ShotTypeId): Fault[] {
 
 /**
  * Returns the faults whose name contains every word of the query, ignoring case, accents and
- * punctuation. A blank query matches every fault.
+ * the punctuation between words. A blank query matches every fault.
  */
 export function searchFaults(query: string): Fault[] {
-  const queryWords = normalizeText(query).split(/[\s,.'’-]+/);
+  const queryWords = normalizeText(query).split(/[\s,.?!–-]+/);
   return FAULTS.filter((fault) => {
     const name = normalizeText(fault.name);
     return queryWords.every((word) => name.includes(word));

@@ -6,7 +6,7 @@ const BANNED_PATTERNS = [
   // Marks and grades.
   /\d ?\/ ?\d|\bout of (a )?(\d|five\b|ten\b|hundred\b)|\bscoring\b|\bgrad(e[ds]?|ing)\b/i,
   /\b(rate[ds]?|stars?|dupr)\b|\b\d\.\d+[ -](level|player)\b/i,
-  /\b[A-F]([+−]|-(?!\w)|[ -](plus|minus)\b)/,
+  /\b[A-F]([+−]|-(?!\w)|[ -](plus|minus)\b)|\ban? [A-F]\b(?!-\w)/,
   /%|\bper ?cent/i,
   // The paddle and the ball are not tracked.
   /\bpaddle(['’]s)?[\s-]+(face|angle)|\bface of (the|your) paddle\b|\b(open|closed) face\b/i,
@@ -20,7 +20,7 @@ const BANNED_PATTERNS = [
  */
 const METRIC_PATTERNS: Record<Metric, RegExp> = {
   stance:
-    /\b(stances?|knees?|legs|strides?|base|crouch\w*|squat\w*|feet (\w+ ){0,2}(apart|together|wider?))\b/i,
+    /\b(stances?|knees?|legs|strides?|base|crouch\w*|squat\w*|feet (\w+ ){0,3}(apart|together|wider?))\b/i,
   shoulder_turn:
     /\b(turn(s|ed|ing)?|rotat\w+|(un)?coil\w*|twist\w*|pivot\w*|unwind\w*|side-on|square|shoulders)\b/i,
   weight_transfer:

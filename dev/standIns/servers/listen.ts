@@ -23,12 +23,13 @@ export async function listen(
 ): Promise<RunningServer> {
   const server = app.listen(port, host);
   await once(server, 'listening');
+  const closePromise = once(server, 'close');
   return {
     url: `http://${host}:${(server.address() as AddressInfo).port}`,
     async close() {
       server.close();
       server.closeAllConnections();
-      await once(server, 'close');
+      await closePromise;
     },
   };
 }

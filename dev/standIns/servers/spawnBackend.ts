@@ -21,7 +21,7 @@ export interface BackendProcess extends RunningServer {
  */
 export async function spawnBackend(
   nodeArguments: string[],
-  environment: NodeJS.ProcessEnv
+  environment: Record<string, string>
 ): Promise<BackendProcess> {
   const child = spawn(process.execPath, nodeArguments, {
     cwd: SERVER_DIRECTORY,

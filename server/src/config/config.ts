@@ -29,6 +29,7 @@ const origin = httpUrl.pipe(z.string().refine((url) => new URL(url).origin === u
 const addressOrSubnet = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 // Each key is the name of its variable, because convict starts an error message with the key.
+// Numbers are declared as strings, because convict would read "25s" as 25.
 const SCHEMA = {
   HOST: {
     doc: 'Address to bind.',
@@ -38,8 +39,8 @@ const SCHEMA = {
   },
   PORT: {
     doc: 'Port to bind; 0 selects a free one.',
-    format: 'port',
-    default: 3000,
+    format: createIntegerFormat(0, 65_535),
+    default: '3000',
     env: 'PORT',
   },
   CORS_ORIGINS: {
@@ -56,8 +57,8 @@ const SCHEMA = {
   },
   RATE_LIMIT_PER_MINUTE: {
     doc: 'Requests to /reports from one address. A drain of 50 reports sends at most 100.',
-    format: createFormat(z.int().positive(), 'a positive integer'),
-    default: 300,
+    format: createIntegerFormat(1),
+    default: '300',
     env: 'RATE_LIMIT_PER_MINUTE',
   },
   LANGUAGE_MODEL_URL: {
@@ -85,43 +86,40 @@ const SCHEMA = {
   },
   LANGUAGE_MODEL_TIMEOUT_MS: {
     doc: 'Deadline of one model call, including its time in the queue.',
-    format: createFormat(
-      z.int().positive().max(MAX_LANGUAGE_MODEL_TIMEOUT_MS),
-      `an integer from 1 to ${MAX_LANGUAGE_MODEL_TIMEOUT_MS}`
-    ),
-    default: 25_000,
+    format: createIntegerFormat(1, MAX_LANGUAGE_MODEL_TIMEOUT_MS),
+    default: '25000',
     env: 'LANGUAGE_MODEL_TIMEOUT_MS',
   },
   LANGUAGE_MODEL_CONCURRENCY: {
     doc: 'Model calls in flight from this process.',
-    format: createFormat(z.int().positive(), 'a positive integer'),
-    default: 4,
+    format: createIntegerFormat(1),
+    default: '4',
     env: 'LANGUAGE_MODEL_CONCURRENCY',
   },
   LANGUAGE_MODEL_QUEUE_LIMIT: {
     doc: 'Requests that may wait for a model call. Any more get 503 at once.',
-    format: createFormat(z.int().nonnegative(), 'a non-negative integer'),
-    default: 100,
+    format: createIntegerFormat(0),
+    default: '100',
     env: 'LANGUAGE_MODEL_QUEUE_LIMIT',
   },
 };
 
 /** Throws one error that names every missing or invalid variable. */
-export function loadConfig(environment: NodeJS.ProcessEnv): Config {
+export function loadConfig(environment: Record<string, string | undefined>): Config {
   const variables = convict(SCHEMA, { env: environment, args: [] }).validate().getProperties();
   return {
     host: variables.HOST,
-    port: variables.PORT,
+    port: Number(variables.PORT),
     corsOrigins: splitList(variables.CORS_ORIGINS),
     trustedProxies: splitList(variables.TRUSTED_PROXIES),
-    rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
+    rateLimitPerMinute: Number(variables.RATE_LIMIT_PER_MINUTE),
     languageModel: {
       url: variables.LANGUAGE_MODEL_URL,
       name: variables.LANGUAGE_MODEL_NAME,
       apiKey: variables.LANGUAGE_MODEL_API_KEY || null,
-      timeoutMs: variables.LANGUAGE_MODEL_TIMEOUT_MS,
-      concurrency: variables.LANGUAGE_MODEL_CONCURRENCY,
-      queueLimit: variables.LANGUAGE_MODEL_QUEUE_LIMIT,
+      timeoutMs: Number(variables.LANGUAGE_MODEL_TIMEOUT_MS),
+      concurrency: Number(variables.LANGUAGE_MODEL_CONCURRENCY),
+      queueLimit: Number(variables.LANGUAGE_MODEL_QUEUE_LIMIT),
     },
   };
 }
@@ -132,6 +130,12 @@ function createFormat(schema: z.ZodType, expectation: string): (value: unknown) 
       throw new Error(`must be ${expectation}`);
     }
   };
+}
+
+function createIntegerFormat(min: number, max = Infinity): (value: unknown) => void {
+  const schema = z.string().regex(/^\d+$/).transform(Number).pipe(z.int().min(min).max(max));
+  const range = max === Infinity ? `of at least ${min}` : `from ${min} to ${max}`;
+  return createFormat(schema, `an integer ${range}`);
 }
 
 function createListFormat(
