@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create as createHttpClient } from 'axios';
 
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeBackgroundScheduler } from './FakeBackgroundScheduler';
@@ -48,7 +48,7 @@ export class FakePhone {
     const process = new FakeProcess();
     this.process = process;
 
-    const reportHttpClient = axios.create({
+    const reportHttpClient = createHttpClient({
       baseURL: 'https://backend.test',
       adapter: process.guardService(this.server).handleRequest,
     });

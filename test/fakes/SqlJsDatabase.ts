@@ -1,4 +1,4 @@
-import initSqlJs, { type Database } from 'sql.js';
+import initSqlJs, { type Database, type SqlJsStatic } from 'sql.js';
 
 import type { SqlConnection, SqlValue } from '~/services/database/types';
 
@@ -7,19 +7,30 @@ export class SqlJsDatabase implements SqlConnection {
   /** While true, every write rejects with SQLite's error for a full disk. */
   isDiskFull = false;
 
-  private constructor(private readonly database: Database) {}
+  private database: Database;
+
+  private constructor(
+    private readonly sqlJs: SqlJsStatic,
+    fileContent?: Uint8Array
+  ) {
+    this.database = new sqlJs.Database(fileContent);
+  }
 
   static async create(fileContent?: Uint8Array): Promise<SqlJsDatabase> {
-    const sqlJs = await initSqlJs();
-    return new SqlJsDatabase(new sqlJs.Database(fileContent));
+    return new SqlJsDatabase(await initSqlJs(), fileContent);
   }
 
   /** Reopens the file, which rolls back an open transaction and resets the connection's pragmas. */
   reopen(): void {
-    this.database.export();
+    // The savepoint begins a transaction unless one is open, so the ROLLBACK always applies.
+    this.database.exec('SAVEPOINT reopening; ROLLBACK');
+    // Exporting an empty file would write its header, which fixes auto_vacuum too early.
+    const isEmpty = this.database.exec('PRAGMA page_count')[0].values[0][0] === 0;
+    const fileContent = isEmpty ? undefined : this.exportFile();
+    this.database.close();
+    this.database = new this.sqlJs.Database(fileContent);
   }
 
-  /** Also reopens the file. */
   exportFile(): Uint8Array {
     return this.database.export();
   }

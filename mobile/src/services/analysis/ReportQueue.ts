@@ -70,6 +70,8 @@ export class ReportQueue {
     }
     if (currentIds.some((analysisId) => !previousIds.has(analysisId))) {
       void this.drain();
+    } else if (currentIds.length === 0) {
+      clearTimeout(this.retryTimer);
     }
   }
 
