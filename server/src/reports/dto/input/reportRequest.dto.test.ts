@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildRequest } from '~test/report/reportFixtures';
 import { useTestBackend } from '~test/server/useTestBackend';
