@@ -13,13 +13,15 @@ export function usePreviewFrames(analysisId: string): PoseFrame[] {
 
   useEffect(() => {
     let sampledAtMs = -Infinity;
-    return analysisStore.subscribe(({ progressById }) => {
-      const frame = progressById[analysisId]?.latestFrame;
+    function sampleFrame(): void {
+      const frame = analysisStore.getState().progressById[analysisId]?.latestFrame;
       if (frame && frame.joints.length > 0 && Date.now() - sampledAtMs >= PREVIEW_INTERVAL_MS) {
         sampledAtMs = Date.now();
         setFrames((earlierFrames) => [...earlierFrames, frame]);
       }
-    });
+    }
+    sampleFrame();
+    return analysisStore.subscribe(sampleFrame);
   }, [analysisStore, analysisId]);
 
   return frames;

@@ -74,23 +74,24 @@ export function createPlayback(options: PlaybackOptions): Playback {
     }
   }
 
+  function setScrubbing(isNowScrubbing: boolean): void {
+    if (isReady() && isScrubbing !== isNowScrubbing) {
+      isScrubbing = isNowScrubbing;
+      adapter.setScrubbing(isScrubbing);
+    }
+  }
+
   function seek(tMs: number): void {
     stopPlaying();
     // Scrubbing mode suppresses playback on Android and can drop the last seek on iOS.
-    if (isScrubbing) {
-      isScrubbing = false;
-      adapter.setScrubbing(false);
-    }
+    setScrubbing(false);
     showFrame(tMs);
     store.setState({ pausedAtMs: clock.mediaTimeMs });
   }
 
   function scrub(tMs: number): void {
     stopPlaying();
-    if (!isScrubbing) {
-      isScrubbing = true;
-      adapter.setScrubbing(true);
-    }
+    setScrubbing(true);
     if (snapToFrame(frameTimesMs, tMs) !== clock.mediaTimeMs) {
       showFrame(tMs);
     }
@@ -161,6 +162,8 @@ export function createPlayback(options: PlaybackOptions): Playback {
       stopPlaying();
       clearTimeout(rangeEndTimer);
       disconnect();
+      // A gesture event can still arrive, and a released native player throws on any call.
+      store.setState({ loadStatus: 'loading' });
     };
   }
 

@@ -1,0 +1,65 @@
+import type { VideoPlayer } from 'expo-video';
+
+import { createPlayerAdapter } from './createPlayerAdapter';
+
+import { FakeVideoPlayer } from '~test/fakes/FakeVideoPlayer';
+
+function setUp() {
+  const player = new FakeVideoPlayer('file:///video.mp4');
+  const adapter = createPlayerAdapter(player as unknown as VideoPlayer);
+  const listeners = {
+    onReady: jest.fn(),
+    onError: jest.fn(),
+    onTimeUpdate: jest.fn(),
+    onAdvancingChange: jest.fn(),
+    onFileEnd: jest.fn(),
+  };
+  return { player, adapter, listeners, disconnect: adapter.connect(listeners) };
+}
+
+test('a seek to a stored frame time displays exactly that frame', () => {
+  const { player, adapter } = setUp();
+  const frameIndices = Array.from({ length: 600 }, (_, index) => index);
+
+  const displayedIndices = frameIndices.map((index) => {
+    adapter.seekToFrame(Math.floor((index * 1000) / 30));
+    return player.displayedFrameIndex;
+  });
+
+  expect(displayedIndices).toEqual(frameIndices);
+});
+
+test('changing the rate leaves a paused video paused', () => {
+  const { player, adapter } = setUp();
+
+  adapter.setRate(0.25, false);
+
+  expect(player).toMatchObject({ playbackRate: 0.25, playing: false });
+});
+
+test('time updates are requested only while playing', () => {
+  const { player, adapter } = setUp();
+
+  adapter.play();
+  expect(player.timeUpdateEventInterval).toBe(0.1);
+
+  adapter.pause();
+  expect(player.timeUpdateEventInterval).toBe(0);
+});
+
+test('the video is muted and leaves other audio playing', () => {
+  expect(setUp().player).toMatchObject({ muted: true, audioMixingMode: 'mixWithOthers' });
+});
+
+test('a player that was ready before the connection is reported as ready', () => {
+  expect(setUp().listeners.onReady).toHaveBeenCalledTimes(1);
+});
+
+test('no event arrives after the disconnection', () => {
+  const { player, listeners, disconnect } = setUp();
+
+  disconnect();
+  player.setStatus('error');
+
+  expect(listeners.onError).not.toHaveBeenCalled();
+});

@@ -1,0 +1,70 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './fixtures';
+import { SAMPLE_CLIPS } from '../../dev/sampleClips/sampleClips';
+import { analyzeClip, importClip, tapButton, waitForReport } from '../e2e/support/newAnalysis';
+import { getSkeleton, scrollToTop, toClip, waitForFrames } from '../e2e/support/reviewPlayer';
+import { dragHorizontally } from '../e2e/support/touch';
+
+function scrollToSection(page: Page, name: string) {
+  return () => scrollToTop(page.getByRole('region', { name }));
+}
+
+test('a landscape clip from Trim to its report', async ({ page, launchApp, captureScreen }) => {
+  await launchApp({ billingState: 'trial' });
+  await importClip(page, toClip(SAMPLE_CLIPS.forehandDriveSide));
+  await dragHorizontally(page.getByRole('slider', { name: 'Shot start' }), 90);
+  await dragHorizontally(page.getByRole('slider', { name: 'Shot end' }), -90);
+  await captureScreen('trim-landscape');
+
+  await tapButton(page, 'Analyze');
+  await expect(getSkeleton(page)).toBeVisible({ timeout: 120_000 });
+  await captureScreen('processing-extracting');
+
+  await waitForReport(page);
+  await captureScreen('detail-landscape', () => waitForFrames(page));
+  await page.getByRole('switch', { name: 'Wrist path' }).tap();
+  await page.getByRole('switch', { name: 'Full screen' }).tap();
+  await captureScreen('detail-full-screen');
+  await page.getByRole('switch', { name: 'Full screen' }).tap();
+  await page.getByRole('switch', { name: 'Zoom to the player' }).tap();
+  await captureScreen('detail-whole-frame');
+
+  await tapButton(page, 'Compare');
+  await expect(page.getByRole('heading', { name: 'Nothing to compare with yet' })).toBeVisible();
+  await captureScreen('comparison-empty');
+});
+
+test('two portrait dinks, corrected and compared', async ({ page, launchApp, captureScreen }) => {
+  await launchApp({ billingState: 'trial' });
+  await importClip(page, toClip(SAMPLE_CLIPS.dinkSideBefore));
+  await captureScreen('trim-portrait');
+  await tapButton(page, 'Analyze');
+  await waitForReport(page);
+  await captureScreen('detail-issues', scrollToSection(page, 'Issues'));
+  await captureScreen('detail-fix-steps', scrollToSection(page, 'Fix steps'));
+  await captureScreen('detail-actions', scrollToSection(page, 'Camera hid'));
+  await page
+    .getByRole('button', { name: /^Show me/ })
+    .first()
+    .tap();
+  await captureScreen('detail-show-me', () => waitForFrames(page));
+
+  await tapButton(page, 'Correct it');
+  await expect(page.getByRole('button', { name: 'Update the report' })).toBeVisible();
+  await tapButton(page, 'Next frame');
+  await captureScreen('correction', () => waitForFrames(page));
+  await tapButton(page, 'Back');
+  await captureScreen('correction-discard');
+  await tapButton(page, 'Discard');
+  await expect(page.getByRole('button', { name: 'Update the report' })).toBeHidden();
+  await tapButton(page, 'Back');
+
+  await analyzeClip(page, toClip(SAMPLE_CLIPS.dinkSideAfter));
+  await captureScreen('detail-resolved', () => waitForFrames(page));
+  await captureScreen('detail-no-issues', scrollToSection(page, 'Working'));
+  await tapButton(page, 'Compare');
+  await expect(page.getByRole('region', { name: 'What changed' })).toBeVisible();
+  await captureScreen('comparison', () => waitForFrames(page));
+  await captureScreen('comparison-changes', scrollToSection(page, 'What changed'));
+});
