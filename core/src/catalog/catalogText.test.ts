@@ -9,6 +9,7 @@ const REPORT_FIELDS = [
   'praise',
   'fixCue',
   'followUpCue',
+  'keepCue',
   'drill',
   'evidenceLabel',
 ] as const;

@@ -32,7 +32,7 @@ export interface ShotType {
   name: string;
   bestAngle: Angle;
   order: number;
-  /** Fix step of a report with no issue. */
+  /** Fix step of a report with no issue and no praise. */
   keepCue: string;
   /** Drill of a report with no issue. */
   drill: string;
@@ -57,6 +57,8 @@ export interface Fault {
   fixCue: string;
   /** Second fix step of a report in which this fault is the only issue. */
   followUpCue: string;
+  /** Fix step of a report that has no issue and praises this fault's absence first. */
+  keepCue: string;
   /** Two to four words drawn over the frame that shows the fault. */
   evidenceLabel: string;
   /** Location and duration of the drill, for example "Wall drill, 5 min". */

@@ -63,10 +63,10 @@ describe('buildReportDraft', () => {
   describe('with no issue', () => {
     const verdicts = { dink_head_rise: 'absent' } as const;
 
-    it('says so in one step that keeps the stroke as it is', () => {
+    it('says so in one step that keeps what was clearly sound', () => {
       expect(buildReportDraft(buildRequestWithVerdicts(verdicts))).toMatchObject({
         issues: [],
-        fixSteps: ['No clear issues this time. Keep dinking this way.'],
+        fixSteps: [`No clear issues this time. ${getFault('dink_head_rise').keepCue}`],
       });
     });
 
@@ -74,6 +74,12 @@ describe('buildReportDraft', () => {
       const request = buildRequestWithVerdicts(verdicts, { hiddenMetrics: ['stance'] });
 
       expect(buildReportDraft(request).fixSteps[0]).toContain('in what the camera could see');
+    });
+
+    it('asks for another clip when nothing was clearly sound', () => {
+      expect(buildReportDraft(buildRequest()).fixSteps).toEqual([
+        expect.stringContaining('film it again'),
+      ]);
     });
 
     it("uses the shot's own drill", () => {

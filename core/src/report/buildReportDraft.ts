@@ -12,11 +12,11 @@ export function buildReportDraft(request: ReportRequest): ReportText {
   const shotType = getShotType(shotTypeId);
   const { issueFaultIds } = detectFaults(shotTypeId, angle, getVisibleJointSummary(request));
   const issueFaults = issueFaultIds.map(getFault);
-  const praise = selectPraisedFaults(request).map((fault) => fault.praise);
-  const working = praise.length > 0 ? praise : [buildNeutralWorkingText(shotType)];
+  const praisedFaults = selectPraisedFaults(request);
+  const working = praisedFaults.length > 0 ? praisedFaults.map(({ praise }) => praise) : [buildNeutralWorkingText(shotType)];
 
   if (issueFaults.length === 0) {
-    const fixSteps = [`${buildNoIssueText(request)} ${shotType.keepCue}`];
+    const fixSteps = [`${buildNoIssueText(request)} ${selectKeepCue(request)}`];
     return { working, issues: [], fixSteps, drill: shotType.drill };
   }
 
@@ -30,6 +30,12 @@ export function buildReportDraft(request: ReportRequest): ReportText {
         : issueFaults.map(({ fixCue }) => fixCue),
     drill: firstFault.drill,
   };
+}
+
+/** Returns what to keep doing. It names only what was clearly sound, never a part that was unseen. */
+export function selectKeepCue(request: ReportRequest): string {
+  const praisedFaults = selectPraisedFaults(request);
+  return (praisedFaults.length > 0 ? praisedFaults[0] : getShotType(request.shotTypeId)).keepCue;
 }
 
 /** Returns the clearly absent faults that nothing else casts doubt on, one for each metric. */
