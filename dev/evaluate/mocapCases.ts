@@ -13,7 +13,9 @@ import { readMocapRecording, type MocapRecording } from './mocapRecording';
 import { REFERENCE_MARGINS } from './referenceMargins';
 import { createPoseTrack } from '../clipGenerator/createPoseTrack';
 import { createRandom } from '../clipGenerator/createRandom';
+import { measureSwing } from '../clipGenerator/motion/measureSwing';
 import { getHipCenter, mirrorMotion, placeMotion } from '../clipGenerator/motion/skeleton';
+import { SWING_STYLES } from '../clipGenerator/motion/swingStyles';
 import type { Motion } from '../clipGenerator/motion/types';
 import { getCachedClip } from '../clipGenerator/renderClip';
 import type { CameraOptions } from '../clipGenerator/scene/camera';
@@ -21,6 +23,7 @@ import {
   createStrokeScene,
   type StrokeSceneOptions,
 } from '../clipGenerator/scene/createStrokeScene';
+import { getPlayerMotion } from '../clipGenerator/scene/sceneEffects';
 import type { OutfitName } from '../clipGenerator/scene/types';
 
 const CONTACT_MS = 1200;
@@ -89,7 +92,8 @@ export function listMocapCases(dataDirectory: string): MocapCase[] {
               camera: {
                 side: stroke.startsWith('backhand') ? getOppositeHand(hittingHand) : hittingHand,
               },
-            }
+            },
+            SWING_STYLES[SHOT_TYPES_BY_STROKE[stroke]].stroke.paddleLagMs
           )
         );
     })
@@ -120,7 +124,7 @@ function getSplit(index: number): MocapCase['split'] {
   return (index + 1) % HELD_OUT_INTERVAL === 0 ? 'heldOut' : 'development';
 }
 
-/** The recordings have no ball: contact is the peak of wrist speed, or of an overhead's height. */
+/** The recordings have no ball: a swing is timed by its wrist's top speed or, overhead, height. */
 function listContactTimes({ stroke, swingTimesMs, durationMs, motion }: MocapRecording): number[] {
   const findHighestWrist = (swingMs: number): number =>
     Array.from({ length: 41 }, (_, index) => swingMs - 400 + 20 * index).reduce((highestMs, tMs) =>
@@ -138,7 +142,8 @@ function extractSwing(motion: Motion, contactMs: number, hittingHand: Hand): Mot
   return hittingHand === 'right' ? swing : mirrorMotion(swing);
 }
 
-function createCase(labels: CaseLabels, options: StrokeSceneOptions): MocapCase {
+/** The true contact is `contactLagMs` after CONTACT_MS. */
+function createCase(labels: CaseLabels, options: StrokeSceneOptions, contactLagMs = 0): MocapCase {
   const random = createRandom(labels.id);
   // A player who props a phone up by eye gets it only roughly square and level.
   const camera: CameraOptions = {
@@ -155,12 +160,13 @@ function createCase(labels: CaseLabels, options: StrokeSceneOptions): MocapCase 
     camera: { ...camera, ...options.camera },
     outfit: OUTFITS[Math.floor(random.getUniform(0, OUTFITS.length))],
   });
+  const truth = measureSwing(getPlayerMotion(scene), scene.setup, CONTACT_MS + contactLagMs);
   return {
     ...labels,
     setup: scene.setup,
     window: { startMs: 0, endMs: CLIP_DURATION_MS },
-    trueSwing: scene.swing,
-    trueMeasurements: scene.measurements,
+    trueSwing: truth.swing,
+    trueMeasurements: truth.measurements,
     renderClip: () => getCachedClip(labels.id, scene),
     projectTrack: () => createPoseTrack(scene),
   };

@@ -132,7 +132,9 @@ function paintFence(painter: Painter): void {
     paintWall(painter, '#2b3f42', [from, to], [height - 0.04, height]);
     const postCount = Math.hypot(to[0] - from[0], to[1] - from[1]) / postSpacing;
     for (let postIndex = 0; postIndex < postCount; postIndex++) {
-      const [x, z] = [0, 1].map((axis) => from[axis] + ((to[axis] - from[axis]) * postIndex) / postCount);
+      const [x, z] = [0, 1].map(
+        (axis) => from[axis] + ((to[axis] - from[axis]) * postIndex) / postCount
+      );
       paintPost(painter, '#22383a', [x, z], 0.025, height);
     }
   }

@@ -13,6 +13,12 @@ const FINISH_END_MS = 640;
 const RECOVERY_END_MS = 1400;
 const TRAVEL_MS = { start: -520, end: 620 };
 
+/**
+ * Multiples of paddleLagMs by which a control reaches its contact value early: the wrist bottoms
+ * out first, then reaches its top speed, and then the paddle meets the ball.
+ */
+const CONTACT_LEAD_FACTORS: Partial<BodyPose> = { wristHeight: 2.5, wristForward: 1 };
+
 const READY_STANCE_WIDTH = 0.5;
 const TOE_OUT_DEG = 12;
 /** A waiting player is never quite still. */
@@ -72,14 +78,19 @@ function getControlValue(style: SwingStyle, control: keyof BodyPose, offsetMs: n
     return finish + (ready - finish) * getSmoothStep(offsetMs, FINISH_END_MS, RECOVERY_END_MS);
   }
 
-  const slopeBefore = (contact - backswing) / forwardSwingMs;
-  const slopeAfter = (finish - contact) / followThroughMs;
-  // Twice the mean slope is constant acceleration, so the forward wrist speed peaks at contact.
+  const leadMs = (CONTACT_LEAD_FACTORS[control] ?? 0) * style.stroke.paddleLagMs;
+  const elapsedMs = offsetMs + leadMs;
+  const [beforeMs, afterMs] = [forwardSwingMs - leadMs, followThroughMs + leadMs];
+  const slopeBefore = (contact - backswing) / beforeMs;
+  const slopeAfter = (finish - contact) / afterMs;
+  // Twice the mean slope is constant acceleration, so the forward wrist speed peaks here.
   const velocity =
-    control === 'wristForward' ? 2 * Math.max(slopeBefore, slopeAfter) : getMonotoneVelocity(slopeBefore, slopeAfter);
-  return offsetMs < 0
-    ? easeToRest(contact, -velocity, backswing, -offsetMs, forwardSwingMs)
-    : easeToRest(contact, velocity, finish, offsetMs, followThroughMs);
+    control === 'wristForward'
+      ? 2 * Math.max(slopeBefore, slopeAfter)
+      : getMonotoneVelocity(slopeBefore, slopeAfter);
+  return elapsedMs < 0
+    ? easeToRest(contact, -velocity, backswing, -elapsedMs, beforeMs)
+    : easeToRest(contact, velocity, finish, elapsedMs, afterMs);
 }
 
 /** Velocity between two segments with which neither overshoots its end. */

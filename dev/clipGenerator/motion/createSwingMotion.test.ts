@@ -6,6 +6,7 @@ import { evaluateFault } from '@sideon/core/report/detectFaults';
 
 import { createSwingMotion, type SwingOptions } from './createSwingMotion';
 import { measureSwing } from './measureSwing';
+import { SWING_STYLES } from './swingStyles';
 import type { Motion } from './types';
 import { getDistance } from '../vector';
 
@@ -25,7 +26,10 @@ function listPresentFaultIds(overrides: Partial<SwingOptions>): string[] {
   const { measurements } = measureSwing(createSwingMotion(options), options, CONTACT_MS);
   return FAULT_RULES.filter(({ shotTypeId }) => shotTypeId === options.shotTypeId)
     .map(({ faultId }) => faultId)
-    .filter((id) => evaluateFault(id, getFault(id).revealingAngle, { ...options, measurements }) === 'present');
+    .filter(
+      (id) =>
+        evaluateFault(id, getFault(id).revealingAngle, { ...options, measurements }) === 'present'
+    );
 }
 
 function getLengthRange(motion: Motion, from: JointName, to: JointName): number {
@@ -51,13 +55,14 @@ describe.each(SHOT_TYPE_IDS)('a sound %s', (shotTypeId) => {
     expect(Math.max(...lengthRanges)).toBeLessThan(1e-6);
   });
 
-  it('moves the wrist toward the net fastest at contact', () => {
+  it('moves the wrist toward the net fastest just before contact', () => {
+    const expectedPeakMs = CONTACT_MS - SWING_STYLES[shotTypeId].stroke.paddleLagMs;
     const speeds = SAMPLE_TIMES_MS.map(
       (tMs) => motion(tMs + 5).right_wrist.z - motion(tMs - 5).right_wrist.z
     );
     const peakMs = SAMPLE_TIMES_MS[speeds.indexOf(Math.max(...speeds))];
 
-    expect(Math.abs(peakMs - CONTACT_MS)).toBeLessThanOrEqual(30);
+    expect(Math.abs(peakMs - expectedPeakMs)).toBeLessThanOrEqual(30);
   });
 
   it('keeps the front foot planted through contact', () => {

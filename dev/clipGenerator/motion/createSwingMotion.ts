@@ -24,6 +24,15 @@ const UNLOCKED_ELBOW: MeasurementBound = {
   weight: ABSENT_WEIGHT,
 };
 
+/** Every shot but the overhead is met below the shoulder. */
+const WRIST_BELOW_SHOULDER: MeasurementBound = {
+  measurement: 'wristHeightAtContact',
+  direction: 'below',
+  limit: 0.65,
+  unit: 0.1,
+  weight: ABSENT_WEIGHT,
+};
+
 export interface SwingOptions extends Omit<StrokeSetup, 'angle'> {
   faultIds: readonly string[];
   /** Distance of each requested fault past its threshold, in margins. */
@@ -38,7 +47,11 @@ export function createSwingMotion(options: SwingOptions): Motion {
   const { shotTypeId, hittingHand, isTwoHanded, contactTimesMs } = options;
   const style = fitSwingStyle(
     isTwoHanded ? TWO_HANDED_BACKHAND_STYLE : SWING_STYLES[shotTypeId],
-    [...createBounds(options), UNLOCKED_ELBOW],
+    [
+      ...createBounds(options),
+      UNLOCKED_ELBOW,
+      ...(shotTypeId === 'overhead' ? [] : [WRIST_BELOW_SHOULDER]),
+    ],
     (candidate) =>
       measureSwing(
         animateSwing(candidate, isTwoHanded, contactTimesMs),

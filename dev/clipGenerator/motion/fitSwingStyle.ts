@@ -22,7 +22,7 @@ const POSE_RANGES: Partial<Record<keyof BodyPose, ControlRange>> = {
   wristHeight: [-0.3, 1.2, 0.04],
   wristSide: [-0.8, 0.9, 0.04],
   offWristHeight: [0, 1.1, 0.04],
-  elbowSwivelDeg: [0, 110, 10],
+  elbowSwivelDeg: [0, 130, 10],
   shoulderTurnDeg: [-110, 110, 4],
   leanForwardDeg: [-25, 75, 2],
   leanSideDeg: [-55, 55, 2],

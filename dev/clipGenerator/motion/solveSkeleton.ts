@@ -73,8 +73,20 @@ export function solveSkeleton(pose: BodyPose, footing: Footing, hipFloorPoint: P
   const wristOffset = { x: -pose.wristSide, y: pose.wristHeight, z: pose.wristForward };
   const offWristOffset = { x: -pose.offWristSide, y: pose.offWristHeight, z: pose.offWristForward };
   const head = solveHead(shoulderCenter, chest, pose.shoulderTurnDeg);
-  const leftArm = solveArm('left', shoulderCenter, chest, add(hipCenter, offWristOffset), OFF_ELBOW_SWIVEL_DEG);
-  const rightArm = solveArm('right', shoulderCenter, chest, add(hipCenter, wristOffset), pose.elbowSwivelDeg);
+  const leftArm = solveArm(
+    'left',
+    shoulderCenter,
+    chest,
+    add(hipCenter, offWristOffset),
+    OFF_ELBOW_SWIVEL_DEG
+  );
+  const rightArm = solveArm(
+    'right',
+    shoulderCenter,
+    chest,
+    add(hipCenter, wristOffset),
+    pose.elbowSwivelDeg
+  );
   const leftLeg = solveLeg(getHip(hipCenter, 'left'), footing.left);
   const rightLeg = solveLeg(getHip(hipCenter, 'right'), footing.right);
   return {

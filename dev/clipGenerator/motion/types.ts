@@ -45,6 +45,8 @@ export interface StrokeControls {
   kneeFlexionScale: number;
   /** 1 plays the follow-through in full; less shortens its path and duration alike. */
   followThroughScale: number;
+  /** Time by which the wrist's top speed precedes contact, because the paddle trails the wrist. */
+  paddleLagMs: number;
   forwardSwingMs: number;
   followThroughMs: number;
 }

@@ -60,7 +60,9 @@ export function createStrokeScene(options: StrokeSceneOptions = {}): StrokeScene
   const { isTwoHanded = false, faultIds = [], faultSeverity = 2, outfit = 'coral' } = options;
   const { contactTimesMs = [1600], durationMs = 3000, margins } = options;
   const setup = { shotTypeId, angle, hittingHand, isTwoHanded };
-  const motion = options.motion ?? createSwingMotion({ ...setup, faultIds, faultSeverity, margins, contactTimesMs });
+  const motion =
+    options.motion ??
+    createSwingMotion({ ...setup, faultIds, faultSeverity, margins, contactTimesMs });
   const ballSide = shotTypeId === 'backhand_drive' ? getOppositeHand(hittingHand) : hittingHand;
   const camera = createCamera(angle, {
     side: ballSide,
@@ -68,7 +70,10 @@ export function createStrokeScene(options: StrokeSceneOptions = {}): StrokeScene
     ...options.camera,
   });
   // The net is drawn behind the player, so it must never stand between them and the camera.
-  const netDistance = Math.max(SHOT_SETTINGS[shotTypeId].netDistance, angle === 'front' ? camera.position.z + 1 : 0);
+  const netDistance = Math.max(
+    SHOT_SETTINGS[shotTypeId].netDistance,
+    angle === 'front' ? camera.position.z + 1 : 0
+  );
 
   return {
     setup,
