@@ -1,0 +1,164 @@
+import { act, fireEvent } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+
+import type { FakePhone } from '~test/fakes/FakePhone';
+import { createPhone, waitUntilIdle } from '~test/launchApp';
+import { renderApp } from '~test/renderApp';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('~/utils/logError');
+
+let phone: FakePhone;
+
+beforeEach(async () => {
+  phone = await createPhone();
+});
+
+async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function openCapture() {
+  const { screen, user } = await renderApp({ phone });
+  const press = async (name: string) => user.press(await screen.findByRole('button', { name }));
+  const getCamera = () => screen.getByLabelText('Camera preview');
+  await press('New analysis');
+  await press('Film it');
+  await act(waitUntilIdle);
+  return { screen, press, getCamera };
+}
+
+async function openReadyCamera() {
+  const capture = await openCapture();
+  fireEvent(capture.getCamera(), 'cameraReady');
+  return capture;
+}
+
+async function startRecording() {
+  const capture = await openReadyCamera();
+  await capture.press('Record');
+  return capture;
+}
+
+describe('the permission', () => {
+  test('is requested on the first visit', async () => {
+    phone.cameraPermissions.permission = 'requestable';
+
+    const { getCamera } = await openCapture();
+
+    expect(getCamera()).toBeOnTheScreen();
+  });
+
+  test('links to the system settings once it is denied', async () => {
+    phone.cameraPermissions.permission = 'blocked';
+    const openAppSettings = jest.spyOn(phone.systemSettings, 'openAppSettings');
+    const { press } = await openCapture();
+
+    await press('Open settings');
+
+    expect(openAppSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('can be requested again while the system allows it', async () => {
+    phone.cameraPermissions.permission = 'requestable';
+    phone.cameraPermissions.promptAnswer = 'requestable';
+    const { press, getCamera } = await openCapture();
+
+    phone.cameraPermissions.promptAnswer = 'granted';
+    await press('Ask me again');
+
+    expect(getCamera()).toBeOnTheScreen();
+  });
+
+  test('is reread on return from Settings', async () => {
+    phone.cameraPermissions.permission = 'blocked';
+    const { getCamera } = await openCapture();
+
+    phone.cameraPermissions.permission = 'granted';
+    await act(async () => phone.appLifecycle.setActive(true));
+
+    expect(getCamera()).toBeOnTheScreen();
+  });
+});
+
+describe('the camera', () => {
+  test('records muted video that follows how the phone is held', async () => {
+    const { getCamera } = await openCapture();
+
+    expect(getCamera().props).toMatchObject({
+      mode: 'video',
+      mute: true,
+      responsiveOrientationWhenOrientationLocked: true,
+    });
+  });
+
+  test('keeps the screen awake', async () => {
+    jest.mocked(useKeepAwake).mockClear();
+
+    await openCapture();
+
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
+
+  test("does not mirror the front camera's file", async () => {
+    const { press, getCamera } = await openCapture();
+
+    await press('Flip to the front camera');
+
+    expect(getCamera().props).toMatchObject({ facing: 'front', mirror: false });
+  });
+
+  test('can be retried after it failed to start', async () => {
+    const { press, getCamera } = await openCapture();
+    fireEvent(getCamera(), 'mountError', { nativeEvent: { message: 'In use' } });
+
+    await press('Try again');
+
+    expect(getCamera()).toBeOnTheScreen();
+  });
+});
+
+describe('a recording', () => {
+  test('shows the elapsed time', async () => {
+    const { screen } = await startRecording();
+
+    await advanceTime(65_000);
+
+    expect(screen.getByText('1:05')).toBeOnTheScreen();
+  });
+
+  test('opens Trim when it is stopped', async () => {
+    const { screen, press } = await startRecording();
+    await advanceTime(3_000);
+
+    await press('Stop recording');
+
+    expect(await screen.findByRole('button', { name: 'Analyze' })).toBeOnTheScreen();
+  });
+
+  test('is kept when the app becomes inactive', async () => {
+    const { screen } = await startRecording();
+    await advanceTime(3_000);
+
+    await act(async () => phone.appLifecycle.setActive(false));
+
+    expect(await screen.findByRole('button', { name: 'Analyze' })).toBeOnTheScreen();
+  });
+
+  test('of under a second is explained', async () => {
+    const { screen, press } = await startRecording();
+
+    await press('Stop recording');
+
+    expect(await screen.findByText('That was too quick')).toBeOnTheScreen();
+  });
+
+  test('does not start on a full disk', async () => {
+    const { screen, press } = await openReadyCamera();
+    phone.files.isDiskFull = true;
+
+    await press('Record');
+
+    expect(screen.getByText('Your phone is almost full')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,20 @@
+import { createSettingsStorage } from './createSettingsStorage';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+
+test('shares an item between instances', async () => {
+  await createSettingsStorage().setItem('settings', '{}');
+
+  expect(await createSettingsStorage().getItem('settings')).toBe('{}');
+});
+
+test('reads a removed item as null', async () => {
+  const storage = createSettingsStorage();
+  await storage.setItem('settings', '{}');
+
+  await storage.removeItem('settings');
+
+  expect(await storage.getItem('settings')).toBeNull();
+});

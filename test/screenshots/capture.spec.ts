@@ -1,0 +1,96 @@
+import type { Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+
+import { test } from './fixtures';
+import { getSampleClipPath } from '../../dev/sampleClips/getSampleClipPath';
+import { SAMPLE_CLIPS } from '../../dev/sampleClips/sampleClips';
+import { openCapture, waitForRecordingTime } from '../e2e/support/camera';
+import { tapButton } from '../e2e/support/newAnalysis';
+
+const CLIP = SAMPLE_CLIPS.dinkSideAfter;
+
+/** Replaces Chromium's test pattern with a generated clip. */
+async function showClipInCamera(page: Page) {
+  const clip = await readFile(getSampleClipPath(CLIP));
+  await page.evaluate(
+    (clipUrl) => {
+      navigator.mediaDevices.getUserMedia = async () => {
+        const video = Object.assign(document.createElement('video'), {
+          src: clipUrl,
+          loop: true,
+          muted: true,
+        });
+        await video.play();
+        return (video as HTMLVideoElement & { captureStream(): MediaStream }).captureStream();
+      };
+    },
+    `data:video/mp4;base64,${clip.toString('base64')}`
+  );
+}
+
+test.beforeEach(({ launchApp }) => launchApp());
+
+test('Capture without the permission', async ({ captureScreen, page }) => {
+  await openCapture(page, CLIP.setup);
+  await page.getByRole('button', { name: 'Open settings' }).waitFor();
+  await captureScreen('capture-denied');
+});
+
+test.describe('with the camera permission', () => {
+  test.use({ permissions: ['camera'] });
+
+  test('Capture', async ({ captureScreen, page }) => {
+    await showClipInCamera(page);
+    await openCapture(page, CLIP.setup);
+    await tapButton(page, 'Countdown: off');
+    await tapButton(page, 'Countdown: 5 seconds');
+    await captureScreen('capture-ready');
+
+    await tapButton(page, 'Filming help');
+    await captureScreen('capture-help');
+    await tapButton(page, 'Got it');
+
+    await tapButton(page, 'Countdown: 10 seconds');
+    await tapButton(page, 'Record');
+    await captureScreen('capture-countdown');
+
+    await waitForRecordingTime(page, 2);
+    await captureScreen('capture-recording');
+  });
+
+  test('Capture in landscape', async ({ captureScreen, page }) => {
+    await showClipInCamera(page);
+    await openCapture(page, CLIP.setup);
+    await captureScreen('capture-landscape', async () => {
+      const { width, height } = page.viewportSize()!;
+      await page.setViewportSize({
+        width: Math.max(width, height),
+        height: Math.min(width, height),
+      });
+      await page.waitForTimeout(500);
+    });
+  });
+
+  test('Capture while another app holds the camera', async ({ captureScreen, page }) => {
+    await page.evaluate(() => {
+      navigator.mediaDevices.getUserMedia = () =>
+        Promise.reject(new DOMException('Device in use', 'NotReadableError'));
+    });
+    await openCapture(page, CLIP.setup);
+    await page.getByRole('button', { name: 'Try again' }).waitFor();
+    await captureScreen('capture-camera-unavailable');
+  });
+
+  test('Capture on a full disk', async ({ captureScreen, page }) => {
+    await page.evaluate(() => {
+      FileSystemFileHandle.prototype.createWritable = () =>
+        Promise.reject(new DOMException('No space', 'QuotaExceededError'));
+    });
+    await openCapture(page, CLIP.setup);
+    await tapButton(page, 'Record');
+    await waitForRecordingTime(page, 2);
+    await tapButton(page, 'Stop recording');
+    await page.getByRole('button', { name: 'Try again' }).waitFor();
+    await captureScreen('capture-storage-full');
+  });
+});
