@@ -1,4 +1,5 @@
 import type { CameraEstimate } from './estimateCamera';
+import { getMetricsHiddenByAngle } from './getMetricsHiddenByAngle';
 import { findJointCause } from './jointVisibility';
 import { MEASUREMENT_DEFINITIONS } from './measurementDefinitions';
 import { MEASUREMENT_FORMULAS } from './measurementFormulas';
@@ -6,9 +7,9 @@ import type { StrokeView } from './strokeView';
 import type { HiddenCause, MeasurementName, MeasurementResult } from './types';
 import { getFaultRulesForShot, getThresholdExcess } from '../catalog/faultRules';
 import type { SetupMismatch, StrokeSetup } from '../stroke/types';
+import { isSquareView } from '../swing/netAzimuth';
+import type { SwingCandidate } from '../swing/types';
 
-/** Beyond this, lengths along and across the court mix too much to be told apart. */
-export const MAX_SQUARE_YAW_ERROR_DEG = 40;
 /** One frame at 30 fps. */
 const CONTACT_ERROR_MS = 33;
 
@@ -16,6 +17,7 @@ export interface MeasurementContext {
   setup: StrokeSetup;
   /** The stroke as the declared angle and a level, still camera imply. */
   view: StrokeView;
+  swing: SwingCandidate;
   camera: CameraEstimate;
   setupMismatch: SetupMismatch | null;
   /** True when the player chose the contact frame. */
@@ -29,11 +31,12 @@ interface AlternativeView {
 
 /** Other readings of the same frames that the pose cannot rule out. */
 function listAlternativeViews(context: MeasurementContext): AlternativeView[] {
-  const { view, camera, isContactConfirmed } = context;
+  const { view, swing, camera, isContactConfirmed } = context;
   const contactErrorsMs = isContactConfirmed ? [] : [-CONTACT_ERROR_MS, CONTACT_ERROR_MS];
   return [
     { view: { ...view, drift: camera.drift }, cause: 'camera_motion' },
     { view: { ...view, rollRad: camera.rollRad }, cause: 'ambiguous' },
+    { view: { ...view, forwardAzimuthRad: swing.netAzimuthRad }, cause: 'ambiguous' },
     ...contactErrorsMs.map((errorMs) => ({
       view: { ...view, contactMs: view.contactMs + errorMs * view.timeScale },
       cause: 'ambiguous' as const,
@@ -66,18 +69,21 @@ function findReversalCause(
 }
 
 function findSetupCause(name: MeasurementName, context: MeasurementContext): HiddenCause | null {
-  const { setup, camera, setupMismatch } = context;
-  const { angles, needsSquareView, evidenceJoints } = MEASUREMENT_DEFINITIONS[name];
+  const { setup, swing, setupMismatch } = context;
+  const { metric, angles, needsSquareView, evidenceJoints } = MEASUREMENT_DEFINITIONS[name];
   if (!angles.includes(setup.angle)) {
     return 'angle';
   }
   if (setupMismatch?.field === 'hittingHand' && evidenceJoints.some((role) => /wrist/.test(role))) {
     return 'wrong_hand';
   }
-  if (setupMismatch?.field === 'angle' && !angles.includes(setupMismatch.suggestedValue)) {
+  if (
+    setupMismatch?.field === 'angle' &&
+    (needsSquareView || getMetricsHiddenByAngle(setupMismatch.suggestedValue).includes(metric))
+  ) {
     return 'wrong_angle';
   }
-  if (needsSquareView && camera.yawErrorDeg > MAX_SQUARE_YAW_ERROR_DEG) {
+  if (needsSquareView && !isSquareView(swing)) {
     return 'oblique_view';
   }
   return null;

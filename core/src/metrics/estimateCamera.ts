@@ -1,24 +1,19 @@
 import type { StrokeMotion } from './strokeMotion';
 import type { Point } from '../pose/types';
-import { getAzimuthDifferenceDeg, interpolatePoints, subtractPoints } from '../swing/geometry';
+import { interpolatePoints, subtractPoints } from '../swing/geometry';
 import { samplePath } from '../swing/jointPath';
-import { estimateGazeAzimuthRad } from '../swing/netAzimuth';
-import { filterByTime, findMaximum, findNearestInTime, getMedian } from '../swing/statistics';
-import type { SwingCandidate, SwingTiming } from '../swing/types';
+import { filterByTime, findMaximum, getMedian } from '../swing/statistics';
+import type { SwingTiming } from '../swing/types';
 
-/** Real-time interval after contact in which the player watches the ball leave. */
-const GAZE_START_MS = 50;
-const GAZE_END_MS = 500;
+/** A standing body's weight rests this far along the line from the ankles to the toes. */
+const MIDFOOT_FRACTION = 0.35;
 /** The centre of mass lies this far along the line from the hips to the shoulders. */
 const CENTER_OF_MASS_FRACTION = 0.25;
 /** Long enough that a foot's travel exceeds its tracking noise, and shorter than a step. */
 const DRIFT_INTERVAL_MS = 150;
 
-/** The camera's placement and motion, as far as a pose reveals them. */
+/** The camera's tilt and motion, as far as a pose reveals them. */
 export interface CameraEstimate {
-  netAzimuthRad: number;
-  /** Angle between that direction and the one that the declared camera angle implies. */
-  yawErrorDeg: number;
   /** Clockwise rotation of the true vertical in the image. */
   rollRad: number;
   /** Apparent velocity of the ground in torso lengths a millisecond. */
@@ -29,9 +24,13 @@ export interface CameraEstimate {
 function estimateRollRad(motion: StrokeMotion): number {
   const hips = motion.getPath('hips');
   const shoulders = motion.getPath('shoulders');
+  const toes = motion.getPath('toes');
   const rollsRad = motion.getPath('ankles').flatMap((ankles, index) => {
     const centerOfMass = interpolatePoints(hips[index], shoulders[index], CENTER_OF_MASS_FRACTION);
-    const upright = subtractPoints(centerOfMass, ankles);
+    const upright = subtractPoints(
+      centerOfMass,
+      interpolatePoints(ankles, toes[index], MIDFOOT_FRACTION)
+    );
     return ankles.isVisible ? [Math.atan2(upright.x, upright.y)] : [];
   });
   return rollsRad.length > 0 ? getMedian(rollsRad) : 0;
@@ -65,18 +64,8 @@ function estimateDrift(motion: StrokeMotion, timing: SwingTiming, timeScale: num
 
 export function estimateCamera(
   motion: StrokeMotion,
-  candidate: SwingCandidate,
-  timing: SwingTiming
+  timing: SwingTiming,
+  timeScale: number
 ): CameraEstimate {
-  const { contactMs, timeScale } = candidate;
-  const gazeStartMs = findNearestInTime(motion.frames, contactMs + GAZE_START_MS * timeScale).tMs;
-  const netAzimuthRad = estimateGazeAzimuthRad(
-    filterByTime(motion.frames, gazeStartMs, gazeStartMs + GAZE_END_MS * timeScale)
-  );
-  return {
-    netAzimuthRad,
-    yawErrorDeg: getAzimuthDifferenceDeg(netAzimuthRad, candidate.netAzimuthRad),
-    rollRad: estimateRollRad(motion),
-    drift: estimateDrift(motion, timing, timeScale),
-  };
+  return { rollRad: estimateRollRad(motion), drift: estimateDrift(motion, timing, timeScale) };
 }

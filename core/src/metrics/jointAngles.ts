@@ -32,6 +32,6 @@ export function measureShoulderTurnDeg(view: StrokeView): number {
     view.motion.frames,
     view.backswingMs - 100 * view.timeScale,
     view.backswingMs + 100 * view.timeScale
-  ).map((frame) => getAzimuthDifferenceDeg(getChestAzimuthRad(frame), view.netAzimuthRad));
+  ).map((frame) => getAzimuthDifferenceDeg(getChestAzimuthRad(frame), view.forwardAzimuthRad));
   return getPercentile(turnsDeg, 0.8);
 }

@@ -17,6 +17,7 @@ const MIDPOINT_ROLES = {
   shoulders: ['hitting_shoulder', 'off_shoulder'],
   hips: ['hitting_hip', 'off_hip'],
   ankles: ['hitting_ankle', 'off_ankle'],
+  toes: ['hitting_toe', 'off_toe'],
   head: ['hitting_ear', 'off_ear'],
 } as const;
 

@@ -1,5 +1,5 @@
 import type { Landmark, StrokeMotion } from './strokeMotion';
-import type { Angle, Hand } from '../catalog/types';
+import type { Hand } from '../catalog/types';
 import type { Point, Point3D } from '../pose/types';
 import { projectOnAzimuth } from '../swing/geometry';
 import { samplePath } from '../swing/jointPath';
@@ -12,10 +12,9 @@ const MIN_VISIBLE_FRACTION = 0.6;
 /** A swing's motion with one set of assumptions about its timing and about the camera. */
 export interface StrokeView extends SwingTiming {
   motion: StrokeMotion;
-  angle: Angle;
   hittingHand: Hand;
   timeScale: number;
-  netAzimuthRad: number;
+  forwardAzimuthRad: number;
   rollRad: number;
   drift: Point;
 }
@@ -49,9 +48,9 @@ export function getCourtVector(view: StrokeView, start: Point3D, end: Point3D): 
   const vector = { x: end.x - start.x, y: end.y - start.y, z: end.z - start.z };
   const quarterTurnRad = view.hittingHand === 'right' ? Math.PI / 2 : -Math.PI / 2;
   return {
-    forward: projectOnAzimuth(vector, view.netAzimuthRad),
+    forward: projectOnAzimuth(vector, view.forwardAzimuthRad),
     up: vector.y,
-    lateral: projectOnAzimuth(vector, view.netAzimuthRad + quarterTurnRad),
+    lateral: projectOnAzimuth(vector, view.forwardAzimuthRad + quarterTurnRad),
   };
 }
 

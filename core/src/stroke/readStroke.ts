@@ -2,12 +2,13 @@ import { AnalysisError } from './AnalysisError';
 import { findAngleMismatch } from './findSetupMismatch';
 import type { LocatedSwing } from './locateSwing';
 import type { SetupMismatch, StrokeReading, StrokeRequest } from './types';
-import { MAX_SQUARE_YAW_ERROR_DEG, type MeasurementContext } from '../metrics/computeMeasurement';
+import { type MeasurementContext } from '../metrics/computeMeasurement';
 import { computeMetricReadings } from '../metrics/computeMetricReadings';
 import { estimateCamera } from '../metrics/estimateCamera';
 import { createStrokeMotion } from '../metrics/strokeMotion';
 import type { PoseTrack } from '../pose/types';
 import { findPhaseFrames, findPhases } from '../swing/findPhases';
+import { getForwardAzimuthRad } from '../swing/netAzimuth';
 
 export function createMeasurementContext(
   { setup, contactSelection }: StrokeRequest,
@@ -15,25 +16,24 @@ export function createMeasurementContext(
 ): MeasurementContext {
   const timing = findPhases(selected, setup.shotTypeId);
   const motion = createStrokeMotion(selected, swingingHand);
-  const camera = estimateCamera(motion, selected, timing);
+  const camera = estimateCamera(motion, timing, selected.timeScale);
   const setupMismatch: SetupMismatch | null =
     swingingHand === setup.hittingHand
-      ? findAngleMismatch(camera)
+      ? findAngleMismatch(selected)
       : { field: 'hittingHand', suggestedValue: swingingHand };
-  const isSquare = camera.yawErrorDeg <= MAX_SQUARE_YAW_ERROR_DEG;
 
   return {
     setup,
+    swing: selected,
     camera,
     setupMismatch,
     isContactConfirmed: contactSelection?.kind === 'frame',
     view: {
       ...timing,
       motion,
-      angle: setup.angle,
       hittingHand: swingingHand,
       timeScale: selected.timeScale,
-      netAzimuthRad: isSquare ? selected.netAzimuthRad : camera.netAzimuthRad,
+      forwardAzimuthRad: getForwardAzimuthRad(selected),
       rollRad: 0,
       drift: { x: 0, y: 0 },
     },
@@ -59,7 +59,7 @@ export function readStroke(
       : new AnalysisError('insufficient_visibility', 'All seven metrics are hidden.');
   }
 
-  const netSide = Math.cos(located.selected.netAzimuthRad) > 0 ? 'right' : 'left';
+  const netSide = Math.cos(located.selected.declaredAzimuthRad) > 0 ? 'right' : 'left';
   return {
     swing: findPhaseFrames(located.selected, shotTypeId),
     detectedSwings: located.candidates.map((candidate) => findPhaseFrames(candidate, shotTypeId)),

@@ -1,5 +1,6 @@
 import { projectOnAzimuth } from './geometry';
 import type { JointPath } from './jointPath';
+import { getForwardAzimuthRad } from './netAzimuth';
 import {
   differentiateSignal,
   findHighestRise,
@@ -16,14 +17,12 @@ import type { ShotTypeId } from '../catalog/types';
 const OVERHEAD_LOOKBACK_MS = 200;
 /** Wrist heights within this distance of the highest count as the top of the reach. */
 const OVERHEAD_PEAK_DEPTH = 0.1;
-/** The model's depth is much noisier than its image position. */
-const DEPTH_CUE_WEIGHT = 0.3;
+/** A swing toward or away from the lens shows only in the model's depth, which is noisy. */
+const MIN_FORWARD_CUE_RELIABILITY = 0.3;
 /** The paddle trails the wrist, so it reaches the ball this long after the wrist's top speed. */
-const PADDLE_LAG_MS = 30;
+export const PADDLE_LAG_MS = 40;
 
-type ContactSearch = Pick<SwingCandidate, 'netAzimuthRad' | 'timeScale' | 'wristPath'> & {
-  shotTypeId: ShotTypeId;
-};
+type UntimedSwing = Omit<SwingCandidate, 'contactMs' | 'strength'>;
 
 /** A time that indicates contact, weighted by the travel on which it rests. */
 interface ContactCue {
@@ -32,17 +31,21 @@ interface ContactCue {
 }
 
 /** The wrist moves toward the net fastest just before contact. */
-function findForwardCue(swingPath: JointPath, search: ContactSearch): ContactCue | null {
-  const { netAzimuthRad, timeScale } = search;
+function findForwardCue(swing: UntimedSwing, swingPath: JointPath): ContactCue | null {
+  const { declaredAzimuthRad, timeScale } = swing;
   const rise = findHighestRise(
-    swingPath.map((wrist) => ({ tMs: wrist.tMs, value: projectOnAzimuth(wrist, netAzimuthRad) }))
+    swingPath.map((wrist) => ({
+      tMs: wrist.tMs,
+      value: projectOnAzimuth(wrist, declaredAzimuthRad),
+    }))
   );
   if (!rise) {
     return null;
   }
   const speeds = differentiateSignal(rise);
   const peakSpeed = Math.max(...speeds.map(({ value }) => value));
-  const reliability = Math.max(Math.abs(Math.cos(netAzimuthRad)), DEPTH_CUE_WEIGHT);
+  const inPlaneFraction = Math.abs(Math.cos(getForwardAzimuthRad(swing)));
+  const reliability = Math.max(inPlaneFraction, MIN_FORWARD_CUE_RELIABILITY);
   return {
     value: getPeakMs(speeds, peakSpeed / 2) + PADDLE_LAG_MS * timeScale,
     weight: reliability * getRiseHeight(rise),
@@ -62,20 +65,23 @@ function findLiftCue(swingPath: JointPath, shotTypeId: ShotTypeId): ContactCue |
 }
 
 /** Estimates contact from the wrist's path through one swing, since the ball is not tracked. */
-export function estimateContactMs(swingPath: JointPath, search: ContactSearch): number {
+export function estimateContactMs(
+  swing: UntimedSwing,
+  swingPath: JointPath,
+  shotTypeId: ShotTypeId
+): number {
   const startMs = swingPath[0].tMs;
   const endMs = swingPath[swingPath.length - 1].tMs;
-  if (search.shotTypeId === 'overhead') {
-    const lookbackMs = OVERHEAD_LOOKBACK_MS * search.timeScale;
-    const heights = filterByTime(search.wristPath, startMs - lookbackMs, endMs).map(
+  if (shotTypeId === 'overhead') {
+    const lookbackMs = OVERHEAD_LOOKBACK_MS * swing.timeScale;
+    const heights = filterByTime(swing.wristPath, startMs - lookbackMs, endMs).map(
       ({ tMs, y }) => ({ tMs, value: y })
     );
     return getPeakMs(heights, OVERHEAD_PEAK_DEPTH);
   }
 
-  const cues = [
-    findForwardCue(swingPath, search),
-    findLiftCue(swingPath, search.shotTypeId),
-  ].filter((cue) => cue !== null);
+  const cues = [findForwardCue(swing, swingPath), findLiftCue(swingPath, shotTypeId)].filter(
+    (cue) => cue !== null
+  );
   return cues.length > 0 ? getWeightedMean(cues) : (startMs + endMs) / 2;
 }

@@ -1,4 +1,5 @@
 import { getImageDistance, projectOnAzimuth } from './geometry';
+import { getForwardAzimuthRad } from './netAzimuth';
 import { filterByTime, findMaximum, findNearestInTime } from './statistics';
 import type { Swing, SwingCandidate, SwingTiming } from './types';
 import type { ShotTypeId } from '../catalog/types';
@@ -14,13 +15,14 @@ const FINISH_SPEED_FRACTION = 0.2;
 
 /** The backswing is the rearmost position of the wrist. */
 function findBackswingMs(candidate: SwingCandidate): number {
-  const { wristPath, contactMs, timeScale, netAzimuthRad } = candidate;
+  const { wristPath, contactMs, timeScale } = candidate;
+  const forwardRad = getForwardAzimuthRad(candidate);
   const earliestMs = contactMs - MAX_BACKSWING_LEAD_MS * timeScale;
   const samples = filterByTime(wristPath, earliestMs, contactMs);
   if (samples.length === 0) {
     return earliestMs;
   }
-  const rearmost = findMaximum(samples, (wrist) => -projectOnAzimuth(wrist, netAzimuthRad));
+  const rearmost = findMaximum(samples, (wrist) => -projectOnAzimuth(wrist, forwardRad));
   // A segment that starts with the wrist already moving forward does not show the backswing.
   return rearmost === wristPath[0] ? earliestMs : rearmost.tMs;
 }

@@ -1,24 +1,54 @@
-import { getMidpoint, subtractPoints } from './geometry';
-import { getJoint } from './segments';
-import { getMean } from './statistics';
-import type { Angle } from '../catalog/types';
+import {
+  DEGREES_PER_RADIAN,
+  getAzimuthDifferenceDeg,
+  getMidpoint,
+  subtractPoints,
+} from './geometry';
+import { getJoint, type Segment } from './segments';
+import { filterByTime, findNearestInTime, getMean } from './statistics';
+import type { SwingCandidate } from './types';
+import type { Angle, Hand } from '../catalog/types';
 import type { PoseFrame } from '../pose/types';
 
 /** Directions in which the net can lie when the camera is exactly at the declared angle. */
-export const NET_AZIMUTHS_RAD: Record<Angle, readonly number[]> = {
+export const DECLARED_AZIMUTHS_RAD: Record<Angle, readonly number[]> = {
   side: [0, Math.PI],
   front: [-Math.PI / 2],
   behind: [Math.PI / 2],
 };
 
-/** Returns the mean direction of the face. A player watches the ball travel toward the net. */
-export function estimateGazeAzimuthRad(frames: readonly PoseFrame[]): number {
-  const azimuthsRad = frames.map((frame) => {
-    const ears = getMidpoint(getJoint(frame, 'left_ear').world, getJoint(frame, 'right_ear').world);
-    const gaze = subtractPoints(getJoint(frame, 'nose').world, ears);
-    return Math.atan2(gaze.z, gaze.x);
-  });
+/** Further from the declared angle than this, lengths along and across the court mix. */
+const MAX_SQUARE_YAW_ERROR_DEG = 40;
+const GAZE_WINDOW_MS = 500;
+
+type SwingAzimuths = Pick<SwingCandidate, 'declaredAzimuthRad' | 'netAzimuthRad'>;
+
+export function isSquareView({ declaredAzimuthRad, netAzimuthRad }: SwingAzimuths): boolean {
+  return getAzimuthDifferenceDeg(declaredAzimuthRad, netAzimuthRad) <= MAX_SQUARE_YAW_ERROR_DEG;
+}
+
+/** The declared direction is more precise than the estimate, unless the view is oblique. */
+export function getForwardAzimuthRad(swing: SwingAzimuths): number {
+  return isSquareView(swing) ? swing.declaredAzimuthRad : swing.netAzimuthRad;
+}
+
+function getMeanAzimuthRad(azimuthsRad: readonly number[]): number {
   return Math.atan2(getMean(azimuthsRad.map(Math.sin)), getMean(azimuthsRad.map(Math.cos)));
+}
+
+/** A player watches the ball leave, so the face's direction after hitMs is that of the net. */
+export function estimateNetAzimuthRad(segment: Segment, hitMs: number, timeScale: number): number {
+  const startMs = findNearestInTime(segment.frames, hitMs).tMs;
+  const frames = filterByTime(segment.frames, startMs, startMs + GAZE_WINDOW_MS * timeScale);
+  return getMeanAzimuthRad(
+    frames.map((frame) => {
+      const gaze = subtractPoints(
+        getJoint(frame, 'nose').world,
+        getMidpoint(getJoint(frame, 'left_ear').world, getJoint(frame, 'right_ear').world)
+      );
+      return Math.atan2(gaze.z, gaze.x);
+    })
+  );
 }
 
 /** Returns the direction that the chest faces, from the model's 3D shoulders. */
@@ -28,4 +58,23 @@ export function getChestAzimuthRad(frame: PoseFrame): number {
     getJoint(frame, 'left_shoulder').world
   );
   return Math.atan2(across.x, -across.z);
+}
+
+/** Returns how far the chest turns through the frames, positive in the direction of a forehand. */
+export function measureChestRotationDeg(frames: readonly PoseFrame[], hittingHand: Hand): number {
+  // Comparing thirds averages out the frames in which the model mistakes the chest for the back.
+  const [startRad, middleRad, endRad] = [0, 1, 2].map((third) =>
+    getMeanAzimuthRad(
+      frames
+        .slice(
+          Math.floor((third * frames.length) / 3),
+          Math.ceil(((third + 1) * frames.length) / 3)
+        )
+        .map(getChestAzimuthRad)
+    )
+  );
+  const wrapAngle = (angleRad: number): number =>
+    Math.atan2(Math.sin(angleRad), Math.cos(angleRad));
+  const rotationRad = wrapAngle(middleRad - startRad) + wrapAngle(endRad - middleRad);
+  return (hittingHand === 'right' ? rotationRad : -rotationRad) * DEGREES_PER_RADIAN;
 }

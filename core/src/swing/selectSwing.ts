@@ -3,18 +3,22 @@ import { findMaximum, getMean } from './statistics';
 import type { SwingCandidate } from './types';
 
 /** Real-time offsets from contact at which a well-seen swing shows the wrist. */
-const VISIBILITY_OFFSETS_MS = [-800, -600, -400, -200, -100, 0, 100, 200, 350, 500];
+const SAMPLE_OFFSETS_MS = [-800, -600, -400, -200, -100, 0, 100, 200, 350, 500];
 /** Swings this close to the best are equals. Taking the first keeps noise from deciding. */
-const EQUAL_QUALITY_FRACTION = 0.8;
+const EQUAL_QUALITY_FRACTION = 0.75;
 
-/** A swing is worth less when the wrist is hidden, or when the clip or a cut truncates it. */
+/** A swing is worth less when the wrist is hidden, and much less when a cut truncates it. */
 function getQuality({ wristPath, contactMs, timeScale, strength }: SwingCandidate): number {
-  const visibleFraction = getMean(
-    VISIBILITY_OFFSETS_MS.map((offsetMs) =>
-      Number(samplePath(wristPath, contactMs + offsetMs * timeScale).isVisible)
+  const timesMs = SAMPLE_OFFSETS_MS.map((offsetMs) => contactMs + offsetMs * timeScale);
+  const recordedFraction = getMean(
+    timesMs.map((tMs) =>
+      Number(tMs >= wristPath[0].tMs && tMs <= wristPath[wristPath.length - 1].tMs)
     )
   );
-  return Math.sqrt(strength) * (1 + 2 * visibleFraction);
+  const visibleFraction = getMean(
+    timesMs.map((tMs) => Number(samplePath(wristPath, tMs).isVisible))
+  );
+  return strength * recordedFraction ** 2 * (1 + visibleFraction);
 }
 
 /** Returns the swing that the camera saw best. candidates must not be empty. */

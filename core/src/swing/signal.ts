@@ -1,6 +1,10 @@
 import { findMaximum, getWeightedMean } from './statistics';
+import type { TimeRange } from '../pose/types';
 
-export interface SignalSample {
+/** A dip of a wrist coordinate by less than this, in torso lengths, does not interrupt its rise. */
+const DIP_TOLERANCE = 0.15;
+
+interface SignalSample {
   tMs: number;
   value: number;
 }
@@ -34,7 +38,7 @@ export function getRiseHeight(rise: Signal): number {
 
 /** Returns the highest trough-to-peak part of the signal, or null when it never increases. */
 export function findHighestRise(signal: Signal): Signal | null {
-  const rises = findRises(signal, 0.15);
+  const rises = findRises(signal, DIP_TOLERANCE);
   return rises.length > 0 ? findMaximum(rises, getRiseHeight) : null;
 }
 
@@ -47,6 +51,15 @@ export function getCrossingMs(rise: Signal, fraction: number): number {
   return (
     before.tMs + ((after.tMs - before.tMs) * (level - before.value)) / (after.value - before.value)
   );
+}
+
+/** Returns the shortest interval in which a rise gains half its height. It ignores slow drift. */
+export function findSteepestHalf(rise: Signal): TimeRange {
+  const halves = [0.05, 0.15, 0.25, 0.35, 0.45].map((fraction) => ({
+    startMs: getCrossingMs(rise, fraction),
+    endMs: getCrossingMs(rise, fraction + 0.5),
+  }));
+  return findMaximum(halves, ({ startMs, endMs }) => startMs - endMs);
 }
 
 /** Returns the change per millisecond between consecutive samples. */

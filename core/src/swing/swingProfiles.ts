@@ -4,23 +4,39 @@ import type { ShotTypeId } from '../catalog/types';
 export interface SwingProfile {
   /** Weight of upward against forward travel: positive for low to high, negative for downward. */
   liftWeight: number;
-  /** Least travel that counts as a swing. */
-  minTravel: number;
   /** Fraction of its upward travel that the wrist has made at contact. */
   liftFractionAtContact: number;
+  /** Least travel that counts as a swing. */
+  minTravel: number;
+  /** The same for a slow movement, which only its size tells apart from a gesture. */
+  minSlowMotionTravel: number;
+  /** 1 when the chest turns as in a forehand, -1 as in a backhand, 0 when the shot can be either. */
+  rotationSign: number;
 }
 
-const FULL_SWING: SwingProfile = { liftWeight: 1, minTravel: 0.7, liftFractionAtContact: 0.2 };
+const FULL_SWING: SwingProfile = {
+  liftWeight: 1,
+  liftFractionAtContact: 0.2,
+  minTravel: 0.8,
+  minSlowMotionTravel: 1.4,
+  rotationSign: 0,
+};
+
 /** A soft shot meets the ball near the bottom of the arc and lifts afterwards. */
-const SOFT_SWING: SwingProfile = { liftWeight: 1, minTravel: 0.45, liftFractionAtContact: 0.1 };
+const SOFT_SWING: SwingProfile = {
+  ...FULL_SWING,
+  liftFractionAtContact: 0.1,
+  minTravel: 0.65,
+  minSlowMotionTravel: 0.95,
+};
 
 export const SWING_PROFILES: Record<ShotTypeId, SwingProfile> = {
-  serve: FULL_SWING,
+  serve: { ...FULL_SWING, rotationSign: 1 },
   return: FULL_SWING,
-  forehand_drive: FULL_SWING,
-  backhand_drive: FULL_SWING,
+  forehand_drive: { ...FULL_SWING, rotationSign: 1 },
+  backhand_drive: { ...FULL_SWING, rotationSign: -1 },
   third_shot_drop: SOFT_SWING,
   dink: SOFT_SWING,
-  volley: { liftWeight: 0.3, minTravel: 0.4, liftFractionAtContact: 0.2 },
-  overhead: { liftWeight: -1, minTravel: 0.8, liftFractionAtContact: 1 },
+  volley: { ...FULL_SWING, liftWeight: 0.2, minTravel: 0.5, minSlowMotionTravel: 1.1 },
+  overhead: { ...FULL_SWING, liftWeight: -1, rotationSign: 1 },
 };

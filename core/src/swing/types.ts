@@ -18,6 +18,8 @@ export interface SwingCandidate {
   /** The hitting wrist relative to the shoulders, through the whole segment. */
   wristPath: JointPath;
   /** Direction of the net according to the declared angle. */
+  declaredAzimuthRad: number;
+  /** Direction of the net according to the pose. */
   netAzimuthRad: number;
   /** 1 in real time; in slow motion, the factor by which every interval is longer. */
   timeScale: number;
