@@ -13,6 +13,7 @@ export type ServerReply =
   | 'report'
   | 'banned_phrase'
   | 'timeout'
+  | 'android_timeout'
   | 'connection_error'
   | { status: number; body?: string; headers?: Record<string, string> };
 
@@ -50,8 +51,10 @@ export class FakeReportServer {
     if (reply === 'timeout') {
       throw new AxiosError('timeout exceeded', AxiosError.ECONNABORTED, config);
     }
-    if (reply === 'connection_error') {
-      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    if (reply === 'android_timeout' || reply === 'connection_error') {
+      // React Native's XMLHttpRequest holds the native error's message in responseText.
+      const responseText = reply === 'android_timeout' ? 'timeout' : 'Failed to connect';
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config, { responseText });
     }
     const { status, body, headers } =
       typeof reply === 'string' ? this.createReportReply(reply, config) : reply;

@@ -54,6 +54,12 @@ describe('createDraft', () => {
     expect(listStoredData(app.phone)).toEqual([]);
   });
 
+  it('passes on the reason even when the cleanup fails', async () => {
+    jest.spyOn(app.phone.files, 'deleteAnalysisFiles').mockRejectedValue(new Error('I/O error'));
+
+    await expect(importVideo({ durationMs: 999 })).rejects.toMatchObject({ reason: 'too_short' });
+  });
+
   it.each(['files', 'database'] as const)(
     'rejects with storage_full and keeps nothing when the disk refuses the %s',
     async (storage) => {

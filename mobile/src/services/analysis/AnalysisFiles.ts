@@ -8,6 +8,7 @@ import type { Analysis } from './types';
 import { isDiskFullError } from '~/services/database/isDiskFullError';
 import { VideoImportError } from '~/services/video/VideoImportError';
 import type { SourceVideo } from '~/services/video/types';
+import { logError } from '~/utils/logError';
 
 interface FileDependencies extends ImportServices {
   createId: () => string;
@@ -28,15 +29,13 @@ export class AnalysisFiles {
 
   createDraft(source: SourceVideo, setup: StrokeSetup): Promise<Analysis> {
     return this.limit(async () => {
-      const { createId, videoStorage } = this.dependencies;
-      const analysisId = createId();
+      const analysisId = this.dependencies.createId();
       try {
         const draft = await importVideo(this.dependencies, analysisId, source, setup);
         await this.repository.addRecord(draft);
         return draft;
       } catch (error) {
-        await videoStorage.deleteAnalysisFiles(analysisId);
-        await videoStorage.deleteTemporaryFile(source.uri);
+        await this.discardImport(analysisId, source);
         throw convertToImportError(error);
       }
     });
@@ -60,6 +59,16 @@ export class AnalysisFiles {
   /** Finishes what a crash interrupted. Call it only at launch, while no temporary file is in use. */
   purgeOrphans(): Promise<void> {
     return this.limit(() => this.deleteUnreferencedData());
+  }
+
+  /** A failure here must not hide why the import failed. The next launch purges what is left. */
+  private async discardImport(analysisId: string, source: SourceVideo): Promise<void> {
+    try {
+      await this.deleteFiles([analysisId]);
+      await this.dependencies.videoStorage.deleteTemporaryFile(source.uri);
+    } catch (error) {
+      logError(`Discarding the import of analysis ${analysisId} failed.`, error);
+    }
   }
 
   private async deleteRows(analysisIds: string[]): Promise<void> {

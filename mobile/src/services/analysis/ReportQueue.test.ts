@@ -173,6 +173,14 @@ describe('a drain', () => {
     expect(app.getAnalysis(analysisId).errorCode).toBe('storage_full');
   });
 
+  it('leaves no timer once the last queued analysis is deleted', async () => {
+    await addQueuedAnalyses(1);
+
+    await app.state.deleteAllAnalyses();
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
   it('leaves no timer once the queue is empty', async () => {
     await addQueuedAnalyses(1);
 
@@ -187,6 +195,17 @@ describe('a request in flight', () => {
     await app.state.cancelAnalysis(await addAnalysisInFlight());
 
     expect(app.phone.server.requests[0].signal?.aborted).toBe(true);
+  });
+
+  it('is aborted when cancelling a correction restores the earlier queued result', async () => {
+    const analysisId = await addAnalysisInFlight();
+    await app.runAnalysis(analysisId, { shotTypeId: 'return' });
+
+    await app.state.cancelAnalysis(analysisId);
+    await waitUntilIdle();
+
+    const abortedFlags = app.phone.server.requests.map(({ signal }) => signal?.aborted);
+    expect(abortedFlags).toEqual([true, true, false]);
   });
 
   it('has its response discarded after Delete', async () => {

@@ -19,7 +19,7 @@ export const RETRY_INTERVAL_MS = 15_000;
 type QueueServices = Pick<AppServices, 'appLifecycle' | 'networkMonitor'>;
 
 interface ActiveRequest {
-  analysisId: string;
+  resultId: string | null;
   controller: AbortController;
 }
 
@@ -30,7 +30,8 @@ export class ReportQueue {
   private scheduledDrain: Promise<void> | null = null;
   private activeRequest: ActiveRequest | null = null;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
-  private awaitingIds = new Set<string>();
+  /** By result, not by analysis: cancelling a correction puts an earlier result in its place. */
+  private awaitingResultIds = new Set<string | null>();
 
   constructor(
     private readonly repository: AnalysisRepository,
@@ -62,13 +63,13 @@ export class ReportQueue {
   }
 
   private handleRecordsChange(): void {
-    const previousIds = this.awaitingIds;
-    const currentIds = this.getAwaitingRecords().map((record) => record.id);
-    this.awaitingIds = new Set(currentIds);
-    if (this.activeRequest && !this.awaitingIds.has(this.activeRequest.analysisId)) {
+    const previousIds = this.awaitingResultIds;
+    const currentIds = this.getAwaitingRecords().map((record) => record.pendingResultId);
+    this.awaitingResultIds = new Set(currentIds);
+    if (this.activeRequest && !this.awaitingResultIds.has(this.activeRequest.resultId)) {
       this.activeRequest.controller.abort();
     }
-    if (currentIds.some((analysisId) => !previousIds.has(analysisId))) {
+    if (currentIds.some((resultId) => !previousIds.has(resultId))) {
       void this.drain();
     } else if (currentIds.length === 0) {
       clearTimeout(this.retryTimer);
@@ -76,7 +77,7 @@ export class ReportQueue {
   }
 
   private async requestAllReports(): Promise<void> {
-    while (this.awaitingIds.size > 0) {
+    while (this.awaitingResultIds.size > 0) {
       const isConnected =
         (await checkIsOnline(this.services.networkMonitor)) && (await this.requestOldestReport());
       if (!isConnected) {
@@ -91,12 +92,13 @@ export class ReportQueue {
 
   /** Resolves with false when the writer could not be reached. */
   private async requestOldestReport(): Promise<boolean> {
-    const analysisId = this.getAwaitingRecords().at(-1)?.id;
-    if (analysisId === undefined) {
+    const oldest = this.getAwaitingRecords().at(-1);
+    if (!oldest) {
       return true;
     }
+    const analysisId = oldest.id;
     const controller = new AbortController();
-    this.activeRequest = { analysisId, controller };
+    this.activeRequest = { resultId: oldest.pendingResultId, controller };
     try {
       await this.requestReport(analysisId, controller.signal);
     } catch (error) {
@@ -128,7 +130,7 @@ export class ReportQueue {
 
   private updateRetryTimer(): void {
     clearTimeout(this.retryTimer);
-    if (this.awaitingIds.size > 0) {
+    if (this.awaitingResultIds.size > 0) {
       this.retryTimer = setTimeout(() => this.drain(), RETRY_INTERVAL_MS);
     }
   }

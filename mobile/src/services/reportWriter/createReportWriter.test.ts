@@ -43,6 +43,7 @@ it('adds the hidden metrics of the request to the report', async () => {
 
 describe.each<[string, ServerReply]>([
   ['a timeout', 'timeout'],
+  ["Android's timeout, which looks like a network error", 'android_timeout'],
   ['a 500', { status: 500 }],
   ['a 503', { status: 503 }],
   ["a proxy's 502 page", { status: 502, ...PORTAL_PAGE }],

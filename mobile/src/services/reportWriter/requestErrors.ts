@@ -7,7 +7,7 @@ import { WriterUnreachableError } from './WriterUnreachableError';
 export function isRetryableError(error: AxiosError): boolean {
   const status = error.response?.status;
   if (status === undefined) {
-    return error.code === AxiosError.ECONNABORTED || error.code === AxiosError.ETIMEDOUT;
+    return isTimeoutError(error);
   }
   return status >= HttpStatusCode.InternalServerError && !isCaptivePortalStatus(status);
 }
@@ -28,6 +28,18 @@ export function convertRequestError(error: unknown): unknown {
     return new WriterUnreachableError(message, { cause: error });
   }
   return new AnalysisError('writer_rejected', message, { cause: error });
+}
+
+/**
+ * React Native on Android reports an expired timeout as a network error, because it sets OkHttp's
+ * callTimeout but recognizes only SocketTimeoutException. OkHttp's message becomes responseText.
+ */
+function isTimeoutError({ code, request }: AxiosError): boolean {
+  return (
+    code === AxiosError.ECONNABORTED ||
+    code === AxiosError.ETIMEDOUT ||
+    (code === AxiosError.ERR_NETWORK && request?.responseText === 'timeout')
+  );
 }
 
 function isCaptivePortalStatus(status: number): boolean {
