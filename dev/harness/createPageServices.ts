@@ -6,6 +6,7 @@ import {
 
 import type { GlContext } from '~/services/pose/GlContext';
 import type { PoseServices } from '~/services/pose/withFrameSource';
+import type { ExtractionJob } from '~/services/pose/withPoseExtractor';
 
 /** The pose services of a harness page, which has no React Native and is always active. */
 export function createPageServices(modelOptions?: BrowserModelOptions): PoseServices {
@@ -20,4 +21,9 @@ export function createPageServices(modelOptions?: BrowserModelOptions): PoseServ
     },
     modelLoader: createBrowserModelLoader(location.origin, modelOptions),
   };
+}
+
+/** Returns a job that is never aborted and whose progress nobody reads. */
+export function createJob(videoUri: string): ExtractionJob {
+  return { videoUri, signal: new AbortController().signal, onProgress: () => undefined };
 }

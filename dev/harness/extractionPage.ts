@@ -1,26 +1,22 @@
-import { createPoseExtractor } from '@sideon/core/pose/createPoseExtractor';
-import type { PlayerPoint, PoseExtractor, PoseTrack, TimeRange } from '@sideon/core/pose/types';
-import { ALL_FORMATS, BlobSource, Input } from 'mediabunny';
+import type { PlayerPoint, PoseTrack, TimeRange } from '@sideon/core/pose/types';
+import { AnalysisError } from '@sideon/core/stroke/AnalysisError';
+import type { StrokeAnalysis, StrokeRequest } from '@sideon/core/stroke/types';
 
-import { createPageServices } from './createPageServices';
-import { fetchBlob } from '../standIns/browser/fetchBlob';
+import { createJob, createPageServices } from './createPageServices';
+import { createBrowserVideoInspector } from '../standIns/browser/createBrowserVideoInspector';
 
-import { withFrameSource } from '~/services/pose/withFrameSource';
+import { runStrokeAnalysis } from '~/services/pose/runStrokeAnalysis';
+import { withPoseExtractor } from '~/services/pose/withPoseExtractor';
 
 const services = createPageServices();
 
-function withExtractor(
-  videoUrl: string,
-  task: (extractor: PoseExtractor) => Promise<PoseTrack>
-): Promise<PoseTrack> {
-  return withFrameSource(services, videoUrl, new AbortController().signal, (source) =>
-    task(createPoseExtractor(source, () => undefined))
-  );
-}
-
+/** Checks the file as the app's import does. */
 export async function getDurationMs(videoUrl: string): Promise<number> {
-  const source = new BlobSource(await fetchBlob(videoUrl));
-  return Math.round((await new Input({ source, formats: ALL_FORMATS }).computeDuration()) * 1000);
+  try {
+    return (await createBrowserVideoInspector().inspectVideo(videoUrl)).durationMs;
+  } catch (cause) {
+    throw new AnalysisError('video_unreadable', (cause as Error).message, { cause });
+  }
 }
 
 export function extractPoseFrames(
@@ -28,7 +24,9 @@ export function extractPoseFrames(
   window: TimeRange,
   playerPoint: PlayerPoint | null
 ): Promise<PoseTrack> {
-  return withExtractor(videoUrl, (extractor) => extractor.extractPoseFrames(window, playerPoint));
+  return withPoseExtractor(services, createJob(videoUrl), (extractor) =>
+    extractor.extractPoseFrames(window, playerPoint)
+  );
 }
 
 export function refinePoseFrames(
@@ -36,5 +34,11 @@ export function refinePoseFrames(
   track: PoseTrack,
   range: TimeRange
 ): Promise<PoseTrack> {
-  return withExtractor(videoUrl, (extractor) => extractor.refinePoseFrames(track, range));
+  return withPoseExtractor(services, createJob(videoUrl), (extractor) =>
+    extractor.refinePoseFrames(track, range)
+  );
+}
+
+export function analyzeStroke(videoUrl: string, request: StrokeRequest): Promise<StrokeAnalysis> {
+  return runStrokeAnalysis(services, { ...createJob(videoUrl), request, storedTrack: null });
 }

@@ -1,5 +1,5 @@
-import type { FrameSource, FrameStream, InferenceFrame } from './inference';
 import { TaskWindow } from './TaskWindow';
+import type { FrameSource, FrameStream, InferenceFrame } from './inference';
 
 /** Enough frames to keep four model instances and the cropper busy. */
 const MAX_PENDING_FRAME_COUNT = 6;

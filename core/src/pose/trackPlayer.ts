@@ -1,3 +1,4 @@
+import { TaskWindow } from './TaskWindow';
 import {
   type Anchor,
   ANCHOR_INTERVAL_MS,
@@ -5,7 +6,6 @@ import {
   findNextAnchor,
   MAX_STEP_OFFSET,
 } from './anchors';
-import { TaskWindow } from './TaskWindow';
 import { estimateAlignedPose, type Pose } from './estimatePose';
 import { readFrames } from './frameStreams';
 import { matchesIdentity } from './identity';

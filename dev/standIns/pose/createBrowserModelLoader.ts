@@ -19,7 +19,7 @@ export interface BrowserModelOptions {
   /** Replaces the file behind a model name, for a benchmark baseline. */
   fileNames?: Partial<Record<ModelName, string>>;
   parallelInstanceCount?: number;
-  onInference?: (modelName: ModelName, inferenceMs: number) => void;
+  onInference?: (inferenceMs: number) => void;
 }
 
 async function startWorker(assetsUrl: string): Promise<Remote<ModelWorker>> {
@@ -46,7 +46,7 @@ export function createBrowserModelLoader(
     return {
       async run(input) {
         const { outputs, inferenceMs } = await worker.run(input as Float32Array<ArrayBuffer>);
-        options.onInference?.(modelName, inferenceMs);
+        options.onInference?.(inferenceMs);
         return outputs;
       },
       dispose() {
