@@ -36,7 +36,7 @@ export const SAMPLE_CLIPS = {
     durationMs: 10_000,
     setup: FOREHAND_DRIVE,
     contactMs: 5000,
-    faultIds: ['forehand_drive_long_backswing', 'forehand_drive_late_contact'],
+    faultIds: ['forehand_drive_rear_weight', 'forehand_drive_long_backswing'],
   },
   dinkSideBefore: {
     ...SHORT_SWING,
