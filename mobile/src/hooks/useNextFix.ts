@@ -1,5 +1,7 @@
 import { getFault, getShotType } from '@sideon/core/catalog/catalog';
 import type { Fault } from '@sideon/core/catalog/types';
+import { selectKeepCue } from '@sideon/core/report/buildReportDraft';
+import { buildReportRequest } from '@sideon/core/report/buildReportRequest';
 import type { StrokeSetup } from '@sideon/core/stroke/types';
 import { useCallback } from 'react';
 
@@ -18,20 +20,20 @@ export interface NextFix {
   drillSummary: string;
 }
 
-function toNextFix({ analysisId, request: { setup }, report }: AnalysisResult): NextFix | null {
+function toNextFix({ analysisId, request, stroke, report }: AnalysisResult): NextFix | null {
   if (report === null) {
     return null;
   }
+  const { setup } = request;
   const faultId = report.issues.at(0)?.faultId;
   const fault = faultId ? getFault(faultId) : null;
-  const shotType = getShotType(setup.shotTypeId);
   return {
     analysisId,
     setup,
     fault,
-    fixStep: report.issues.length > 0 ? report.fixSteps[0] : shotType.keepCue,
+    fixStep: report.issues.length > 0 ? report.fixSteps[0] : selectKeepCue(buildReportRequest(request, stroke)),
     drill: report.drill,
-    drillSummary: (fault ?? shotType).drillSummary,
+    drillSummary: (fault ?? getShotType(setup.shotTypeId)).drillSummary,
   };
 }
 

@@ -1,0 +1,88 @@
+import { expect, test } from './fixtures';
+import { getSampleClipPath } from '../../dev/sampleClips/getSampleClipPath';
+import { type SampleClip, SAMPLE_CLIPS } from '../../dev/sampleClips/sampleClips';
+import { getHistoryRow, openFault, openTab } from '../e2e/support/browse';
+import { selectDevOption } from '../e2e/support/devMenu';
+import {
+  ANALYSIS_TIMEOUT_MS,
+  analyzeClip,
+  getVisibleText,
+  importClip,
+  tapButton,
+} from '../e2e/support/newAnalysis';
+import { dragHorizontally } from '../e2e/support/touch';
+import { Gate } from '../fakes/Gate';
+
+function toClip(sampleClip: SampleClip) {
+  return { filePath: getSampleClipPath(sampleClip), setup: sampleClip.setup };
+}
+
+test('home with a row for each status', async ({ page, launchApp, captureScreen }) => {
+  test.slow();
+  async function analyzeFromHome(sampleClip: SampleClip) {
+    await importClip(page, toClip(sampleClip));
+    await tapButton(page, 'Analyze');
+    await page.getByRole('button', { name: 'Analyze', exact: true }).waitFor({ state: 'hidden' });
+    await tapButton(page, 'Back');
+  }
+  async function waitForRow(statusLabel: string) {
+    await getHistoryRow(page, statusLabel).waitFor({ timeout: ANALYSIS_TIMEOUT_MS });
+  }
+
+  await launchApp({ billingState: 'trial' });
+  await analyzeClip(page, toClip(SAMPLE_CLIPS.dinkSideBefore));
+  await tapButton(page, 'Back');
+  await analyzeFromHome(SAMPLE_CLIPS.emptyCourt);
+  await waitForRow("Couldn't finish");
+  await importClip(page, toClip(SAMPLE_CLIPS.forehandDriveSide));
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Back');
+  await selectDevOption(page, 'Network', 'offline');
+  await analyzeFromHome(SAMPLE_CLIPS.serveBehind);
+  await waitForRow('Waiting for a connection');
+  await captureScreen('home');
+
+  const oldestRow = getHistoryRow(page, 'Report ready');
+  await captureScreen('home-statuses', () => oldestRow.scrollIntoViewIfNeeded());
+  await dragHorizontally(oldestRow, -120);
+  await captureScreen('home-swiped');
+  await tapButton(page, 'Delete');
+  await captureScreen('home-delete-confirmation');
+  await tapButton(page, 'Cancel');
+
+  await openFault(page, SAMPLE_CLIPS.dinkSideBefore.faultIds[0]);
+  await captureScreen('fault-detail-own-shots', () =>
+    page.getByRole('button', { name: 'Check my own shot' }).scrollIntoViewIfNeeded()
+  );
+});
+
+test('home while the history loads and after it fails', async ({ page, launchApp, captureScreen }) => {
+  // The database cannot open until SQLite's WebAssembly file has been served.
+  const gate = new Gate();
+  gate.close();
+  await page.context().route(/sqlite.*\.wasm/, async (route) => {
+    await gate.waitUntilOpen();
+    await route.abort();
+  });
+
+  await launchApp({ isOnboardingShown: true });
+  await tapButton(page, 'Skip');
+  await expect(getVisibleText(page, 'Loading your shots')).toBeVisible();
+  await captureScreen('home-loading');
+
+  gate.open();
+  await expect(getVisibleText(page, "We couldn't load your shots")).toBeVisible();
+  await captureScreen('home-load-failed');
+});
+
+test('crash', async ({ page, launchApp, captureScreen }) => {
+  await launchApp();
+  await openTab(page, 'Library');
+  // The search calls normalize while it renders.
+  await page.evaluate(() => Reflect.deleteProperty(String.prototype, 'normalize'));
+
+  await page.getByRole('searchbox').fill('legs');
+
+  await expect(getVisibleText(page, 'Something went wrong')).toBeVisible();
+  await captureScreen('crash');
+});
