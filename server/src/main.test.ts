@@ -30,15 +30,19 @@ describe('production build', () => {
   let model: MockLanguageModel;
   let backend: BackendProcess;
 
-  beforeEach(async () => {
-    model = new MockLanguageModel();
-    await model.start();
-    backend = await spawnBackend(BUILD_ARGUMENTS, {
+  function getEnvironment(): Record<string, string> {
+    return {
       HOST: '127.0.0.1',
       PORT: '0',
       LANGUAGE_MODEL_URL: model.url,
       LANGUAGE_MODEL_NAME: 'test-model',
-    });
+    };
+  }
+
+  beforeEach(async () => {
+    model = new MockLanguageModel();
+    await model.start();
+    backend = await spawnBackend(BUILD_ARGUMENTS, getEnvironment());
   });
 
   afterEach(async () => {
@@ -83,6 +87,14 @@ describe('production build', () => {
     echoDraft(call);
 
     expect((await responses)[1].headers.connection).toBe('close');
+  });
+
+  it('exits with code 1 when its port is in use', () => {
+    const env = { ...getEnvironment(), PORT: new URL(backend.url).port };
+
+    const result = spawnSync(process.execPath, BUILD_ARGUMENTS, { cwd: SERVER_DIRECTORY, env });
+
+    expect(result.status).toBe(1);
   });
 
   it('on SIGTERM exits with code 0', async () => {

@@ -38,6 +38,7 @@ export function hasBannedPhrase(text: string): boolean {
   return BANNED_PATTERNS.some((pattern) => pattern.test(text));
 }
 
-export function findMentionedMetrics(text: string): Metric[] {
-  return METRICS.filter((metric) => METRIC_PATTERNS[metric].test(text));
+/** Returns those of `metrics` that the text talks about. */
+export function findMentionedMetrics(text: string, metrics: readonly Metric[] = METRICS): Metric[] {
+  return metrics.filter((metric) => METRIC_PATTERNS[metric].test(text));
 }

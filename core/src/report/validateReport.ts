@@ -43,7 +43,7 @@ export function validateReport(body: unknown, request: ReportRequest): ReportVal
   }
 
   const hiddenMetrics = getHiddenMetrics(request);
-  if (texts.flatMap(findMentionedMetrics).some((metric) => hiddenMetrics.includes(metric))) {
+  if (texts.some((text) => findMentionedMetrics(text, hiddenMetrics).length > 0)) {
     return { isValid: false, violation: 'hidden_metric' };
   }
 
@@ -59,6 +59,6 @@ export function validateReport(body: unknown, request: ReportRequest): ReportVal
   return { isValid: true, report };
 }
 
-export function listReportTexts({ working, issues, fixSteps, drill }: ReportText): string[] {
+function listReportTexts({ working, issues, fixSteps, drill }: ReportText): string[] {
   return [...working, ...issues.map(({ text }) => text), ...fixSteps, drill];
 }

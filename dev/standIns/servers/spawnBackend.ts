@@ -23,16 +23,14 @@ export async function spawnBackend(
   nodeArguments: string[],
   environment: Record<string, string>
 ): Promise<BackendProcess> {
-  const child = spawn(process.execPath, nodeArguments, {
+  const preloadPath = path.join(__dirname, 'exitWithParent.js');
+  const child = spawn(process.execPath, ['--require', preloadPath, ...nodeArguments], {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, ...environment },
     stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
   });
   const stdout = child.stdout as Readable;
   const exitPromise = once(child, 'exit');
-  const terminateChild = (): boolean => child.kill();
-  process.once('exit', terminateChild);
-  child.once('exit', () => process.off('exit', terminateChild));
 
   for await (const line of createInterface({ input: stdout })) {
     const url = /Listening on (http:\/\/[\w.:[\]]+)/.exec(line)?.[1];
@@ -42,7 +40,7 @@ export async function spawnBackend(
         url,
         child,
         async close() {
-          terminateChild();
+          child.kill();
           await exitPromise;
         },
       };

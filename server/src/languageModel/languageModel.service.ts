@@ -77,11 +77,12 @@ export class LanguageModelService {
     signal.addEventListener('abort', abortCall);
     try {
       signal.throwIfAborted();
-      const response = await this.httpClient.post<unknown>(
-        this.completionUrl,
-        buildCompletionRequest(this.config.name, prompt),
-        { signal: abortController.signal }
-      );
+      const response = await this.httpClient.request<unknown>({
+        method: 'POST',
+        url: this.completionUrl,
+        data: buildCompletionRequest(this.config.name, prompt),
+        signal: abortController.signal,
+      });
       const content = readCompletionContent(response.data);
       if (content === null) {
         throw new Error('reply is not a chat completion');

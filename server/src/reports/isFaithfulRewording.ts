@@ -27,8 +27,8 @@ export function isFaithfulRewording(draftText: string, rewording: string): boole
   }
 
   // The draft never mentions a hidden metric, so this also keeps those out.
-  const draftMetrics = findMentionedMetrics(draftText);
-  if (findMentionedMetrics(rewording).some((metric) => !draftMetrics.includes(metric))) {
+  const rewordedMetrics = findMentionedMetrics(rewording);
+  if (findMentionedMetrics(draftText, rewordedMetrics).length < rewordedMetrics.length) {
     return false;
   }
 
