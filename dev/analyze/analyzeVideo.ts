@@ -49,7 +49,10 @@ async function writeReport(reportRequest: ReportRequest): Promise<Report> {
 }
 
 /** Runs the app's pipeline in Chromium, then has the real backend write the report. */
-export async function analyzeVideo(videoPath: string, request: StrokeRequest): Promise<AnalyzeOutcome> {
+export async function analyzeVideo(
+  videoPath: string,
+  request: StrokeRequest
+): Promise<AnalyzeOutcome> {
   let measuredVideo: MeasuredVideo | null = null;
   try {
     measuredVideo = await measureVideo(videoPath, request);
@@ -58,7 +61,9 @@ export async function analyzeVideo(videoPath: string, request: StrokeRequest): P
   } catch (cause) {
     const fallbackCode = measuredVideo ? 'writer_unavailable' : 'extraction_interrupted';
     const error =
-      cause instanceof AnalysisError ? cause : new AnalysisError(fallbackCode, String(cause), { cause });
+      cause instanceof AnalysisError
+        ? cause
+        : new AnalysisError(fallbackCode, String(cause), { cause });
     return { analysis: measuredVideo?.analysis ?? null, report: null, error };
   }
 }

@@ -34,7 +34,10 @@ function toPublicFrame({ frameIndex, tMs, joints }: PoseFrame): PublicPoseFrame 
   };
 }
 
-export function createAnalyzeJson({ analysis, report, error }: AnalyzeOutcome, elapsedMs: number): AnalyzeJson {
+export function createAnalyzeJson(
+  { analysis, report, error }: AnalyzeOutcome,
+  elapsedMs: number
+): AnalyzeJson {
   return {
     status: error ? 'failed' : 'done',
     errorCode: error?.code ?? null,
@@ -55,12 +58,26 @@ function formatBullets(items: string[], emptyText: string): string[] {
 }
 
 export function formatReport(report: Report, contactMs: number): string {
-  const hiddenTexts = report.hidden.map(({ metric, reason }) => `${METRIC_LABELS[metric]}: ${reason}`);
+  const hiddenTexts = report.hidden.map(
+    ({ metric, reason }) => `${METRIC_LABELS[metric]}: ${reason}`
+  );
   return [
     `Contact at ${contactMs} ms`,
-    formatSection('Working', report.working.map((text) => `- ${text}`)),
-    formatSection('Issues', formatBullets(report.issues.map(({ text }) => text), 'No clear issues.')),
-    formatSection('Fix steps', report.fixSteps.map((step, index) => `${index + 1}. ${step}`)),
+    formatSection(
+      'Working',
+      report.working.map((text) => `- ${text}`)
+    ),
+    formatSection(
+      'Issues',
+      formatBullets(
+        report.issues.map(({ text }) => text),
+        'No clear issues.'
+      )
+    ),
+    formatSection(
+      'Fix steps',
+      report.fixSteps.map((step, index) => `${index + 1}. ${step}`)
+    ),
     formatSection('Drill', [report.drill]),
     formatSection('Camera hid', formatBullets(hiddenTexts, 'Nothing.')),
   ].join('\n\n');
@@ -73,7 +90,8 @@ export function formatSetupMismatch({ field, suggestedValue }: SetupMismatch): s
 /** Returns the app's message, the technical cause, and the options that would correct it. */
 export function formatFailure({ code, message, details }: AnalysisError): string {
   const playerOptions = (details.playerCandidates?.boxes ?? []).map(
-    ({ x, y, width, height }) => `--player ${(x + width / 2).toFixed(2)},${(y + height / 2).toFixed(2)}`
+    ({ x, y, width, height }) =>
+      `--player ${(x + width / 2).toFixed(2)},${(y + height / 2).toFixed(2)}`
   );
   return formatSection(`Failed (${code}): ${FAILURE_CONTENTS[code].message}`, [
     message,

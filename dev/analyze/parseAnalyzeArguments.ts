@@ -1,4 +1,11 @@
-import { type Angle, ANGLES, type Hand, HANDS, SHOT_TYPE_IDS, type ShotTypeId } from '@sideon/core/catalog/types';
+import {
+  type Angle,
+  ANGLES,
+  type Hand,
+  HANDS,
+  SHOT_TYPE_IDS,
+  type ShotTypeId,
+} from '@sideon/core/catalog/types';
 import type { PlayerPoint } from '@sideon/core/pose/types';
 import { MAX_WINDOW_MS, MIN_WINDOW_MS, type StrokeRequest } from '@sideon/core/stroke/types';
 import { InvalidArgumentError, Option } from 'commander';
@@ -30,7 +37,11 @@ function parseMilliseconds(value: string): number {
   return Number(value);
 }
 
-function createChoiceOption(flags: string, description: string, choices: readonly string[]): Option {
+function createChoiceOption(
+  flags: string,
+  description: string,
+  choices: readonly string[]
+): Option {
   return new Option(flags, description).choices(choices).makeOptionMandatory();
 }
 

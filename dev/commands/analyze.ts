@@ -1,5 +1,10 @@
 import { analyzeVideo } from '../analyze/analyzeVideo';
-import { createAnalyzeJson, formatFailure, formatReport, formatSetupMismatch } from '../analyze/formatOutcome';
+import {
+  createAnalyzeJson,
+  formatFailure,
+  formatReport,
+  formatSetupMismatch,
+} from '../analyze/formatOutcome';
 import { parseAnalyzeArguments } from '../analyze/parseAnalyzeArguments';
 
 async function runAnalyzeCommand(): Promise<void> {

@@ -35,6 +35,7 @@ function parsePlayerPoint(value: string): PlayerPoint {
 }
 
 export function createPlayerOption(): Option {
-  return new Option('--player <x,y>', 'a point on the player, in fractions of the frame')
-    .argParser(parsePlayerPoint);
+  return new Option('--player <x,y>', 'a point on the player, in fractions of the frame').argParser(
+    parsePlayerPoint
+  );
 }

@@ -9,7 +9,7 @@ import {
   updateIdentity,
 } from './identity';
 import type { InferenceFrame } from './inference';
-import { getCenterOffset } from './regions';
+import { getCenterOffset, getSizeRatio } from './regions';
 import { createTile } from './tiles';
 import type { Region } from './types';
 
@@ -25,7 +25,9 @@ const FULL_SEARCH_INTERVAL = 3;
  * A passer-by clears the player's position within this many anchors. Someone who stays there
  * longer, while nobody else matches, is the player in a different light.
  */
-const MAX_OCCLUDED_ANCHOR_COUNT = 6;
+const MAX_MISMATCH_COUNT = 6;
+/** Someone who stands in front of the player appears larger than this. */
+const MAX_MISMATCH_SIZE_RATIO = 1.15;
 
 /** What is known about the player at one of the frames through which they are followed. */
 export interface Anchor {
@@ -34,34 +36,47 @@ export interface Anchor {
   /** The crop in which the player was last seen. */
   region: Region;
   identity: Identity;
+  /** True when clothes and size cannot tell the player from someone else, so only position can. */
+  hasLookAlike: boolean;
   /** Consecutive anchors without the player, this one included. */
   missedCount: number;
-  /** Consecutive anchors at which someone who does not match stood in the player's position. */
-  occludedCount: number;
+  /** Consecutive anchors at which someone in other colours stood in the player's position. */
+  mismatchCount: number;
 }
 
-export function createAnchor(pose: Pose, identity = createIdentity(pose)): Anchor {
-  return { pose, region: pose.region, identity, missedCount: 0, occludedCount: 0 };
+export function createAnchor(
+  pose: Pose,
+  hasLookAlike: boolean,
+  identity = createIdentity(pose)
+): Anchor {
+  return { pose, region: pose.region, identity, hasLookAlike, missedCount: 0, mismatchCount: 0 };
 }
 
-function findBestMatch(poses: Pose[], { identity, region }: Anchor): Pose | null {
+function isWithinStep(pose: Pose, { region }: Anchor): boolean {
+  return getCenterOffset(pose.region, region) <= MAX_STEP_OFFSET;
+}
+
+function findBestMatch(poses: Pose[], previous: Anchor): Pose | null {
+  const { identity, region, hasLookAlike } = previous;
   return findMinimum(
-    poses.filter((pose) => matchesIdentity(pose, identity)),
+    poses.filter(
+      (pose) => matchesIdentity(pose, identity) && (!hasLookAlike || isWithinStep(pose, previous))
+    ),
     (pose) => getIdentityDistance(pose, identity) + getCenterOffset(pose.region, region)
   );
 }
 
 /** Returns whoever is within one step of the player's last position. */
-async function findOccupant(frame: InferenceFrame, { region }: Anchor): Promise<Pose | null> {
-  const pose = await estimateAlignedPose(frame, 'lite', region);
-  return pose && getCenterOffset(pose.region, region) <= MAX_STEP_OFFSET ? pose : null;
+async function findOccupant(frame: InferenceFrame, previous: Anchor): Promise<Pose | null> {
+  const pose = await estimateAlignedPose(frame, 'lite', previous.region);
+  return pose && isWithinStep(pose, previous) ? pose : null;
 }
 
 async function searchForPlayer(frame: InferenceFrame, previous: Anchor): Promise<Pose | null> {
   const { centerX, centerY, sideLength } = previous.region;
   const nearbyTile = createTile({ x: centerX, y: centerY }, sideLength * NEARBY_TILE_SCALE);
   const nearbyPose = findBestMatch(await findPeopleInTiles(frame, [nearbyTile]), previous);
-  if (nearbyPose || previous.missedCount % FULL_SEARCH_INTERVAL !== 0) {
+  if (nearbyPose || previous.hasLookAlike || previous.missedCount % FULL_SEARCH_INTERVAL !== 0) {
     return nearbyPose;
   }
   return findBestMatch(await findPeople(frame, sideLength), previous);
@@ -75,11 +90,15 @@ export async function findNextAnchor(frame: InferenceFrame, previous: Anchor): P
       ? occupant
       : await searchForPlayer(frame, previous);
   if (pose) {
-    return createAnchor(pose, updateIdentity(previous.identity, pose));
+    return createAnchor(pose, previous.hasLookAlike, updateIdentity(previous.identity, pose));
   }
-  const occludedCount = isPlausiblePerson(occupant) ? previous.occludedCount + 1 : 0;
-  if (occupant && occludedCount > MAX_OCCLUDED_ANCHOR_COUNT) {
-    return createAnchor(occupant);
+  const isPlayerSized =
+    isPlausiblePerson(occupant) &&
+    getSizeRatio(occupant.pixelsPerMeter, previous.identity.pixelsPerMeter) <=
+      MAX_MISMATCH_SIZE_RATIO;
+  const mismatchCount = isPlayerSized ? previous.mismatchCount + 1 : 0;
+  if (occupant && mismatchCount > MAX_MISMATCH_COUNT) {
+    return createAnchor(occupant, previous.hasLookAlike);
   }
-  return { ...previous, pose: null, missedCount: previous.missedCount + 1, occludedCount };
+  return { ...previous, pose: null, missedCount: previous.missedCount + 1, mismatchCount };
 }

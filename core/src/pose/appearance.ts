@@ -2,8 +2,9 @@ import { clamp, getCentroid } from './arithmetic';
 import type { Landmarks } from './decodeLandmarks';
 import { LANDMARK_INPUT } from './inference';
 import type { Point } from './types';
+import { getMedian, getPercentile } from '../swing/statistics';
 
-/** Red, green and blue, each from 0 to 1. */
+/** Logarithms of red, green and blue. Shade lowers all three by about the same amount. */
 export type Color = number[];
 
 /** Pixels sampled from a person's clothes. Some of them show an arm, a paddle or the court. */
@@ -21,14 +22,16 @@ const SIDEWAYS_FRACTIONS = [-0.14, 0, 0.14];
 /** An arm across the body can cover all but about this fraction of a garment's samples. */
 const MIN_UNCOVERED_FRACTION = 0.3;
 /** Shadow changes brightness more than hue, so a difference in brightness counts for less. */
-const BRIGHTNESS_WEIGHT = 0.5;
+const BRIGHTNESS_WEIGHT = 0.6;
+/** Keeps the logarithm from amplifying the noise in dark pixels. */
+const BLACK_LEVEL = 0.15;
 
 function readColor(input: Float32Array, { x, y }: Point): Color {
   const { sideLength } = LANDMARK_INPUT;
   const column = clamp(Math.floor(x * sideLength), 0, sideLength - 1);
   const row = clamp(Math.floor(y * sideLength), 0, sideLength - 1);
   const offset = (row * sideLength + column) * CHANNELS.length;
-  return CHANNELS.map((channel) => input[offset + channel]);
+  return CHANNELS.map((channel) => Math.log(input[offset + channel] + BLACK_LEVEL));
 }
 
 function sampleBodyPart(input: Float32Array, from: Point, to: Point, fractions: number[]): Color[] {
@@ -56,17 +59,8 @@ export function measureAppearance(input: Float32Array, { joints }: Landmarks): A
   };
 }
 
-function getQuantile(values: number[], fraction: number): number {
-  return [...values].sort((first, second) => first - second)[Math.floor(values.length * fraction)];
-}
-
 export function getMedianColor(samples: Color[]): Color {
-  return CHANNELS.map((channel) =>
-    getQuantile(
-      samples.map((color) => color[channel]),
-      0.5
-    )
-  );
+  return CHANNELS.map((channel) => getMedian(samples.map((color) => color[channel])));
 }
 
 function getColorDistance(first: Color, second: Color): number {
@@ -80,8 +74,8 @@ function getColorDistance(first: Color, second: Color): number {
   );
 }
 
-/** Returns how far the best-matching samples are from a garment's colour: 0.5 for black and white. */
+/** Returns how far the best-matching samples are from a garment's colour: about 1 for black and white. */
 export function getGarmentDistance(samples: Color[], garmentColor: Color): number {
   const distances = samples.map((color) => getColorDistance(color, garmentColor));
-  return getQuantile(distances, MIN_UNCOVERED_FRACTION);
+  return getPercentile(distances, MIN_UNCOVERED_FRACTION);
 }

@@ -58,8 +58,9 @@ export async function extractPoseFrames(
   }
 
   onProgress({ stage: 'tracking', completedFrameCount, totalFrameCount, latestFrame: null });
-  const { frameIndex, frameSize, pose: seed } = await selectPlayer(source, timesMs, playerPoint);
-  recordPose(frameIndex, seed);
+  const seed = await selectPlayer(source, timesMs, playerPoint);
+  const { frameIndex, frameSize } = seed;
+  recordPose(frameIndex, seed.pose);
 
   const frameIntervalMs = getMeanFrameInterval(timesMs);
   const earlierTimesMs = timesMs.slice(0, frameIndex);

@@ -1,10 +1,10 @@
-import { sum } from './arithmetic';
 import { decodeDetections } from './decodeDetections';
 import { estimateAlignedPose, type Pose } from './estimatePose';
 import type { InferenceFrame } from './inference';
 import { getCenterOffset, getSizeRatio } from './regions';
 import { createTileGrid, getTileSideLengths } from './tiles';
 import type { Region } from './types';
+import { getMean } from '../swing/statistics';
 
 /** The detector finds nearly everyone whose region is at least this fraction of its tile. */
 const MIN_DETECTABLE_REGION_FRACTION = 0.45;
@@ -36,7 +36,7 @@ function removeDuplicates<Item extends { region: Region }>(items: Item[]): Item[
 /** Returns the mean heatmap peak of the joints inside the frame. */
 export function getPoseQuality({ joints }: Pose): number {
   const peaks = joints.filter(({ confidence }) => confidence > 0).map((joint) => joint.heatmapPeak);
-  return peaks.length === 0 ? 0 : sum(peaks) / peaks.length;
+  return peaks.length === 0 ? 0 : getMean(peaks);
 }
 
 export function isPlausiblePerson(pose: Pose | null): pose is Pose {
@@ -47,7 +47,8 @@ export function isPlausiblePerson(pose: Pose | null): pose is Pose {
   );
 }
 
-function mergePeople(poses: Pose[]): Pose[] {
+/** Keeps the best pose of each body, and returns the largest person first. */
+export function mergePeople(poses: Pose[]): Pose[] {
   const posesByQuality = [...poses].sort((a, b) => getPoseQuality(b) - getPoseQuality(a));
   return removeDuplicates(posesByQuality).sort((a, b) => b.pixelsPerMeter - a.pixelsPerMeter);
 }

@@ -11,7 +11,7 @@ export interface Identity {
 }
 
 /** One person's clothes stay within this distance as they turn. */
-const COLOR_TOLERANCE = 0.2;
+const COLOR_TOLERANCE = 0.6;
 /** A paddle can cover the shorts entirely, so they alone never rule a person out. */
 const MAX_SHORTS_DISTANCE = 0.7;
 /** One person's apparent size stays within this ratio over a few steps. */

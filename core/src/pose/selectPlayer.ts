@@ -1,6 +1,6 @@
 import { findMinimum, getCentroid, sum } from './arithmetic';
 import type { Pose } from './estimatePose';
-import { findPeople, findPeopleInTiles } from './findPeople';
+import { findPeople, findPeopleInTiles, mergePeople } from './findPeople';
 import { mapFrames } from './frameStreams';
 import { truncateFrameTime } from './frameTimes';
 import { createIdentity, getIdentityDistance, matchesIdentity } from './identity';
@@ -21,11 +21,13 @@ export interface PlayerSeed {
   frameIndex: number;
   frameSize: Size;
   pose: Pose;
+  /** True when someone else in the window has the player's size and clothes. */
+  hasLookAlike: boolean;
 }
 
-/** One surveyed frame: its most likely player, and everyone else of a similar size. */
-interface Sighting extends PlayerSeed {
-  rivals: Pose[];
+/** One surveyed frame: its most likely player, and everyone else. */
+interface Sighting extends Omit<PlayerSeed, 'hasLookAlike'> {
+  others: Pose[];
 }
 
 function getSurveyFrameIndices(timesMs: number[], playerPoint: PlayerPoint | null): number[] {
@@ -65,20 +67,13 @@ function getDistanceToBody(point: Point, { joints }: Pose, { width, height }: Si
   );
 }
 
-/** Returns the person nearest to the point, which is in fractions of the frame. */
-async function findPersonAt(frame: InferenceFrame, point: Point): Promise<Pose[]> {
+/** Returns the person nearest to the point first. The point is in fractions of the frame. */
+async function findPeopleAround(frame: InferenceFrame, point: Point): Promise<Pose[]> {
   const center = { x: point.x * frame.width, y: point.y * frame.height };
   const tiles = getTileSideLengths(frame).map((sideLength) => createTile(center, sideLength));
   const people = await Promise.all([findPeopleInTiles(frame, tiles), findPeople(frame)]);
-  const person = findMinimum(people.flat(), (pose) => getDistanceToBody(point, pose, frame));
-  return person ? [person] : [];
-}
-
-/** Returns the largest person, followed by everyone of a similar size. */
-export async function findLargestPeople(frame: InferenceFrame): Promise<Pose[]> {
-  const people = await findPeople(frame);
-  return people.filter(
-    ({ pixelsPerMeter }) => pixelsPerMeter >= people[0].pixelsPerMeter * MIN_RIVAL_SIZE_FRACTION
+  return mergePeople(people.flat()).sort(
+    (a, b) => getDistanceToBody(point, a, frame) - getDistanceToBody(point, b, frame)
   );
 }
 
@@ -90,24 +85,31 @@ async function surveyFrames(
   const frameIndices = getSurveyFrameIndices(timesMs, playerPoint);
   const surveyTimesMs = frameIndices.map((frameIndex) => timesMs[frameIndex]);
   const sightings = await mapFrames(source, surveyTimesMs, async (frame, index) => {
-    const [pose, ...rivals] = await (playerPoint
-      ? findPersonAt(frame, playerPoint)
-      : findLargestPeople(frame));
+    const [pose, ...others] = await (playerPoint
+      ? findPeopleAround(frame, playerPoint)
+      : findPeople(frame));
     const frameSize = { width: frame.width, height: frame.height };
-    return pose ? { frameIndex: frameIndices[index], frameSize, pose, rivals } : null;
+    return pose ? { frameIndex: frameIndices[index], frameSize, pose, others } : null;
   });
   return sightings.filter((sighting) => sighting !== null);
 }
 
+function getRivals({ pose, others }: Sighting): Pose[] {
+  return others.filter(
+    ({ pixelsPerMeter }) => pixelsPerMeter >= pose.pixelsPerMeter * MIN_RIVAL_SIZE_FRACTION
+  );
+}
+
 function assertSinglePlayer(sightings: Sighting[], timesMs: number[]): void {
-  const contestedSightings = sightings.filter(({ rivals }) => rivals.length > 0);
+  const contestedSightings = sightings.filter((sighting) => getRivals(sighting).length > 0);
   if (contestedSightings.length <= sightings.length / 2) {
     return;
   }
-  const [{ frameIndex, frameSize, pose, rivals }] = contestedSightings;
+  const [sighting] = contestedSightings;
+  const { frameIndex, frameSize, pose } = sighting;
   const playerCandidates = {
     tMs: truncateFrameTime(timesMs[frameIndex]),
-    boxes: [pose, ...rivals].map((person) => getBoundingBox(person, frameSize)),
+    boxes: [pose, ...getRivals(sighting)].map((person) => getBoundingBox(person, frameSize)),
   };
   throw new AnalysisError(
     'multiple_players',
@@ -132,8 +134,15 @@ export async function selectPlayer(
   if (!typicalSighting) {
     throw new AnalysisError('no_person', 'No surveyed frame contains a person.');
   }
-  assertSinglePlayer(sightings, timesMs);
+  if (!playerPoint) {
+    assertSinglePlayer(sightings, timesMs);
+  }
   const identity = createIdentity(typicalSighting.pose);
+  const playerSightings = sightings.filter(({ pose }) => matchesIdentity(pose, identity));
   // The earliest sighting leaves the fewest frames for backward tracking, which decodes slowly.
-  return sightings.find(({ pose }) => matchesIdentity(pose, identity)) ?? typicalSighting;
+  const [{ frameIndex, frameSize, pose } = typicalSighting] = playerSightings;
+  const hasLookAlike = playerSightings.some(({ others }) =>
+    others.some((other) => matchesIdentity(other, identity))
+  );
+  return { frameIndex, frameSize, pose, hasLookAlike };
 }

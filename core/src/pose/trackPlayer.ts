@@ -11,6 +11,7 @@ import { readFrames } from './frameStreams';
 import { matchesIdentity } from './identity';
 import type { FrameStream, InferenceFrame } from './inference';
 import { getCenterOffset, interpolateRegions } from './regions';
+import type { PlayerSeed } from './selectPlayer';
 import type { Region } from './types';
 
 /** One group finds its anchor while the one before it runs and the one after it is decoded. */
@@ -21,7 +22,7 @@ export interface TrackingRun {
   stream: FrameStream;
   frameCount: number;
   frameIntervalMs: number;
-  seed: Pose;
+  seed: PlayerSeed;
   /** Receives each frame's position in the stream and its pose, in no fixed order. */
   onPose: (streamIndex: number, pose: Pose | null) => void;
 }
@@ -81,7 +82,7 @@ export async function trackPlayer(run: TrackingRun): Promise<void> {
   const { stream, frameCount, frameIntervalMs, seed, onPose } = run;
   const groupLength = Math.max(1, Math.round(ANCHOR_INTERVAL_MS / frameIntervalMs));
   const groups = new TaskWindow(MAX_PENDING_GROUP_COUNT);
-  let latestAnchor = Promise.resolve(createAnchor(seed));
+  let latestAnchor = Promise.resolve(createAnchor(seed.pose, seed.hasLookAlike));
 
   for (let firstIndex = 0; firstIndex < frameCount; firstIndex += groupLength) {
     const frames = await readFrames(stream, Math.min(groupLength, frameCount - firstIndex));

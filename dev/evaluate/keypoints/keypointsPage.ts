@@ -1,7 +1,7 @@
+import { findPeople } from '@sideon/core/pose/findPeople';
 import { mapFrames } from '@sideon/core/pose/frameStreams';
 import type { InferenceFrame } from '@sideon/core/pose/inference';
 import { refinePose } from '@sideon/core/pose/refinePoseFrames';
-import { findLargestPeople } from '@sideon/core/pose/selectPlayer';
 import type { Joint } from '@sideon/core/pose/types';
 
 import { createPageServices } from '../../harness/createPageServices';
@@ -34,7 +34,7 @@ function createImageDecoder(imageUrls: string[]): FrameDecoder {
 }
 
 async function locateJoints(frame: InferenceFrame): Promise<Joint[]> {
-  const [player] = await findLargestPeople(frame);
+  const [player] = await findPeople(frame);
   return player ? ((await refinePose(frame, player.region)) ?? player).joints : [];
 }
 

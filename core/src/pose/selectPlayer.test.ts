@@ -1,0 +1,84 @@
+import { type PlayerSeed, selectPlayer } from './selectPlayer';
+import type { PlayerPoint } from './types';
+
+import { COLORS, createPerson, ScriptedFrameSource } from '~test/pose/ScriptedFrameSource';
+
+const PARTNER = createPerson({ x: 900, height: 420, color: COLORS.blue });
+const OPPONENT = createPerson({ x: 900, height: 260, color: COLORS.blue });
+
+async function select(
+  source: ScriptedFrameSource,
+  playerPoint: PlayerPoint | null = null
+): Promise<PlayerSeed> {
+  return selectPlayer(source, await source.getFrameTimes(source.window), playerPoint);
+}
+
+it('selects a clearly largest person without asking', async () => {
+  const seed = await select(new ScriptedFrameSource(() => [OPPONENT, createPerson()]));
+
+  expect(seed.pose.region.centerX).toBeCloseTo(400);
+});
+
+it('finds a player who is too small for the detector on the whole frame', async () => {
+  const seed = await select(new ScriptedFrameSource(() => [createPerson({ x: 1100, height: 90 })]));
+
+  expect(seed.pose.region.centerX).toBeCloseTo(1100);
+});
+
+it('selects the player who walks in late rather than the opponent in the first frame', async () => {
+  const source = new ScriptedFrameSource((index) =>
+    index < 10 ? [OPPONENT] : [OPPONENT, createPerson()]
+  );
+
+  expect((await select(source)).pose.region.centerX).toBeCloseTo(400);
+});
+
+it('ignores someone larger who is only in the first frames', async () => {
+  const passerBy = { ...PARTNER, height: 700 };
+  const source = new ScriptedFrameSource((index) =>
+    index < 10 ? [passerBy, createPerson()] : [createPerson()]
+  );
+
+  expect((await select(source)).pose.region.centerX).toBeCloseTo(400);
+});
+
+it('rejects two people of similar size with a box around each', async () => {
+  const selection = select(new ScriptedFrameSource(() => [createPerson(), PARTNER]));
+
+  await expect(selection).rejects.toMatchObject({
+    code: 'multiple_players',
+    details: {
+      playerCandidates: {
+        tMs: 0,
+        boxes: [{ x: expect.closeTo(0.25, 1) }, { x: expect.closeTo(0.65, 1) }],
+      },
+    },
+  });
+});
+
+it('selects the person at playerPoint although another is larger', async () => {
+  const source = new ScriptedFrameSource(() => [createPerson(), OPPONENT]);
+
+  const seed = await select(source, { x: 0.72, y: 0.45, tMs: null });
+
+  expect(seed.pose.region.centerX).toBeCloseTo(900);
+});
+
+it('starts at the frame that playerPoint refers to', async () => {
+  const source = new ScriptedFrameSource(() => [createPerson(), PARTNER]);
+
+  expect((await select(source, { x: 0.7, y: 0.5, tMs: 1033 })).frameIndex).toBe(31);
+});
+
+it('rejects an empty court after looking at five frames', async () => {
+  const source = new ScriptedFrameSource(() => [], { frameCount: 600 });
+
+  await expect(select(source)).rejects.toMatchObject({ code: 'no_person' });
+  expect(source.listInferredFrames('detector')).toHaveLength(5);
+});
+
+it('does not select an object that only resembles a person', async () => {
+  const source = new ScriptedFrameSource(() => [createPerson({ isObject: true })]);
+
+  await expect(select(source)).rejects.toMatchObject({ code: 'no_person' });
+});
