@@ -80,7 +80,7 @@ const RULE_ROWS: Record<ShotTypeId, RuleRow[]> = {
     ['dink_long_backswing', 'wristRearwardOffsetAtBackswing', 'above', -0.1],
     ['dink_late_contact', 'wristForwardOffsetAtContact', 'below', 0.55],
     ['dink_excess_elbow_range', 'elbowRangeThroughSwingDeg', 'above', 40],
-    ['dink_head_rise', 'headVerticalDisplacement', 'above', 0.2],
+    ['dink_head_rise', 'headVerticalDisplacement', 'above', 0.3],
     ['dink_cross_body_finish', 'wristLateralOffsetAtFinish', 'above', 0.45],
   ],
   volley: [

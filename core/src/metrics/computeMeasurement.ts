@@ -3,19 +3,22 @@ import { getMetricsHiddenByAngle } from './getMetricsHiddenByAngle';
 import { findJointCause } from './jointVisibility';
 import { MEASUREMENT_DEFINITIONS } from './measurementDefinitions';
 import { MEASUREMENT_FORMULAS } from './measurementFormulas';
-import type { StrokeView } from './strokeView';
+import { getTimeFromContact, type StrokeView } from './strokeView';
 import type { HiddenCause, MeasurementName, MeasurementResult } from './types';
 import { getFaultRulesForShot, getThresholdExcess } from '../catalog/faultRules';
 import type { SetupMismatch, StrokeSetup } from '../stroke/types';
+import { interpolateAzimuths } from '../swing/geometry';
 import { isSquareView } from '../swing/netAzimuth';
 import type { SwingCandidate } from '../swing/types';
 
+/** The rest of the gaze's angle to the declared direction is the player's head, not the camera. */
+const GAZE_YAW_FRACTION = 2 / 3;
 /** One frame at 30 fps. */
 const CONTACT_ERROR_MS = 33;
 
 export interface MeasurementContext {
   setup: StrokeSetup;
-  /** The stroke as the declared angle and a level, still camera imply. */
+  /** The stroke as the declared angle and a still camera imply. */
   view: StrokeView;
   swing: SwingCandidate;
   camera: CameraEstimate;
@@ -33,14 +36,20 @@ interface AlternativeView {
 function listAlternativeViews(context: MeasurementContext): AlternativeView[] {
   const { view, swing, camera, isContactConfirmed } = context;
   const contactErrorsMs = isContactConfirmed ? [] : [-CONTACT_ERROR_MS, CONTACT_ERROR_MS];
+  const changes: Partial<StrokeView>[] = [
+    {
+      forwardAzimuthRad: interpolateAzimuths(
+        view.forwardAzimuthRad,
+        swing.netAzimuthRad,
+        GAZE_YAW_FRACTION
+      ),
+    },
+    ...camera.alternativeRollsRad.map((rollRad) => ({ rollRad })),
+    ...contactErrorsMs.map((errorMs) => ({ contactMs: getTimeFromContact(view, errorMs) })),
+  ];
   return [
     { view: { ...view, drift: camera.drift }, cause: 'camera_motion' },
-    { view: { ...view, rollRad: camera.rollRad }, cause: 'ambiguous' },
-    { view: { ...view, forwardAzimuthRad: swing.netAzimuthRad }, cause: 'ambiguous' },
-    ...contactErrorsMs.map((errorMs) => ({
-      view: { ...view, contactMs: view.contactMs + errorMs * view.timeScale },
-      cause: 'ambiguous' as const,
-    })),
+    ...changes.map((change) => ({ view: { ...view, ...change }, cause: 'ambiguous' as const })),
   ];
 }
 

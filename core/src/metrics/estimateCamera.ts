@@ -1,6 +1,6 @@
 import type { StrokeMotion } from './strokeMotion';
 import type { Point } from '../pose/types';
-import { interpolatePoints, subtractPoints } from '../swing/geometry';
+import { DEGREES_PER_RADIAN, interpolatePoints, subtractPoints } from '../swing/geometry';
 import { samplePath } from '../swing/jointPath';
 import { filterByTime, findMaximum, getMedian } from '../swing/statistics';
 import type { SwingTiming } from '../swing/types';
@@ -9,13 +9,18 @@ import type { SwingTiming } from '../swing/types';
 const MIDFOOT_FRACTION = 0.35;
 /** The centre of mass lies this far along the line from the hips to the shoulders. */
 const CENTER_OF_MASS_FRACTION = 0.25;
+/** Posture alone tilts the line from the feet to the centre of mass by up to the first angle, and usually by less than the second. */
+const MAX_POSTURE_TILT_RAD = 12 / DEGREES_PER_RADIAN;
+const ROLL_ERROR_RAD = 6 / DEGREES_PER_RADIAN;
 /** Long enough that a foot's travel exceeds its tracking noise, and shorter than a step. */
 const DRIFT_INTERVAL_MS = 150;
 
 /** The camera's tilt and motion, as far as a pose reveals them. */
 export interface CameraEstimate {
-  /** Clockwise rotation of the true vertical in the image. */
+  /** Clockwise rotation of the true vertical in the image; 0 unless the tilt is beyond doubt. */
   rollRad: number;
+  /** Other rotations that would explain the player's posture. */
+  alternativeRollsRad: number[];
   /** Apparent velocity of the ground in torso lengths a millisecond. */
   drift: Point;
 }
@@ -67,5 +72,9 @@ export function estimateCamera(
   timing: SwingTiming,
   timeScale: number
 ): CameraEstimate {
-  return { rollRad: estimateRollRad(motion), drift: estimateDrift(motion, timing, timeScale) };
+  const drift = estimateDrift(motion, timing, timeScale);
+  const rollRad = estimateRollRad(motion);
+  return Math.abs(rollRad) > MAX_POSTURE_TILT_RAD
+    ? { drift, rollRad, alternativeRollsRad: [rollRad - ROLL_ERROR_RAD, rollRad + ROLL_ERROR_RAD] }
+    : { drift, rollRad: 0, alternativeRollsRad: [rollRad] };
 }

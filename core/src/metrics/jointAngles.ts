@@ -1,37 +1,70 @@
+import type { Landmark } from './strokeMotion';
 import { getPosition, getTimeFromContact, sampleInterval, type StrokeView } from './strokeView';
-import { getAzimuthDifferenceDeg, getFlexionDeg } from '../swing/geometry';
+import type { Point3D } from '../pose/types';
+import { getAzimuthDifferenceDeg, getFlexionDeg, getImageDistance } from '../swing/geometry';
 import { getChestAzimuthRad } from '../swing/netAzimuth';
-import { filterByTime, getPercentile } from '../swing/statistics';
+import { getPercentile, findNearestInTime } from '../swing/statistics';
 
+/** Stands for the maximum over an interval, without resting on one frame. */
+const NEAR_MAXIMUM_FRACTION = 0.8;
+/** The knees load during this real-time interval before contact. */
+const KNEE_WINDOW_MS = 300;
+/** The model's depth bends a straight knee toward the lens by about this angle. */
+const KNEE_DEPTH_BIAS_DEG = 18;
+/** An upper arm or forearm this short in the image points at the lens; in full it is about 0.55. */
+const MIN_ARM_SEGMENT_LENGTH = 0.2;
+/** Real-time half-width of the interval around the backswing in which the turn is read. */
+const TURN_HALF_WINDOW_MS = 100;
+
+type Limb = [proximal: Point3D, joint: Point3D, distal: Point3D];
+
+function getLimb(view: StrokeView, landmarks: [Landmark, Landmark, Landmark], tMs: number): Limb {
+  return landmarks.map((landmark) => getPosition(view, landmark, tMs)) as Limb;
+}
+
+/** A player turned side-on bends the knees toward the lens, which only the model's depth shows. */
+function getKneeFlexionDeg(leg: Limb): number {
+  const imageFlexionDeg = getFlexionDeg(...(leg.map(({ x, y }) => ({ x, y, z: 0 })) as Limb));
+  const squaredFlexion = getFlexionDeg(...leg) ** 2 - KNEE_DEPTH_BIAS_DEG ** 2;
+  return Math.sqrt(Math.max(squaredFlexion, imageFlexionDeg ** 2));
+}
+
+/** Returns the flexion of the more bent of the visible legs. */
 export function measureKneeFlexionDeg(view: StrokeView): number {
+  const startMs = getTimeFromContact(view, -KNEE_WINDOW_MS);
   const flexionsDeg = (['hitting', 'off'] as const).map((side) =>
     getPercentile(
-      sampleInterval(view, getTimeFromContact(view, -300), view.contactMs, (tMs) =>
-        getFlexionDeg(
-          getPosition(view, `${side}_hip`, tMs),
-          getPosition(view, `${side}_knee`, tMs),
-          getPosition(view, `${side}_ankle`, tMs)
-        )
+      sampleInterval(view, startMs, view.contactMs, (tMs) =>
+        getKneeFlexionDeg(getLimb(view, [`${side}_hip`, `${side}_knee`, `${side}_ankle`], tMs))
       ),
-      0.8
+      NEAR_MAXIMUM_FRACTION
     )
   );
   return Math.max(...flexionsDeg.filter(Number.isFinite));
 }
 
 export function getElbowFlexionDeg(view: StrokeView, tMs: number): number {
-  const [shoulder, elbow, wrist] = (['shoulder', 'elbow', 'wrist'] as const).map((part) => ({
-    ...getPosition(view, `hitting_${part}`, tMs),
-    z: 0,
-  }));
-  return getFlexionDeg(shoulder, elbow, wrist);
+  const arm = getLimb(view, ['hitting_shoulder', 'hitting_elbow', 'hitting_wrist'], tMs);
+  const shorterLength = Math.min(
+    getImageDistance(arm[0], arm[1]),
+    getImageDistance(arm[1], arm[2])
+  );
+  return shorterLength >= MIN_ARM_SEGMENT_LENGTH ? getFlexionDeg(...arm) : NaN;
 }
 
+/** Returns the angle between the chest's direction and the net's; 0 is square to the net. */
 export function measureShoulderTurnDeg(view: StrokeView): number {
-  const turnsDeg = filterByTime(
-    view.motion.frames,
-    view.backswingMs - 100 * view.timeScale,
-    view.backswingMs + 100 * view.timeScale
-  ).map((frame) => getAzimuthDifferenceDeg(getChestAzimuthRad(frame), view.forwardAzimuthRad));
-  return getPercentile(turnsDeg, 0.8);
+  const { backswingMs, timeScale, motion, forwardAzimuthRad } = view;
+  const halfWindowMs = TURN_HALF_WINDOW_MS * timeScale;
+  const turnsDeg = sampleInterval(
+    view,
+    backswingMs - halfWindowMs,
+    backswingMs + halfWindowMs,
+    (tMs) =>
+      getAzimuthDifferenceDeg(
+        getChestAzimuthRad(findNearestInTime(motion.frames, tMs)),
+        forwardAzimuthRad
+      )
+  );
+  return getPercentile(turnsDeg, NEAR_MAXIMUM_FRACTION);
 }

@@ -79,7 +79,7 @@ export const MEASUREMENT_DEFINITIONS: Record<MeasurementName, MeasurementDefinit
     phase: 'contact',
     angles: ['side'],
     needsSquareView: true,
-    margin: 0.15,
+    margin: 0.12,
     evidenceJoints: HITTING_ARM,
   },
   wristHeightAtContact: {

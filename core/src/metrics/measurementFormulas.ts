@@ -78,12 +78,10 @@ export const MEASUREMENT_FORMULAS: Record<MeasurementName, (view: StrokeView) =>
   },
 
   elbowHeightAtContact(view) {
-    // A ball met above the shoulder requires a raised elbow.
-    const isLowContact =
-      getOffset(view, 'hitting_shoulder', 'hitting_wrist', view.contactMs).up < 0;
-    return isLowContact
-      ? getOffset(view, 'hitting_shoulder', 'hitting_elbow', view.contactMs).up
-      : NaN;
+    const elbow = getOffset(view, 'hitting_shoulder', 'hitting_elbow', view.contactMs);
+    const wrist = getOffset(view, 'hitting_shoulder', 'hitting_wrist', view.contactMs);
+    // A ball met above the shoulder requires the elbow to rise with it.
+    return elbow.up - Math.max(0, wrist.up);
   },
 
   trunkLeanForwardAtContactDeg: (view) => getTrunkLeanDeg(view, 'forward'),

@@ -45,7 +45,10 @@ export function createStrokeMotion(candidate: SwingCandidate, hittingHand: Hand)
 
   function createPath(landmark: Landmark): JointPath {
     if (!isMidpoint(landmark)) {
-      return smoothPath(readJointPath(segment, getJointName(landmark, hittingHand)), SMOOTHING_MS);
+      return smoothPath(
+        readJointPath(segment, getJointName(landmark, hittingHand)),
+        SMOOTHING_MS * Math.sqrt(timeScale)
+      );
     }
     const [firstPath, secondPath] = MIDPOINT_ROLES[landmark].map(getPath);
     return firstPath.map((first, index) => {

@@ -44,20 +44,22 @@ export interface HiddenMetric {
 }
 
 /** Why a measurement or a metric could not be read. */
-export type HiddenCause =
-  | 'angle'
-  | 'wrong_hand'
-  | 'wrong_angle'
-  | 'oblique_view'
-  | 'camera_motion'
-  | 'clip_starts_late'
-  | 'clip_ends_early'
-  | 'legs_out_of_frame'
-  | 'legs_covered'
-  | 'arm_out_of_frame'
-  | 'arm_covered'
-  | 'upper_body_hidden'
-  | 'ambiguous';
+export const HIDDEN_CAUSES = [
+  'angle',
+  'wrong_hand',
+  'wrong_angle',
+  'oblique_view',
+  'camera_motion',
+  'clip_starts_late',
+  'clip_ends_early',
+  'legs_out_of_frame',
+  'legs_covered',
+  'arm_out_of_frame',
+  'arm_covered',
+  'upper_body_hidden',
+  'ambiguous',
+] as const;
+export type HiddenCause = (typeof HIDDEN_CAUSES)[number];
 
 export type MeasurementResult =
   { value: number; cause: null } | { value: null; cause: HiddenCause };

@@ -21,7 +21,8 @@ export async function analyzeStroke(
   const coarseTrack = repairSideSwaps(
     storedTrack ?? (await extractor.extractPoseFrames(window, playerPoint))
   );
-  const { contactMs } = locateSwing(coarseTrack, setup, contactSelection).selected;
+  const coarseSwing = locateSwing(coarseTrack, setup, contactSelection, true);
+  const { contactMs } = coarseSwing.selected;
 
   const track = repairSideSwaps(
     await extractor.refinePoseFrames(coarseTrack, {
@@ -29,6 +30,9 @@ export async function analyzeStroke(
       endMs: Math.min(window.endMs, contactMs + REFINEMENT_LAG_MS),
     })
   );
-  const located = locateSwing(track, setup, contactSelection ?? { kind: 'swing', tMs: contactMs });
+  // The declared hand is overruled only when the coarse and the refined frames both contradict it.
+  const isHandInDoubt = coarseSwing.swingingHand !== setup.hittingHand;
+  const selection = contactSelection ?? { kind: 'swing', tMs: contactMs };
+  const located = locateSwing(track, setup, selection, isHandInDoubt);
   return { track, stroke: readStroke(track, request, located) };
 }

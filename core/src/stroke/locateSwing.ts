@@ -38,24 +38,37 @@ function fixContact(
   return { selected, candidates: candidates.sort((a, b) => a.contactMs - b.contactMs) };
 }
 
-/** Finds the swings of a track and selects one. Throws an AnalysisError when there is none. */
+function detectSwingingHand(
+  segments: readonly Segment[],
+  setup: StrokeSetup,
+  isHandInDoubt: boolean
+): Pick<LocatedSwing, 'candidates' | 'swingingHand'> {
+  const declaredHandSwings = detectSwings(segments, setup);
+  const otherHand = getOppositeHand(setup.hittingHand);
+  const otherHandSwings = isHandInDoubt
+    ? detectSwings(segments, { ...setup, hittingHand: otherHand })
+    : [];
+  return isOtherHandSwinging(setup.shotTypeId, declaredHandSwings, otherHandSwings)
+    ? { candidates: otherHandSwings, swingingHand: otherHand }
+    : { candidates: declaredHandSwings, swingingHand: setup.hittingHand };
+}
+
+/**
+ * Finds the swings of a track and selects one. The other hand is examined only if isHandInDoubt.
+ * Throws an AnalysisError when there is no swing.
+ */
 export function locateSwing(
   track: PoseTrack,
   setup: StrokeSetup,
-  selection: ContactSelection | null
+  selection: ContactSelection | null,
+  isHandInDoubt: boolean
 ): LocatedSwing {
   const segments = splitIntoSegments(track);
   if (segments.length === 0) {
     throw new AnalysisError('no_person', 'No frame of the track has joints.');
   }
 
-  const otherHand = getOppositeHand(setup.hittingHand);
-  const declaredHandSwings = detectSwings(segments, setup);
-  const otherHandSwings = detectSwings(segments, { ...setup, hittingHand: otherHand });
-  const isWrongHand = isOtherHandSwinging(declaredHandSwings, otherHandSwings);
-  const swingingHand = isWrongHand ? otherHand : setup.hittingHand;
-  const candidates = isWrongHand ? otherHandSwings : declaredHandSwings;
-
+  const { candidates, swingingHand } = detectSwingingHand(segments, setup, isHandInDoubt);
   if (selection?.kind === 'frame') {
     const swingSetup = { ...setup, hittingHand: swingingHand };
     return { ...fixContact(segments, candidates, swingSetup, selection.tMs), swingingHand };

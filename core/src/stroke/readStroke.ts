@@ -19,7 +19,7 @@ export function createMeasurementContext(
   const camera = estimateCamera(motion, timing, selected.timeScale);
   const setupMismatch: SetupMismatch | null =
     swingingHand === setup.hittingHand
-      ? findAngleMismatch(selected)
+      ? findAngleMismatch(setup.angle, selected)
       : { field: 'hittingHand', suggestedValue: swingingHand };
 
   return {
@@ -34,7 +34,7 @@ export function createMeasurementContext(
       hittingHand: swingingHand,
       timeScale: selected.timeScale,
       forwardAzimuthRad: getForwardAzimuthRad(selected),
-      rollRad: 0,
+      rollRad: camera.rollRad,
       drift: { x: 0, y: 0 },
     },
   };

@@ -1,5 +1,4 @@
-import { getAzimuthDifferenceDeg } from './geometry';
-import { estimateNetAzimuthRad, DECLARED_AZIMUTHS_RAD } from './netAzimuth';
+import { estimateNetAzimuthRad, findDeclaredAzimuthRad } from './netAzimuth';
 import type { Segment } from './segments';
 import { findMaximum, findNearestInTime } from './statistics';
 import type { SwingCandidate } from './types';
@@ -22,10 +21,7 @@ export function createSwingAtFrame(
     segment,
     wristPath: readWristPath(segment, setup.hittingHand),
     netAzimuthRad,
-    declaredAzimuthRad: findMaximum(
-      DECLARED_AZIMUTHS_RAD[setup.angle],
-      (azimuthRad) => -getAzimuthDifferenceDeg(azimuthRad, netAzimuthRad)
-    ),
+    declaredAzimuthRad: findDeclaredAzimuthRad(setup.angle, netAzimuthRad),
     timeScale: 1,
     contactMs,
     strength: 0,

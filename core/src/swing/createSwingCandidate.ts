@@ -1,14 +1,18 @@
 import { estimateContactMs } from './estimateContact';
-import { getAzimuthDifferenceDeg, getDistance } from './geometry';
+import { getAzimuthDifferenceDeg, getDistance, projectOnAzimuth, subtractPoints } from './geometry';
 import { samplePath, type JointPath } from './jointPath';
-import { estimateNetAzimuthRad, measureChestRotationDeg } from './netAzimuth';
+import {
+  DECLARED_AZIMUTHS_RAD,
+  estimateNetAzimuthRad,
+  findDeclaredAzimuthRad,
+  getForwardAzimuthRad,
+  measureChestRotationDeg,
+} from './netAzimuth';
 import { sliceSegment, type Segment } from './segments';
-import { findSteepestHalf, getRiseHeight, type Signal } from './signal';
-import { smoothPath } from './smoothPath';
+import { findSteepestHalf, type Signal } from './signal';
 import { filterByTime } from './statistics';
 import { SWING_PROFILES } from './swingProfiles';
-import type { SwingCandidate } from './types';
-import { WRIST_SMOOTHING_MS } from './wristPath';
+import type { SwingCandidate, SwingSearch, UntimedSwing } from './types';
 import type { StrokeSetup } from '../stroke/types';
 
 /** Torso lengths a second. Gestures are slower; a dink is about one and a half times as fast. */
@@ -25,25 +29,25 @@ const MAX_TIME_SCALE = 10;
  */
 const OBLIQUE_GAZE_OFFSET_DEG = 75;
 const MAX_GAZE_OFFSET_DEG = 120;
-/** Height above the shoulders that the wrist reaches even in a low overhead. */
-const MIN_OVERHEAD_HEIGHT = 0.1;
+/** From the front or behind the model can mistake the face's direction, so it rules nothing out. */
+const MIN_DEPTH_GAZE_FACTOR = 0.5;
+/** A swing that contradicts the declared angle counts only if the player looks straight along it. */
+const MAX_UNDECLARED_GAZE_OFFSET_DEG = 25;
 /** Chest rotation that is beyond doubt, and the factor by which its direction changes strength. */
 const CLEAR_ROTATION_DEG = 45;
 const ROTATION_STRENGTH_FACTOR = 1.5;
 
-export interface SwingSearch {
-  setup: StrokeSetup;
-  segment: Segment;
-  wristPath: JointPath;
-  declaredAzimuthRad: number;
-}
-
-function getGazeFactor(swingAzimuthRad: number, gazeAzimuthRad: number): number {
-  const offsetDeg = getAzimuthDifferenceDeg(swingAzimuthRad, gazeAzimuthRad);
-  return Math.min(
-    1,
-    (MAX_GAZE_OFFSET_DEG - offsetDeg) / (MAX_GAZE_OFFSET_DEG - OBLIQUE_GAZE_OFFSET_DEG)
-  );
+/** Returns a factor of at most 1 for the swing's strength; 0 or less rules the swing out. */
+function getGazeFactor({ setup, axisRad }: SwingSearch, gazeAzimuthRad: number): number {
+  const offsetDeg = getAzimuthDifferenceDeg(axisRad, gazeAzimuthRad);
+  if (!DECLARED_AZIMUTHS_RAD[setup.angle].includes(axisRad)) {
+    return Number(offsetDeg <= MAX_UNDECLARED_GAZE_OFFSET_DEG);
+  }
+  if (setup.angle !== 'side') {
+    return Math.max(MIN_DEPTH_GAZE_FACTOR, Math.cos(axisRad - gazeAzimuthRad));
+  }
+  const rangeDeg = MAX_GAZE_OFFSET_DEG - OBLIQUE_GAZE_OFFSET_DEG;
+  return Math.min(1, (MAX_GAZE_OFFSET_DEG - offsetDeg) / rangeDeg);
 }
 
 function getRotationFactor(frames: Segment['frames'], setup: StrokeSetup): number {
@@ -53,41 +57,46 @@ function getRotationFactor(frames: Segment['frames'], setup: StrokeSetup): numbe
   return ROTATION_STRENGTH_FACTOR ** Math.max(-1, Math.min(1, rotationDeg / CLEAR_ROTATION_DEG));
 }
 
+/** From a diagonal the image shows only part of the forward travel, and the depth the rest. */
+function getTravel(search: SwingSearch, swingPath: JointPath, swing: UntimedSwing): number {
+  const chord = subtractPoints(swingPath[swingPath.length - 1], swingPath[0]);
+  const forwardRad = search.setup.angle === 'side' ? getForwardAzimuthRad(swing) : search.axisRad;
+  const forwardTravel = Math.max(
+    projectOnAzimuth(chord, search.axisRad),
+    projectOnAzimuth(chord, forwardRad)
+  );
+  return forwardTravel + search.liftWeight * chord.y;
+}
+
 /** Returns the swing that a rise in the wrist's progress represents, or null if it is none. */
 export function createSwingCandidate(search: SwingSearch, rise: Signal): SwingCandidate | null {
-  const { setup, segment, declaredAzimuthRad } = search;
-  const { minTravel, minSlowMotionTravel } = SWING_PROFILES[setup.shotTypeId];
-  const startMs = rise[0].tMs;
-  const endMs = rise[rise.length - 1].tMs;
+  const { setup, segment, wristPath } = search;
+  const steepestHalf = findSteepestHalf(rise);
+  const halfSwingMs = steepestHalf.endMs - steepestHalf.startMs;
+  const timeScale = Math.max(1, halfSwingMs / MAX_HALF_SWING_MS);
+  const netAzimuthRad = estimateNetAzimuthRad(segment, steepestHalf.endMs, timeScale);
+  const gazeFactor = getGazeFactor(search, netAzimuthRad);
+  if (timeScale > MAX_TIME_SCALE || gazeFactor <= 0) {
+    return null;
+  }
+
+  const declaredAzimuthRad = findDeclaredAzimuthRad(setup.angle, netAzimuthRad);
+  const swing = { segment, wristPath, declaredAzimuthRad, netAzimuthRad, timeScale };
+  const [startMs, endMs] = [rise[0].tMs, rise[rise.length - 1].tMs];
+  const swingPath = filterByTime(wristPath, startMs, endMs);
   // The player's size in the image changes along a segment.
   const localSegment = sliceSegment(segment, startMs, endMs);
   const localScale = segment.torsoLengthPx / localSegment.torsoLengthPx;
-  const travel = getRiseHeight(rise) * localScale;
-  const steepestHalf = findSteepestHalf(rise);
-  const halfSwingMs = steepestHalf.endMs - steepestHalf.startMs;
+  const travel = getTravel(search, swingPath, swing) * localScale;
   const speed = travel / 2 / (halfSwingMs / 1000);
-  const timeScale = Math.max(1, halfSwingMs / MAX_HALF_SWING_MS);
-  if (
-    travel < (speed >= MIN_SPEED ? minTravel : minSlowMotionTravel) ||
-    timeScale > MAX_TIME_SCALE
-  ) {
+  const { minTravel, minSlowMotionTravel } = SWING_PROFILES[setup.shotTypeId];
+  if (travel < (speed >= MIN_SPEED ? minTravel : minSlowMotionTravel)) {
     return null;
   }
 
-  const netAzimuthRad = estimateNetAzimuthRad(segment, steepestHalf.endMs, timeScale);
-  const gazeFactor = setup.angle === 'side' ? getGazeFactor(declaredAzimuthRad, netAzimuthRad) : 1;
-  if (gazeFactor <= 0) {
-    return null;
-  }
-
-  const wristPath =
-    timeScale > 1
-      ? smoothPath(search.wristPath, WRIST_SMOOTHING_MS * Math.sqrt(timeScale))
-      : search.wristPath;
-  const swing = { segment, wristPath, declaredAzimuthRad, netAzimuthRad, timeScale };
-  const swingPath = filterByTime(wristPath, startMs, endMs);
-  const contactMs = estimateContactMs(swing, swingPath, setup.shotTypeId);
-  if (setup.shotTypeId === 'overhead' && samplePath(wristPath, contactMs).y < MIN_OVERHEAD_HEIGHT) {
+  const contactMs = estimateContactMs(search, swing, swingPath);
+  const isBelowShoulders = samplePath(wristPath, contactMs).y < 0;
+  if (setup.shotTypeId === 'overhead' && isBelowShoulders) {
     return null;
   }
 

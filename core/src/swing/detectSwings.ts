@@ -1,10 +1,10 @@
-import { createSwingCandidate, type SwingSearch } from './createSwingCandidate';
+import { createSwingCandidate } from './createSwingCandidate';
 import { projectOnAzimuth } from './geometry';
 import { DECLARED_AZIMUTHS_RAD } from './netAzimuth';
 import type { Segment } from './segments';
 import { findRises } from './signal';
 import { SWING_PROFILES } from './swingProfiles';
-import type { SwingCandidate } from './types';
+import type { SwingCandidate, SwingSearch } from './types';
 import { readWristPath } from './wristPath';
 import type { StrokeSetup } from '../stroke/types';
 
@@ -17,27 +17,32 @@ const MIN_SWING_INTERVAL_MS = 700;
 
 /** A swing carries the wrist toward the net and, depending on the shot, upward or downward. */
 function findCandidates(search: SwingSearch): SwingCandidate[] {
-  const { liftWeight } = SWING_PROFILES[search.setup.shotTypeId];
   const progress = search.wristPath.map((wrist) => ({
     tMs: wrist.tMs,
-    value: projectOnAzimuth(wrist, search.declaredAzimuthRad) + liftWeight * wrist.y,
+    value: projectOnAzimuth(wrist, search.axisRad) + search.liftWeight * wrist.y,
   }));
   return findRises(progress, REVERSAL_TOLERANCE).flatMap(
     (rise) => createSwingCandidate(search, rise) ?? []
   );
 }
 
-export function isSameSwing(first: SwingCandidate, second: SwingCandidate): boolean {
+function isSameSwing(first: SwingCandidate, second: SwingCandidate): boolean {
   return Math.abs(first.contactMs - second.contactMs) < MIN_SWING_INTERVAL_MS * first.timeScale;
 }
 
 /** Returns the swings of setup.hittingHand in time order. */
 export function detectSwings(segments: readonly Segment[], setup: StrokeSetup): SwingCandidate[] {
+  // The side's axes are always searched, so that a side clip with a wrong angle is recognized.
+  const axesRad = [
+    ...new Set([...DECLARED_AZIMUTHS_RAD[setup.angle], ...DECLARED_AZIMUTHS_RAD.side]),
+  ];
   const candidates = segments
     .flatMap((segment) => {
       const wristPath = readWristPath(segment, setup.hittingHand);
-      return DECLARED_AZIMUTHS_RAD[setup.angle].flatMap((declaredAzimuthRad) =>
-        findCandidates({ setup, segment, wristPath, declaredAzimuthRad })
+      return axesRad.flatMap((axisRad) =>
+        SWING_PROFILES[setup.shotTypeId].liftWeights.flatMap((liftWeight) =>
+          findCandidates({ setup, segment, wristPath, axisRad, liftWeight })
+        )
       );
     })
     .sort((first, second) => second.strength - first.strength);

@@ -1,6 +1,6 @@
-import { projectOnAzimuth } from './geometry';
+import { getDistance, projectOnAzimuth } from './geometry';
 import type { JointPath } from './jointPath';
-import { getForwardAzimuthRad } from './netAzimuth';
+import { isSquareView } from './netAzimuth';
 import {
   differentiateSignal,
   findHighestRise,
@@ -10,19 +10,19 @@ import {
 } from './signal';
 import { filterByTime, getWeightedMean } from './statistics';
 import { SWING_PROFILES } from './swingProfiles';
-import type { SwingCandidate } from './types';
-import type { ShotTypeId } from '../catalog/types';
+import type { SwingSearch, UntimedSwing } from './types';
 
 /** The wrist tops out this long, at most, before an overhead's downward swing gathers pace. */
 const OVERHEAD_LOOKBACK_MS = 200;
 /** Wrist heights within this distance of the highest count as the top of the reach. */
 const OVERHEAD_PEAK_DEPTH = 0.1;
-/** A swing toward or away from the lens shows only in the model's depth, which is noisy. */
-const MIN_FORWARD_CUE_RELIABILITY = 0.3;
+/** Forward speed times contact best, unless the swing runs along the lens and only depth shows it. */
+const FORWARD_CUE_WEIGHT = 2;
+const DEPTH_CUE_WEIGHT = 0.3;
 /** The paddle trails the wrist, so it reaches the ball this long after the wrist's top speed. */
-export const PADDLE_LAG_MS = 40;
-
-type UntimedSwing = Omit<SwingCandidate, 'contactMs' | 'strength'>;
+const PADDLE_LAG_MS = 40;
+/** Fraction of its downward travel that the wrist of a high-to-low swing has made at contact. */
+const DROP_FRACTION_AT_CONTACT = 0.7;
 
 /** A time that indicates contact, weighted by the travel on which it rests. */
 interface ContactCue {
@@ -31,12 +31,15 @@ interface ContactCue {
 }
 
 /** The wrist moves toward the net fastest just before contact. */
-function findForwardCue(swing: UntimedSwing, swingPath: JointPath): ContactCue | null {
-  const { declaredAzimuthRad, timeScale } = swing;
+function findForwardCue(
+  { setup, axisRad }: SwingSearch,
+  swing: UntimedSwing,
+  swingPath: JointPath
+): ContactCue | null {
   const rise = findHighestRise(
     swingPath.map((wrist) => ({
       tMs: wrist.tMs,
-      value: projectOnAzimuth(wrist, declaredAzimuthRad),
+      value: projectOnAzimuth(wrist, axisRad),
     }))
   );
   if (!rise) {
@@ -44,44 +47,63 @@ function findForwardCue(swing: UntimedSwing, swingPath: JointPath): ContactCue |
   }
   const speeds = differentiateSignal(rise);
   const peakSpeed = Math.max(...speeds.map(({ value }) => value));
-  const inPlaneFraction = Math.abs(Math.cos(getForwardAzimuthRad(swing)));
-  const reliability = Math.max(inPlaneFraction, MIN_FORWARD_CUE_RELIABILITY);
+  const isInImagePlane = setup.angle === 'side' && isSquareView(swing);
+  const reliability = isInImagePlane ? FORWARD_CUE_WEIGHT : DEPTH_CUE_WEIGHT;
   return {
-    value: getPeakMs(speeds, peakSpeed / 2) + PADDLE_LAG_MS * timeScale,
+    value: getPeakMs(speeds, peakSpeed / 2) + PADDLE_LAG_MS * swing.timeScale,
     weight: reliability * getRiseHeight(rise),
   };
 }
 
-/** The wrist drops below the ball and meets it early on the way up. Every angle shows this. */
-function findLiftCue(swingPath: JointPath, shotTypeId: ShotTypeId): ContactCue | null {
-  const { liftFractionAtContact, liftWeight } = SWING_PROFILES[shotTypeId];
-  const rise = findHighestRise(swingPath.map(({ tMs, y }) => ({ tMs, value: y })));
+/** A low-to-high swing meets the ball early on the way up. Every angle shows vertical travel. */
+function findVerticalCue(
+  { setup, liftWeight }: SwingSearch,
+  swingPath: JointPath
+): ContactCue | null {
+  const rise = findHighestRise(
+    swingPath.map(({ tMs, y }) => ({ tMs, value: Math.sign(liftWeight) * y }))
+  );
+  const fraction =
+    liftWeight > 0
+      ? SWING_PROFILES[setup.shotTypeId].liftFractionAtContact
+      : DROP_FRACTION_AT_CONTACT;
   return (
     rise && {
-      value: getCrossingMs(rise, liftFractionAtContact),
-      weight: liftWeight * getRiseHeight(rise),
+      value: getCrossingMs(rise, fraction),
+      weight: Math.abs(liftWeight) * getRiseHeight(rise),
     }
+  );
+}
+
+/** Returns the middle of the path's highest part, by distance, so that a pause there counts little. */
+function findTopOfReachMs(path: JointPath): number {
+  const minHeight = Math.max(...path.map(({ y }) => y)) - OVERHEAD_PEAK_DEPTH;
+  return getWeightedMean(
+    path.map((wrist, index) => ({
+      value: wrist.tMs,
+      weight:
+        Math.max(0, wrist.y - minHeight) *
+        getDistance(path[index - 1] ?? wrist, path[index + 1] ?? wrist),
+    }))
   );
 }
 
 /** Estimates contact from the wrist's path through one swing, since the ball is not tracked. */
 export function estimateContactMs(
+  search: SwingSearch,
   swing: UntimedSwing,
-  swingPath: JointPath,
-  shotTypeId: ShotTypeId
+  swingPath: JointPath
 ): number {
   const startMs = swingPath[0].tMs;
   const endMs = swingPath[swingPath.length - 1].tMs;
-  if (shotTypeId === 'overhead') {
+  if (search.setup.shotTypeId === 'overhead') {
     const lookbackMs = OVERHEAD_LOOKBACK_MS * swing.timeScale;
-    const heights = filterByTime(swing.wristPath, startMs - lookbackMs, endMs).map(
-      ({ tMs, y }) => ({ tMs, value: y })
-    );
-    return getPeakMs(heights, OVERHEAD_PEAK_DEPTH);
+    return findTopOfReachMs(filterByTime(swing.wristPath, startMs - lookbackMs, endMs));
   }
 
-  const cues = [findForwardCue(swing, swingPath), findLiftCue(swingPath, shotTypeId)].filter(
-    (cue) => cue !== null
-  );
+  const cues = [
+    findForwardCue(search, swing, swingPath),
+    findVerticalCue(search, swingPath),
+  ].filter((cue) => cue !== null);
   return cues.length > 0 ? getWeightedMean(cues) : (startMs + endMs) / 2;
 }

@@ -1,4 +1,5 @@
 import { getImageDistance, projectOnAzimuth } from './geometry';
+import { samplePath } from './jointPath';
 import { getForwardAzimuthRad } from './netAzimuth';
 import { filterByTime, findMaximum, findNearestInTime } from './statistics';
 import type { Swing, SwingCandidate, SwingTiming } from './types';
@@ -10,6 +11,7 @@ const MAX_BACKSWING_LEAD_MS = 800;
 const OVERHEAD_BACKSWING_LEAD_MS = 300;
 const PEAK_SPEED_LAG_MS = 200;
 const MAX_FINISH_LAG_MS = 600;
+const SPEED_INTERVAL_MS = 40;
 /** The swing has finished when the wrist slows to this fraction of its peak speed. */
 const FINISH_SPEED_FRACTION = 0.2;
 
@@ -30,9 +32,11 @@ function findBackswingMs(candidate: SwingCandidate): number {
 function findFinishMs({ wristPath, contactMs, timeScale }: SwingCandidate): number {
   const latestMs = contactMs + MAX_FINISH_LAG_MS * timeScale;
   const samples = filterByTime(wristPath, contactMs, latestMs);
-  const speeds = samples.slice(1).map((wrist, index) => ({
-    tMs: wrist.tMs,
-    value: getImageDistance(wrist, samples[index]) / (wrist.tMs - samples[index].tMs),
+  // A fixed real-time interval keeps jitter from dominating the speed in slow motion.
+  const intervalMs = SPEED_INTERVAL_MS * timeScale;
+  const speeds = samples.map(({ tMs }) => ({
+    tMs,
+    value: getImageDistance(samplePath(wristPath, tMs - intervalMs), samplePath(wristPath, tMs)),
   }));
   const earlySpeeds = filterByTime(speeds, contactMs, contactMs + PEAK_SPEED_LAG_MS * timeScale);
   if (earlySpeeds.length === 0) {

@@ -49,3 +49,12 @@ export function projectOnAzimuth(vector: Point3D, azimuthRad: number): number {
 export function getAzimuthDifferenceDeg(firstRad: number, secondRad: number): number {
   return Math.acos(Math.cos(firstRad - secondRad)) * DEGREES_PER_RADIAN;
 }
+
+/** Returns the equivalent angle between -PI and PI. */
+export function wrapAngle(angleRad: number): number {
+  return Math.atan2(Math.sin(angleRad), Math.cos(angleRad));
+}
+
+export function interpolateAzimuths(startRad: number, endRad: number, fraction: number): number {
+  return startRad + wrapAngle(endRad - startRad) * fraction;
+}

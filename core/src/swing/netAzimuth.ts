@@ -3,9 +3,10 @@ import {
   getAzimuthDifferenceDeg,
   getMidpoint,
   subtractPoints,
+  wrapAngle,
 } from './geometry';
 import { getJoint, type Segment } from './segments';
-import { filterByTime, findNearestInTime, getMean } from './statistics';
+import { filterByTime, findMaximum, findNearestInTime, getMean } from './statistics';
 import type { SwingCandidate } from './types';
 import type { Angle, Hand } from '../catalog/types';
 import type { PoseFrame } from '../pose/types';
@@ -22,6 +23,13 @@ const MAX_SQUARE_YAW_ERROR_DEG = 40;
 const GAZE_WINDOW_MS = 500;
 
 type SwingAzimuths = Pick<SwingCandidate, 'declaredAzimuthRad' | 'netAzimuthRad'>;
+
+/** Returns the direction, of those that the angle allows, that is nearest to an azimuth. */
+export function findDeclaredAzimuthRad(angle: Angle, azimuthRad: number): number {
+  return findMaximum(DECLARED_AZIMUTHS_RAD[angle], (declaredRad) =>
+    Math.cos(declaredRad - azimuthRad)
+  );
+}
 
 export function isSquareView({ declaredAzimuthRad, netAzimuthRad }: SwingAzimuths): boolean {
   return getAzimuthDifferenceDeg(declaredAzimuthRad, netAzimuthRad) <= MAX_SQUARE_YAW_ERROR_DEG;
@@ -73,8 +81,6 @@ export function measureChestRotationDeg(frames: readonly PoseFrame[], hittingHan
         .map(getChestAzimuthRad)
     )
   );
-  const wrapAngle = (angleRad: number): number =>
-    Math.atan2(Math.sin(angleRad), Math.cos(angleRad));
   const rotationRad = wrapAngle(middleRad - startRad) + wrapAngle(endRad - middleRad);
   return (hittingHand === 'right' ? rotationRad : -rotationRad) * DEGREES_PER_RADIAN;
 }

@@ -2,8 +2,11 @@ import type { ShotTypeId } from '../catalog/types';
 
 /** How the wrist moves in a shot. Lengths are in torso lengths. */
 export interface SwingProfile {
-  /** Weight of upward against forward travel: positive for low to high, negative for downward. */
-  liftWeight: number;
+  /**
+   * Weight of upward against forward travel, for each path that the shot can take: positive for low
+   * to high, negative for high to low.
+   */
+  liftWeights: readonly number[];
   /** Fraction of its upward travel that the wrist has made at contact. */
   liftFractionAtContact: number;
   /** Least travel that counts as a swing. */
@@ -15,8 +18,8 @@ export interface SwingProfile {
 }
 
 const FULL_SWING: SwingProfile = {
-  liftWeight: 1,
-  liftFractionAtContact: 0.2,
+  liftWeights: [1],
+  liftFractionAtContact: 0.25,
   minTravel: 0.8,
   minSlowMotionTravel: 1.4,
   rotationSign: 0,
@@ -37,6 +40,6 @@ export const SWING_PROFILES: Record<ShotTypeId, SwingProfile> = {
   backhand_drive: { ...FULL_SWING, rotationSign: -1 },
   third_shot_drop: SOFT_SWING,
   dink: SOFT_SWING,
-  volley: { ...FULL_SWING, liftWeight: 0.2, minTravel: 0.5, minSlowMotionTravel: 1.1 },
-  overhead: { ...FULL_SWING, liftWeight: -1, rotationSign: 1 },
+  volley: { ...FULL_SWING, liftWeights: [0.3, -0.7], minTravel: 0.5, minSlowMotionTravel: 1.1 },
+  overhead: { ...FULL_SWING, liftWeights: [-1], rotationSign: 1 },
 };

@@ -1,5 +1,6 @@
 import type { JointPath } from './jointPath';
 import type { Segment } from './segments';
+import type { StrokeSetup } from '../stroke/types';
 
 export const PHASES = ['ready', 'backswing', 'contact', 'finish'] as const;
 export type Phase = (typeof PHASES)[number];
@@ -10,6 +11,17 @@ export interface Swing {
   backswingMs: number;
   contactMs: number;
   finishMs: number;
+}
+
+/** One direction in which a wrist's path is searched for swings. */
+export interface SwingSearch {
+  setup: StrokeSetup;
+  segment: Segment;
+  wristPath: JointPath;
+  /** Azimuth that is taken as forward. */
+  axisRad: number;
+  /** One of the shot's SwingProfile.liftWeights. */
+  liftWeight: number;
 }
 
 /** A movement of the hitting wrist that qualifies as a swing. */
@@ -31,3 +43,5 @@ export interface SwingCandidate {
 
 /** Phase times that can lie between frames, or outside the segment when the clip cuts one off. */
 export type SwingTiming = Swing;
+
+export type UntimedSwing = Omit<SwingCandidate, 'contactMs' | 'strength'>;

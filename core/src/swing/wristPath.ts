@@ -5,7 +5,7 @@ import { smoothPath } from './smoothPath';
 import type { Hand } from '../catalog/types';
 
 /** Short against a forward swing, which lasts 200 ms or more, and long against frame jitter. */
-export const WRIST_SMOOTHING_MS = 40;
+const WRIST_SMOOTHING_MS = 40;
 
 /**
  * Returns the smoothed path of a wrist relative to the shoulder midpoint. Walking, bending down

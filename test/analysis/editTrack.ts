@@ -1,0 +1,41 @@
+import type { PoseFrame, PoseTrack, TimeRange, TrackedJoint } from '@sideon/core/pose/types';
+
+const WHOLE_TRACK: TimeRange = { startMs: -Infinity, endMs: Infinity };
+
+function editFrames(
+  track: PoseTrack,
+  { startMs, endMs }: TimeRange,
+  getJoints: (frame: PoseFrame) => TrackedJoint[]
+): PoseTrack {
+  const frames = track.frames.map((frame) =>
+    frame.tMs >= startMs && frame.tMs <= endMs ? { ...frame, joints: getJoints(frame) } : frame
+  );
+  return { ...track, frames };
+}
+
+/** Overrides fields of the joints whose names match, in the frames of the range. */
+export function editJoints(
+  track: PoseTrack,
+  namePattern: RegExp,
+  changes: Partial<TrackedJoint>,
+  range = WHOLE_TRACK
+): PoseTrack {
+  return editFrames(track, range, ({ joints }) =>
+    joints.map((joint) => (namePattern.test(joint.name) ? { ...joint, ...changes } : joint))
+  );
+}
+
+/** Exchanges the left and right joints whose names match, as the model does by mistake. */
+export function swapJoints(track: PoseTrack, namePattern: RegExp, range: TimeRange): PoseTrack {
+  return editFrames(track, range, ({ joints }) =>
+    joints.map((joint) => {
+      const part = joint.name.replace(/left|right/, '');
+      const opposite = joints.find(({ name }) => name !== joint.name && name.endsWith(part));
+      return opposite && namePattern.test(joint.name) ? { ...opposite, name: joint.name } : joint;
+    })
+  );
+}
+
+export function removePlayer(track: PoseTrack, range: TimeRange): PoseTrack {
+  return editFrames(track, range, () => []);
+}
