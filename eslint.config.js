@@ -69,7 +69,10 @@ module.exports = defineConfig([
   ),
   restrictAppImports(['mobile/**/*.{ts,tsx}'], []),
   restrictAppImports(['mobile/src/screens/**/*.{ts,tsx}'], [SERVICE_IMPORTS]),
-  restrictAppImports(['mobile/src/views/**/*.{ts,tsx}'], [SERVICE_IMPORTS, forbidLayers('screens')]),
+  restrictAppImports(
+    ['mobile/src/views/**/*.{ts,tsx}'],
+    [SERVICE_IMPORTS, forbidLayers('screens')]
+  ),
   restrictAppImports(
     ['mobile/src/components/**/*.{ts,tsx}'],
     [SERVICE_IMPORTS, forbidLayers('screens', 'views')]

@@ -12,6 +12,8 @@ const config = rebasePaths(appConfig);
 // Its own application ids let a development build sit beside the store build on one phone.
 module.exports = {
   ...config,
+  name: 'SideOn Dev',
+  slug: 'sideon-dev',
   platforms: [...config.platforms, 'web'],
   ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
   android: { ...config.android, package: `${config.android.package}.dev` },

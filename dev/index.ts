@@ -1,3 +1,5 @@
+// The expo package installs the loader that import() needs.
+import 'expo';
 import '@expo/metro-runtime';
 import { Platform } from 'react-native';
 

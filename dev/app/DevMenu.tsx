@@ -47,14 +47,14 @@ export function DevMenu({ settingsStore }: DevMenuProps): ReactElement {
             selectedOption={billingState}
             onSelect={(option) => settingsStore.setState({ billingState: option })}
           />
-{HAS_NETWORK_SWITCH && (
-          <DevOptionGroup
-            label="Network"
-            options={NETWORK_STATES}
-            selectedOption={isOnline ? 'online' : 'offline'}
-            onSelect={(option) => settingsStore.setState({ isOnline: option === 'online' })}
-          />
-)}
+          {HAS_NETWORK_SWITCH && (
+            <DevOptionGroup
+              label="Network"
+              options={NETWORK_STATES}
+              selectedOption={isOnline ? 'online' : 'offline'}
+              onSelect={(option) => settingsStore.setState({ isOnline: option === 'online' })}
+            />
+          )}
           <DevOptionGroup
             label="Report writer"
             options={WRITER_MODES}

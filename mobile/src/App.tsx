@@ -54,7 +54,9 @@ function AppContent(): ReactElement | null {
   return (
     <ErrorBoundary FallbackComponent={CrashView}>
       <PaperProvider theme={paperTheme}>
-        <SnackbarProvider><AppNavigator /></SnackbarProvider>
+        <SnackbarProvider>
+          <AppNavigator />
+        </SnackbarProvider>
       </PaperProvider>
     </ErrorBoundary>
   );

@@ -43,20 +43,32 @@ export function AppNavigator(): ReactElement {
         }}>
         {hasCompletedOnboarding ? (
           <>
-<Stack.Screen name="Home" component={HomeScreen} />
-<Stack.Screen name="FaultList" component={FaultListScreen} />
-<Stack.Screen name="FaultDetail" component={FaultDetailScreen} />
-<Stack.Screen name="ShotPicker" component={ShotPickerScreen} />
-<Stack.Screen name="Capture" component={CaptureScreen} />
-<Stack.Screen name="Trim" component={TrimScreen} options={SCRUBBER_SCREEN_OPTIONS} />
-<Stack.Screen name="Paywall" component={PaywallScreen} />
-<Stack.Screen name="Processing" component={ProcessingScreen} />
-<Stack.Screen name="AnalysisDetail" component={AnalysisDetailScreen} options={SCRUBBER_SCREEN_OPTIONS} />
-<Stack.Screen name="Correction" component={CorrectionScreen} options={SCRUBBER_SCREEN_OPTIONS} />
-<Stack.Screen name="Comparison" component={ComparisonScreen} options={SCRUBBER_SCREEN_OPTIONS} />
-<Stack.Screen name="Settings" component={SettingsScreen} />
-<Stack.Screen name="About" component={AboutScreen} />
-<Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
+            <Stack.Screen name="Home" component={HomeScreen} />
+            <Stack.Screen name="FaultList" component={FaultListScreen} />
+            <Stack.Screen name="FaultDetail" component={FaultDetailScreen} />
+            <Stack.Screen name="ShotPicker" component={ShotPickerScreen} />
+            <Stack.Screen name="Capture" component={CaptureScreen} />
+            <Stack.Screen name="Trim" component={TrimScreen} options={SCRUBBER_SCREEN_OPTIONS} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
+            <Stack.Screen name="Processing" component={ProcessingScreen} />
+            <Stack.Screen
+              name="AnalysisDetail"
+              component={AnalysisDetailScreen}
+              options={SCRUBBER_SCREEN_OPTIONS}
+            />
+            <Stack.Screen
+              name="Correction"
+              component={CorrectionScreen}
+              options={SCRUBBER_SCREEN_OPTIONS}
+            />
+            <Stack.Screen
+              name="Comparison"
+              component={ComparisonScreen}
+              options={SCRUBBER_SCREEN_OPTIONS}
+            />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
