@@ -46,7 +46,12 @@ export async function createApp(
   app.useGlobalFilters(new BodyParserErrorFilter(app.getHttpAdapter()));
   app.useGlobalPipes(
     new NestingDepthPipe(),
-    new ValidationPipe({ transform: true, whitelist: true, forbidNonWhitelisted: true, stopAtFirstError: true })
+    new ValidationPipe({
+      transform: true,
+      whitelist: true,
+      forbidNonWhitelisted: true,
+      stopAtFirstError: true,
+    })
   );
   return app;
 }

@@ -66,7 +66,8 @@ describe('catalog text', () => {
   });
 
   it('gives each drill a count or a time', () => {
-    const countPattern = /\b(three|four|five|six|eight|ten|twelve|\w+teen|twenty|thirty|minutes?)\b/i;
+    const countPattern =
+      /\b(three|four|five|six|eight|ten|twelve|\w+teen|twenty|thirty|minutes?)\b/i;
 
     expect(DRILLS.filter((drill) => !countPattern.test(drill))).toEqual([]);
   });

@@ -13,7 +13,10 @@ export function buildReportDraft(request: ReportRequest): ReportText {
   const { issueFaultIds } = detectFaults(shotTypeId, angle, getVisibleJointSummary(request));
   const issueFaults = issueFaultIds.map(getFault);
   const praisedFaults = selectPraisedFaults(request);
-  const working = praisedFaults.length > 0 ? praisedFaults.map(({ praise }) => praise) : [buildNeutralWorkingText(shotType)];
+  const working =
+    praisedFaults.length > 0
+      ? praisedFaults.map(({ praise }) => praise)
+      : [buildNeutralWorkingText(shotType)];
 
   if (issueFaults.length === 0) {
     const fixSteps = [`${buildNoIssueText(request)} ${selectKeepCue(request)}`];

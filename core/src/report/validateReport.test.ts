@@ -1,7 +1,11 @@
 import type { ReportRequest, WrittenReport } from './types';
 import { MAX_TEXT_LENGTH, validateReport, type ReportViolation } from './validateReport';
 
-import { buildRequest, buildRequestWithVerdicts, buildValidReport } from '~test/report/reportFixtures';
+import {
+  buildRequest,
+  buildRequestWithVerdicts,
+  buildValidReport,
+} from '~test/report/reportFixtures';
 
 const REQUEST = buildRequestWithVerdicts({
   dink_long_backswing: 'present',

@@ -27,8 +27,7 @@ const reportSchema = z.object({
 export type ReportViolation = 'schema' | 'banned_phrase' | 'hidden_metric' | 'findings_mismatch';
 
 export type ReportValidation =
-  | { isValid: true; report: WrittenReport }
-  | { isValid: false; violation: ReportViolation };
+  { isValid: true; report: WrittenReport } | { isValid: false; violation: ReportViolation };
 
 /** Checks a response body against the request it answers, and names the first violation. */
 export function validateReport(body: unknown, request: ReportRequest): ReportValidation {

@@ -2,7 +2,8 @@ import { once } from 'node:events';
 
 import { spawnBackend } from './spawnBackend';
 
-const IDLE_BACKEND_SCRIPT = "console.log('Listening on http://127.0.0.1:0'); setInterval(() => {}, 1000)";
+const IDLE_BACKEND_SCRIPT =
+  "console.log('Listening on http://127.0.0.1:0'); setInterval(() => {}, 1000)";
 
 describe('spawnBackend', () => {
   it('ends the process when its parent is gone', async () => {

@@ -72,7 +72,10 @@ describe('model failure', () => {
     ['resets the connection', ({ request }) => request.socket.destroy()],
     ['answers with HTML', ({ response }) => response.send('<html>Bad gateway</html>')],
     ['cuts off the HTTP body', ({ response }) => response.type('json').send('{"choices":[{"me')],
-    ['sends an oversized reply', (call) => echoDraft({ ...call, draftTexts: { a: 'a'.repeat(1e6) } })],
+    [
+      'sends an oversized reply',
+      (call) => echoDraft({ ...call, draftTexts: { a: 'a'.repeat(1e6) } }),
+    ],
   ])('gives 503 when the model %s', async (_description, handleCall) => {
     const { postReport, model } = await startBackend();
     model.handleCall = handleCall;

@@ -11,7 +11,10 @@ const DRILL =
 
 describe('isFaithfulRewording', () => {
   it.each([
-    [OBSERVATION, 'As you dinked, your knees had little bend, which meant your arm did the lifting.'],
+    [
+      OBSERVATION,
+      'As you dinked, your knees had little bend, which meant your arm did the lifting.',
+    ],
     [PRAISE, 'You didn’t fall away from the drop, and that makes its pace easier to judge.'],
     [CUE, 'As you serve, rock from your rear foot onto your front foot.'],
     [DRILL, 'Stand 7 feet from a wall, as low as is comfortable, and dink 20 in a row. Then rest.'],

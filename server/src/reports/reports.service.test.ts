@@ -35,7 +35,10 @@ describe('POST /reports', () => {
 
   it('keeps the faithful texts of a reply that has an unfaithful one', async () => {
     const { postReport, model } = await startBackend();
-    model.replyWithTexts((texts) => ({ issue1: 'A 3/10.', drill: appendWords(texts.drill, 'today') }));
+    model.replyWithTexts((texts) => ({
+      issue1: 'A 3/10.',
+      drill: appendWords(texts.drill, 'today'),
+    }));
 
     expect((await postReport(REQUEST)).body).toMatchObject({
       issues: DRAFT.issues,
@@ -49,7 +52,10 @@ describe('POST /reports', () => {
     ['blanks a text', (texts) => ({ ...texts, issue2: ' ' })],
     ['returns a list for a text', (texts) => ({ ...texts, drill: [texts.drill] })],
     ['swaps two issues', (texts) => ({ ...texts, issue1: texts.issue2, issue2: texts.issue1 })],
-    ['uses a banned phrase', (texts) => ({ ...texts, drill: appendWords(texts.drill, 'for spin') })],
+    [
+      'uses a banned phrase',
+      (texts) => ({ ...texts, drill: appendWords(texts.drill, 'for spin') }),
+    ],
     [
       'mentions a hidden metric',
       (texts) => ({ ...texts, drill: appendWords(texts.drill, 'and rotate') }),

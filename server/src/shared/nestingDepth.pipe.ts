@@ -11,7 +11,9 @@ export class NestingDepthPipe implements PipeTransform {
   transform(body: unknown): unknown {
     for (const [field, value] of Object.entries(body ?? {})) {
       if (exceedsDepth(value, MAX_NESTING_DEPTH - 1)) {
-        throw new BadRequestException([`${field} is nested deeper than ${MAX_NESTING_DEPTH} levels`]);
+        throw new BadRequestException([
+          `${field} is nested deeper than ${MAX_NESTING_DEPTH} levels`,
+        ]);
       }
     }
     return body;
