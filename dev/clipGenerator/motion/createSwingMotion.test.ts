@@ -73,8 +73,12 @@ describe.each(SHOT_TYPE_IDS)('a sound %s', (shotTypeId) => {
   });
 });
 
-it.each(FAULT_RULES)('shows $faultId and no other fault', ({ faultId, shotTypeId }) => {
-  expect(listPresentFaultIds({ shotTypeId, faultIds: [faultId] })).toEqual([faultId]);
+it.each(FAULT_RULES)('shows $faultId and no unrelated fault', ({ faultId, shotTypeId }) => {
+  const impliedFaultId = faultId.endsWith('late_contact') ? `${shotTypeId}_long_backswing` : null;
+
+  const presentFaultIds = listPresentFaultIds({ shotTypeId, faultIds: [faultId] });
+
+  expect(presentFaultIds.filter((id) => id !== impliedFaultId)).toEqual([faultId]);
 });
 
 it('keeps the hands together in a two-handed backhand', () => {

@@ -1,14 +1,12 @@
-import type { MeasurementName } from '@sideon/core/metrics/types';
-
 import type { TrueMeasurements } from './measureSwing';
 import type { BodyPose, StrokeControls, SwingStyle } from './types';
 import { clamp } from '../vector';
 
 export interface MeasurementBound {
-  measurement: MeasurementName;
+  getValue(measurements: TrueMeasurements): number;
   direction: 'below' | 'above';
   limit: number;
-  /** Scale of the measurement, which makes degrees and torso lengths comparable. */
+  /** Scale of the value, which makes degrees and torso lengths comparable. */
   unit: number;
   /** Relative importance when the bounds cannot all be met. */
   weight: number;
@@ -71,8 +69,8 @@ export function fitSwingStyle(
 ): SwingStyle {
   const getViolations = (style: SwingStyle): number[] => {
     const measurements = measure(style);
-    return bounds.map(({ measurement, direction, limit, unit }) => {
-      const excess = (measurements[measurement] - limit) / unit;
+    return bounds.map(({ getValue, direction, limit, unit }) => {
+      const excess = (getValue(measurements) - limit) / unit;
       return direction === 'below' ? excess : -excess;
     });
   };

@@ -114,7 +114,9 @@ function computeMeasurements(
     elbowRangeThroughSwingDeg:
       getPercentile(elbowFlexions, 0.9) - getPercentile(elbowFlexions, 0.1),
     elbowHeightAtContact:
-      (contact[`${hand}_elbow`].y - contact[`${hand}_shoulder`].y) / torsoLength,
+      (contact[`${hand}_elbow`].y -
+        Math.max(contact[`${hand}_shoulder`].y, contact[`${hand}_wrist`].y)) /
+      torsoLength,
     trunkLeanForwardAtContactDeg: toDegrees(Math.atan2(trunk.z, trunk.y)),
     trunkLeanSideAtContactDeg: Math.abs(toDegrees(Math.atan2(trunk.x, trunk.y))),
     headVerticalDisplacement:
