@@ -4,9 +4,8 @@ import path from 'node:path';
 import { launchChromium } from '../harness/launchChromium';
 
 const ASSETS_DIRECTORY = path.join(__dirname, '../../mobile/assets');
-const FONT_PATH = require.resolve(
-  '@expo-google-fonts/orbitron/600SemiBold/Orbitron_600SemiBold.ttf'
-);
+const FONT_PATH =
+  require.resolve('@expo-google-fonts/orbitron/600SemiBold/Orbitron_600SemiBold.ttf');
 const IMAGE_SIZE = { width: 1024, height: 1024 };
 
 /** Android crops the last two to a circle, so their view boxes leave a margin around the drawing. */

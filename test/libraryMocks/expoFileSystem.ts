@@ -50,7 +50,9 @@ function getParentUri(uri: string): string {
 }
 
 function joinUri(parts: (string | Directory)[]): string {
-  return parts.map((part) => (typeof part === 'string' ? part : part.uri).replace(/\/$/, '')).join('/');
+  return parts
+    .map((part) => (typeof part === 'string' ? part : part.uri).replace(/\/$/, ''))
+    .join('/');
 }
 
 export class File {
@@ -123,7 +125,10 @@ export class Directory {
     const isChild = (uri: string) => getParentUri(uri) === this.uri;
     return [
       ...[...disk.directoryUris].filter(isChild).map((uri) => new Directory(uri)),
-      ...disk.listFiles().filter(isChild).map((uri) => new File(uri)),
+      ...disk
+        .listFiles()
+        .filter(isChild)
+        .map((uri) => new File(uri)),
     ];
   }
 }

@@ -16,7 +16,11 @@ function findKeyframeTime(video: MockVideo, tMs: number): number {
 }
 
 function describeSource(video: MockVideo) {
-  const track = { size: video.codedSize, mimeType: 'video/hevc', isSupported: video.content === 'video' };
+  const track = {
+    size: video.codedSize,
+    mimeType: 'video/hevc',
+    isSupported: video.content === 'video',
+  };
   return {
     duration: video.durationMs / 1000,
     availableVideoTracks: video.content === 'audio' ? [] : [track],

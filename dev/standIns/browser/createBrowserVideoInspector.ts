@@ -1,13 +1,6 @@
-import {
-  ALL_FORMATS,
-  BlobSource,
-  CanvasSink,
-  EncodedPacketSink,
-  Input,
-  type InputVideoTrack,
-} from 'mediabunny';
+import { CanvasSink, type InputVideoTrack } from 'mediabunny';
 
-import { fetchBlob } from './fetchBlob';
+import { openVideoTrack } from './openVideoTrack';
 
 import { VideoImportError } from '~/services/video/VideoImportError';
 import { scaleToFit } from '~/services/video/scaleToFit';
@@ -23,54 +16,35 @@ const JPEG_QUALITY = 0.85;
 /** Keeps a time that was rounded to whole milliseconds inside the frame that it came from. */
 const ROUNDING_ALLOWANCE_MS = 1;
 
-async function getDecodableTrack(input: Input): Promise<InputVideoTrack> {
-  if (!(await input.canRead())) {
-    throw new VideoImportError('not_video', 'The file is not in a known container format');
-  }
-  const track = await input.getPrimaryVideoTrack();
-  if (track === null) {
-    throw (await input.getPrimaryAudioTrack())
-      ? new VideoImportError('audio_only', 'The file has an audio track but no video track')
-      : new VideoImportError('corrupt', 'The container has no readable track');
-  }
-  if (!(await track.canDecode())) {
-    const codec = await track.getCodec();
-    throw new VideoImportError('undecodable', `This browser cannot decode the codec ${codec}`);
-  }
-  return track;
-}
+/** A header may overstate the duration by a few frames; more than this means missing data. */
+const MAX_MISSING_SECONDS = 0.5;
 
 async function withVideoTrack<Result>(
   videoUri: string,
   readTrack: (track: InputVideoTrack) => Promise<Result>
 ): Promise<Result> {
-  const blob = await fetchBlob(videoUri);
-  if (blob.size === 0) {
-    throw new VideoImportError('empty', 'The file has 0 bytes');
-  }
-  const input = new Input({ source: new BlobSource(blob), formats: ALL_FORMATS });
   try {
-    return await readTrack(await getDecodableTrack(input));
+    const track = await openVideoTrack(videoUri);
+    return await readTrack(track).finally(() => track.input.dispose());
   } catch (error) {
     throw error instanceof VideoImportError
       ? error
       : new VideoImportError('corrupt', `The file cannot be decoded: ${error}`, { cause: error });
-  } finally {
-    input.dispose();
   }
 }
 
 async function readMetadata(track: InputVideoTrack): Promise<VideoMetadata> {
-  const lastPacket = await new EncodedPacketSink(track).getPacket(Infinity);
-  const firstFrame = await new CanvasSink(track).getCanvas(await track.getFirstTimestamp());
-  if (lastPacket === null || firstFrame === null) {
-    throw new VideoImportError('corrupt', 'The first or the last frame is missing from the file');
+  const duration = await track.computeDuration();
+  const declaredDuration = (await track.getDurationFromMetadata()) ?? duration;
+  if (declaredDuration - duration > MAX_MISSING_SECONDS) {
+    throw new VideoImportError('corrupt', `The file ends at ${duration} of ${declaredDuration} s`);
   }
-  return {
-    width: firstFrame.canvas.width,
-    height: firstFrame.canvas.height,
-    durationMs: Math.round((await track.computeDuration()) * 1000),
-  };
+  const firstFrame = await new CanvasSink(track).getCanvas(await track.getFirstTimestamp());
+  if (firstFrame === null) {
+    throw new VideoImportError('corrupt', 'The file has no decodable first frame');
+  }
+  const { width, height } = firstFrame.canvas;
+  return { width, height, durationMs: Math.round(duration * 1000) };
 }
 
 async function encodeJpeg(source: HTMLCanvasElement | OffscreenCanvas): Promise<Blob> {

@@ -29,10 +29,7 @@ async function openAnalysesDirectory(): Promise<FileSystemDirectoryHandle> {
   return root.getDirectoryHandle(ANALYSES_DIRECTORY_NAME, { create: true });
 }
 
-async function openFile(
-  path: string,
-  options: { create: boolean }
-): Promise<FileSystemFileHandle> {
+async function openFile(path: string, options: { create: boolean }): Promise<FileSystemFileHandle> {
   const [, analysisId, fileName] = path.split('/');
   const analysesDirectory = await openAnalysesDirectory();
   const directory = await analysesDirectory.getDirectoryHandle(analysisId, options);

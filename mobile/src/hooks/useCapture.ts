@@ -50,10 +50,10 @@ export function useCapture(setup: StrokeSetup): Capture {
   useEffect(() => {
     return appLifecycle.subscribe((isActive) => {
       if (!isActive) {
- stop();
- }
- });
- }, [appLifecycle, stop]);
+        stop();
+      }
+    });
+  }, [appLifecycle, stop]);
 
   useEffect(() => {
     if (!isFocused) {

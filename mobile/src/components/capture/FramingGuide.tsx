@@ -26,7 +26,12 @@ export function FramingGuide({ color, children }: FramingGuideProps): ReactEleme
     <View style={styles.guide}>
       {CORNER_STYLES.map((cornerStyle, index) => (
         <View key={index} aria-hidden style={[styles.corner, cornerStyle]}>
-          <Svg width={CORNER_SIZE} height={CORNER_SIZE} fill="none" strokeLinecap="round" strokeLinejoin="round">
+          <Svg
+            width={CORNER_SIZE}
+            height={CORNER_SIZE}
+            fill="none"
+            strokeLinecap="round"
+            strokeLinejoin="round">
             <Path d={CORNER_PATH} stroke={colors[color]} strokeOpacity={0.2} strokeWidth={10} />
             <Path d={CORNER_PATH} stroke={colors.scrim} strokeWidth={5.5} />
             <Path d={CORNER_PATH} stroke={colors[color]} strokeWidth={3.5} />

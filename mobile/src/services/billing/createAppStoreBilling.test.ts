@@ -75,8 +75,8 @@ test('restore reads the entitlements after syncing', async () => {
   const entitlements: (typeof MEMBERSHIP)[] = [];
   const billing = createBilling({
     syncPurchases: async () => {
- entitlements.push(MEMBERSHIP);
- },
+      entitlements.push(MEMBERSHIP);
+    },
     getCurrentEntitlements: async () => entitlements,
   });
 

@@ -79,7 +79,11 @@ export function createPlayBilling(store: PlayBillingModule, storage: KeyValueSto
     const trialDayCount = Number(await storage.getItem(TRIAL_DAY_COUNT_KEY));
     const trialEndsAt = purchase.purchaseTime + trialDayCount * millisecondsInDay;
     // Only a server with the Play Developer API can learn the expiry.
-    return { active: true, inTrial: trialDayCount > 0 && Date.now() < trialEndsAt, expiresAt: null };
+    return {
+      active: true,
+      inTrial: trialDayCount > 0 && Date.now() < trialEndsAt,
+      expiresAt: null,
+    };
   }
 
   function runPurchaseFlow(offerToken: string): Promise<PlayPurchaseUpdate> {

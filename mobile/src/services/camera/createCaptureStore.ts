@@ -10,10 +10,7 @@ import { logError } from '~/utils/logError';
 const COUNTDOWN_TICK_MS = 1_000;
 
 export type CaptureFailure =
-  | 'camera_unavailable'
-  | 'recording_failed'
-  | 'storage_full'
-  | 'too_short';
+  'camera_unavailable' | 'recording_failed' | 'storage_full' | 'too_short';
 
 export type CapturePhase =
   | { status: 'idle' }

@@ -102,7 +102,13 @@ test('ignores the deletion of files that are already gone', async () => {
 
 test('purges every video and image from the cache, but not the models', async () => {
   const modelUri = disk.writeCacheFile('ExponentAsset-hash.tflite');
-  for (const name of ['Camera', 'ImagePicker', 'VideoThumbnails', 'ImageManipulator', 'VideoFrames']) {
+  for (const name of [
+    'Camera',
+    'ImagePicker',
+    'VideoThumbnails',
+    'ImageManipulator',
+    'VideoFrames',
+  ]) {
     disk.writeCacheFile(`${name}/file`);
   }
 
