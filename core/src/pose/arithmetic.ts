@@ -1,4 +1,4 @@
-import type { Point } from './types';
+import type { Point, Size } from './types';
 
 export function applySigmoid(logit: number): number {
   return 1 / (1 + Math.exp(-logit));
@@ -21,6 +21,11 @@ export function getCentroid(points: Point[]): Point {
     x: sum(points.map(({ x }) => x)) / points.length,
     y: sum(points.map(({ y }) => y)) / points.length,
   };
+}
+
+/** Returns the distance in pixels between two points that are in fractions of the frame. */
+export function getPixelDistance(first: Point, second: Point, { width, height }: Size): number {
+  return Math.hypot((first.x - second.x) * width, (first.y - second.y) * height);
 }
 
 /** Returns the first item with the lowest cost, or null when items is empty. */

@@ -42,6 +42,24 @@ it('ignores someone larger who is only in the first frames', async () => {
   expect((await select(source)).pose.region.centerX).toBeCloseTo(400);
 });
 
+it('ignores someone larger who crosses the view for most of the window', async () => {
+  const source = new ScriptedFrameSource((index) => [
+    createPerson({ x: 1500 - index * 18, height: 630, color: COLORS.blue }),
+    createPerson({ x: 200 }),
+  ]);
+
+  expect((await select(source)).pose.region.centerX).toBeCloseTo(200);
+});
+
+it('selects a player who runs into the view rather than a distant bystander', async () => {
+  const source = new ScriptedFrameSource((index) => [
+    createPerson({ x: 1500 - index * 18, height: 630 }),
+    { ...OPPONENT, x: 200 },
+  ]);
+
+  expect((await select(source)).pose.region.centerX).toBeGreaterThan(600);
+});
+
 it('rejects two people of similar size with a box around each', async () => {
   const selection = select(new ScriptedFrameSource(() => [createPerson(), PARTNER]));
 
@@ -62,6 +80,17 @@ it('selects the person at playerPoint although another is larger', async () => {
   const seed = await select(source, { x: 0.72, y: 0.45, tMs: null });
 
   expect(seed.pose.region.centerX).toBeCloseTo(900);
+});
+
+it('selects the person who was at playerPoint although another is nearer to it most of the time', async () => {
+  const source = new ScriptedFrameSource((index) => [
+    createPerson({ x: index < 20 ? 560 : 100 }),
+    PARTNER,
+  ]);
+
+  const seed = await select(source, { x: 560 / 1280, y: 0.5, tMs: null });
+
+  expect(seed.pose.region.centerX).toBeCloseTo(560);
 });
 
 it('starts at the frame that playerPoint refers to', async () => {

@@ -32,6 +32,11 @@ interface ImageScore {
   jointCount: number;
 }
 
+/** True for the 12 joints over which accuracy is scored. */
+export function isLimbJoint({ name }: { name: string }): boolean {
+  return LIMB_JOINT_PATTERN.test(name);
+}
+
 function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
@@ -45,9 +50,7 @@ function getLabelledJoint({ file, joints }: ImageLabel, name: string): Point {
 }
 
 function scoreImage(label: ImageLabel, joints: Joint[]): ImageScore {
-  const expected = label.joints.filter(
-    ({ name, isVisible }) => isVisible && LIMB_JOINT_PATTERN.test(name)
-  );
+  const expected = label.joints.filter((joint) => joint.isVisible && isLimbJoint(joint));
   if (joints.length === 0) {
     return { isFound: false, correctCount: 0, jointCount: expected.length };
   }
