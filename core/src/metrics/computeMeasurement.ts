@@ -5,7 +5,7 @@ import { MEASUREMENT_DEFINITIONS } from './measurementDefinitions';
 import { MEASUREMENT_FORMULAS } from './measurementFormulas';
 import { getTimeFromContact, type StrokeView } from './strokeView';
 import type { HiddenCause, MeasurementName, MeasurementResult } from './types';
-import { getFaultRulesForShot, getThresholdExcess } from '../catalog/faultRules';
+import { getFaultRulesForShot, getThresholdExcess, type FaultRule } from '../catalog/faultRules';
 import type { SetupMismatch, StrokeSetup } from '../stroke/types';
 import { interpolateAzimuths } from '../swing/geometry';
 import { isSquareView } from '../swing/netAzimuth';
@@ -13,6 +13,8 @@ import type { SwingCandidate } from '../swing/types';
 
 /** The rest of the gaze's angle to the declared direction is the player's head, not the camera. */
 const GAZE_YAW_FRACTION = 2 / 3;
+/** A value that the ground's drift changes by more margins than this mostly measures the camera. */
+const MAX_DRIFT_MARGIN_COUNT = 3;
 /** One frame at 30 fps. */
 const CONTACT_ERROR_MS = 33;
 
@@ -27,54 +29,55 @@ export interface MeasurementContext {
   isContactConfirmed: boolean;
 }
 
-interface AlternativeView {
-  view: StrokeView;
-  cause: HiddenCause;
-}
-
 /** Other readings of the same frames that the pose cannot rule out. */
-function listAlternativeViews(context: MeasurementContext): AlternativeView[] {
+function listAlternativeViews(context: MeasurementContext): StrokeView[] {
   const { view, swing, camera, isContactConfirmed } = context;
   const contactErrorsMs = isContactConfirmed ? [] : [-CONTACT_ERROR_MS, CONTACT_ERROR_MS];
-  const changes: Partial<StrokeView>[] = [
-    {
-      forwardAzimuthRad: interpolateAzimuths(
-        view.forwardAzimuthRad,
-        swing.netAzimuthRad,
-        GAZE_YAW_FRACTION
-      ),
-    },
-    ...camera.alternativeRollsRad.map((rollRad) => ({ rollRad })),
-    ...contactErrorsMs.map((errorMs) => ({ contactMs: getTimeFromContact(view, errorMs) })),
-  ];
+  const gazeAzimuthRad = interpolateAzimuths(
+    view.forwardAzimuthRad,
+    swing.netAzimuthRad,
+    GAZE_YAW_FRACTION
+  );
   return [
-    { view: { ...view, drift: camera.drift }, cause: 'camera_motion' },
-    ...changes.map((change) => ({ view: { ...view, ...change }, cause: 'ambiguous' as const })),
+    { ...view, forwardAzimuthRad: gazeAzimuthRad },
+    ...camera.alternativeRollsRad.map((rollRad) => ({ ...view, rollRad })),
+    ...contactErrorsMs.map((errorMs) => ({
+      ...view,
+      contactMs: getTimeFromContact(view, errorMs),
+    })),
   ];
 }
 
-/** A finding must hold in every alternative view. Returns the cause of the first that reverses it. */
-function findReversalCause(
+/** A finding must not reverse with any doubt about the camera or the contact. Returns the doubt. */
+function findDoubtCause(
   name: MeasurementName,
   value: number,
   context: MeasurementContext
 ): HiddenCause | null {
-  const { shotTypeId, isTwoHanded } = context.setup;
-  const rules = getFaultRulesForShot(shotTypeId).filter(({ measurement }) => measurement === name);
-  for (const rule of rules) {
-    const excess = getThresholdExcess(rule, value, isTwoHanded) ?? 0;
-    if (Math.abs(excess) <= MEASUREMENT_DEFINITIONS[name].margin) {
-      continue;
-    }
-    const reversal = listAlternativeViews(context).find(({ view }) => {
-      const otherExcess = getThresholdExcess(rule, MEASUREMENT_FORMULAS[name](view), isTwoHanded);
-      return otherExcess !== null && otherExcess * excess < 0;
-    });
-    if (reversal) {
-      return reversal.cause;
-    }
+  const { setup, view, camera } = context;
+  const rules = getFaultRulesForShot(setup.shotTypeId).filter(
+    ({ measurement }) => measurement === name
+  );
+  if (rules.length === 0) {
+    return null;
   }
-  return null;
+
+  const { margin } = MEASUREMENT_DEFINITIONS[name];
+  const measure = MEASUREMENT_FORMULAS[name];
+  const getExcess = (rule: FaultRule, measuredValue: number): number =>
+    getThresholdExcess(rule, measuredValue, setup.isTwoHanded) ?? 0;
+  const decidedRules = rules.filter((rule) => Math.abs(getExcess(rule, value)) > margin);
+  const reversesFinding = (otherValue: number): boolean =>
+    decidedRules.some((rule) => getExcess(rule, value) * getExcess(rule, otherValue) < 0);
+
+  const driftCorrectedValue = measure({ ...view, drift: camera.drift });
+  if (
+    reversesFinding(driftCorrectedValue) ||
+    Math.abs(driftCorrectedValue - value) > MAX_DRIFT_MARGIN_COUNT * margin
+  ) {
+    return 'camera_motion';
+  }
+  return listAlternativeViews(context).map(measure).some(reversesFinding) ? 'ambiguous' : null;
 }
 
 function findSetupCause(name: MeasurementName, context: MeasurementContext): HiddenCause | null {
@@ -123,8 +126,8 @@ export function computeMeasurement(
   if (!Number.isFinite(value)) {
     return { value: null, cause: findMissingDataCause(name, context.view) };
   }
-  const reversalCause = findReversalCause(name, value, context);
-  return reversalCause
-    ? { value: null, cause: reversalCause }
+  const doubtCause = findDoubtCause(name, value, context);
+  return doubtCause
+    ? { value: null, cause: doubtCause }
     : { value: Math.round(value * 1000) / 1000, cause: null };
 }

@@ -23,7 +23,7 @@ const REASONS: Record<Exclude<HiddenCause, 'angle'>, string> = {
   oblique_view:
     'The phone stood at a diagonal, which mixes forward and sideways movement. Line it up square with you: straight from the side shows the most.',
   camera_motion:
-    'The camera seemed to move during the swing, so your own movement could not be told apart from it. Rest the phone on a fence or a tripod.',
+    'The camera seemed to move, or both your feet did, so your movement could not be measured against the court. Rest the phone on a fence or a tripod.',
   clip_starts_late:
     'The clip starts or cuts partway through the swing. Leave a full second before you hit the ball.',
   clip_ends_early:

@@ -3,7 +3,7 @@ import { getPosition, getTimeFromContact, sampleInterval, type StrokeView } from
 import type { Point3D } from '../pose/types';
 import { getAzimuthDifferenceDeg, getFlexionDeg, getImageDistance } from '../swing/geometry';
 import { getChestAzimuthRad } from '../swing/netAzimuth';
-import { getPercentile, findNearestInTime } from '../swing/statistics';
+import { filterByTime, getPercentile } from '../swing/statistics';
 
 /** Stands for the maximum over an interval, without resting on one frame. */
 const NEAR_MAXIMUM_FRACTION = 0.8;
@@ -13,8 +13,9 @@ const KNEE_WINDOW_MS = 300;
 const KNEE_DEPTH_BIAS_DEG = 18;
 /** An upper arm or forearm this short in the image points at the lens; in full it is about 0.55. */
 const MIN_ARM_SEGMENT_LENGTH = 0.2;
-/** Real-time half-width of the interval around the backswing in which the turn is read. */
-const TURN_HALF_WINDOW_MS = 100;
+/** Real-time offsets from contact between which the shoulders are turned furthest. */
+const TURN_START_MS = -500;
+const TURN_END_MS = -150;
 
 type Limb = [proximal: Point3D, joint: Point3D, distal: Point3D];
 
@@ -52,19 +53,19 @@ export function getElbowFlexionDeg(view: StrokeView, tMs: number): number {
   return shorterLength >= MIN_ARM_SEGMENT_LENGTH ? getFlexionDeg(...arm) : NaN;
 }
 
-/** Returns the angle between the chest's direction and the net's; 0 is square to the net. */
+/**
+ * Returns the angle between the chest's direction and the net's; 0 is square to the net. The interval
+ * is wider than the backswing frame, which a hidden wrist can misplace.
+ */
 export function measureShoulderTurnDeg(view: StrokeView): number {
-  const { backswingMs, timeScale, motion, forwardAzimuthRad } = view;
-  const halfWindowMs = TURN_HALF_WINDOW_MS * timeScale;
-  const turnsDeg = sampleInterval(
-    view,
-    backswingMs - halfWindowMs,
-    backswingMs + halfWindowMs,
-    (tMs) =>
-      getAzimuthDifferenceDeg(
-        getChestAzimuthRad(findNearestInTime(motion.frames, tMs)),
-        forwardAzimuthRad
-      )
+  const { backswingMs, motion, forwardAzimuthRad } = view;
+  if (backswingMs < motion.frames[0].tMs) {
+    return NaN;
+  }
+  const startMs = Math.min(backswingMs, getTimeFromContact(view, TURN_START_MS));
+  const endMs = Math.max(backswingMs, getTimeFromContact(view, TURN_END_MS));
+  const turnsDeg = filterByTime(motion.frames, startMs, endMs).map((frame) =>
+    getAzimuthDifferenceDeg(getChestAzimuthRad(frame), forwardAzimuthRad)
   );
   return getPercentile(turnsDeg, NEAR_MAXIMUM_FRACTION);
 }

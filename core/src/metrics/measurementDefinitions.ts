@@ -63,7 +63,7 @@ export const MEASUREMENT_DEFINITIONS: Record<MeasurementName, MeasurementDefinit
     phase: 'finish',
     angles: ['side'],
     needsSquareView: true,
-    margin: 0.05,
+    margin: 0.08,
     evidenceJoints: [...HIPS, ...ANKLES],
   },
   trunkForwardOffsetAtContact: {

@@ -1,7 +1,7 @@
 import { getFault } from '../catalog/catalog';
-import { FAULT_RULES } from '../catalog/faultRules';
+import { FAULT_RULES, getFaultRule, type FaultRule } from '../catalog/faultRules';
 
-import { createStrokeScene } from '~dev/clipGenerator/scene/createStrokeScene';
+import { createStrokeScene, type StrokeScene } from '~dev/clipGenerator/scene/createStrokeScene';
 import {
   analyzeScene,
   analyzeTrack,
@@ -9,30 +9,40 @@ import {
   getIssueFaultIds,
 } from '~test/analysis/analyzeTrack';
 
-/** Margins past the threshold. A fast wrist moves by two margins within the contact's error. */
+/** Margins past the threshold. */
 const FAULT_SEVERITY = 3;
 
+function createFaultyScene({ faultId, shotTypeId }: FaultRule): StrokeScene {
+  const angle = getFault(faultId).revealingAngle;
+  return createStrokeScene({
+    shotTypeId,
+    angle,
+    faultIds: [faultId],
+    faultSeverity: FAULT_SEVERITY,
+  });
+}
+
 /** Fitting a swing to a fault is slow, so one fault stands for each measurement and direction. */
-const representativeRules = FAULT_RULES.filter(
-  (rule) =>
-    rule ===
-    FAULT_RULES.find(
-      ({ measurement, direction }) =>
-        measurement === rule.measurement && direction === rule.direction
-    )
-);
+const representativeRules = [
+  ...new Map(FAULT_RULES.map((rule) => [`${rule.measurement} ${rule.direction}`, rule])).values(),
+];
 
-it.each(representativeRules)(
-  'finds $faultId in a swing that has it',
-  async ({ faultId, shotTypeId }) => {
-    const scene = createStrokeScene({
-      shotTypeId,
-      angle: getFault(faultId).revealingAngle,
-      faultIds: [faultId],
-      faultSeverity: FAULT_SEVERITY,
-    });
+it.each(representativeRules)('finds $faultId in a swing that has it', async (rule) => {
+  const scene = createFaultyScene(rule);
 
-    expect(getIssueFaultIds(await analyzeScene(scene), scene.setup)).toContain(faultId);
+  expect(getIssueFaultIds(await analyzeScene(scene), scene.setup)).toContain(rule.faultId);
+});
+
+// Without the ball, the wrist's path does not show that it was met early in the swing.
+it.each(['serve_late_contact', 'forehand_drive_late_contact', 'dink_late_contact'])(
+  'finds %s once the player confirms the contact frame',
+  async (faultId) => {
+    const scene = createFaultyScene(getFaultRule(faultId));
+    const selection = { kind: 'frame', tMs: scene.swing.contactMs } as const;
+
+    const stroke = await analyzeTrack(createNoisyTrack(scene), scene.setup, selection);
+
+    expect(getIssueFaultIds(stroke, scene.setup)).toContain(faultId);
   }
 );
 

@@ -21,7 +21,7 @@ export async function analyzeStroke(
   const coarseTrack = repairSideSwaps(
     storedTrack ?? (await extractor.extractPoseFrames(window, playerPoint))
   );
-  const coarseSwing = locateSwing(coarseTrack, setup, contactSelection, true);
+  const coarseSwing = locateSwing(coarseTrack, setup, contactSelection, null);
   const { contactMs } = coarseSwing.selected;
 
   const track = repairSideSwaps(
@@ -30,9 +30,7 @@ export async function analyzeStroke(
       endMs: Math.min(window.endMs, contactMs + REFINEMENT_LAG_MS),
     })
   );
-  // The declared hand is overruled only when the coarse and the refined frames both contradict it.
-  const isHandInDoubt = coarseSwing.swingingHand !== setup.hittingHand;
   const selection = contactSelection ?? { kind: 'swing', tMs: contactMs };
-  const located = locateSwing(track, setup, selection, isHandInDoubt);
+  const located = locateSwing(track, setup, selection, coarseSwing.swingingHand);
   return { track, stroke: readStroke(track, request, located) };
 }

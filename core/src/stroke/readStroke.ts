@@ -1,5 +1,5 @@
 import { AnalysisError } from './AnalysisError';
-import { findAngleMismatch } from './findSetupMismatch';
+import { findAngleMismatch } from './findAngleMismatch';
 import type { LocatedSwing } from './locateSwing';
 import type { SetupMismatch, StrokeReading, StrokeRequest } from './types';
 import { type MeasurementContext } from '../metrics/computeMeasurement';

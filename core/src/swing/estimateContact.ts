@@ -17,8 +17,10 @@ const OVERHEAD_LOOKBACK_MS = 200;
 /** Wrist heights within this distance of the highest count as the top of the reach. */
 const OVERHEAD_PEAK_DEPTH = 0.1;
 /** Forward speed times contact best, unless the swing runs along the lens and only depth shows it. */
-const FORWARD_CUE_WEIGHT = 2;
-const DEPTH_CUE_WEIGHT = 0.3;
+const FORWARD_CUE_WEIGHT = 4;
+const DEPTH_CUE_WEIGHT = 0.5;
+/** Speeds within this fraction of the highest count as the peak. */
+const SPEED_PEAK_DEPTH = 0.2;
 /** The paddle trails the wrist, so it reaches the ball this long after the wrist's top speed. */
 const PADDLE_LAG_MS = 40;
 /** Fraction of its downward travel that the wrist of a high-to-low swing has made at contact. */
@@ -50,7 +52,7 @@ function findForwardCue(
   const isInImagePlane = setup.angle === 'side' && isSquareView(swing);
   const reliability = isInImagePlane ? FORWARD_CUE_WEIGHT : DEPTH_CUE_WEIGHT;
   return {
-    value: getPeakMs(speeds, peakSpeed / 2) + PADDLE_LAG_MS * swing.timeScale,
+    value: getPeakMs(speeds, peakSpeed * SPEED_PEAK_DEPTH) + PADDLE_LAG_MS * swing.timeScale,
     weight: reliability * getRiseHeight(rise),
   };
 }

@@ -4,8 +4,9 @@ import { MIN_JOINT_CONFIDENCE, type JointName, type Point3D, type PoseFrame } fr
 
 /** Torso length of the model's 3D output, which converts its depth to torso lengths. */
 const MODEL_TORSO_LENGTH_M = 0.5;
-/** The model reports blurred and covered wrists as confident, but with a weak heatmap. */
-const MIN_ARM_HEATMAP_PEAK = 0.3;
+/** The model reports blurred and covered joints as confident, but with a weak heatmap. */
+const MIN_ARM_HEATMAP_PEAK = 0.5;
+const MIN_LEG_HEATMAP_PEAK = 0.3;
 /** A sample this far from both of its neighbours, which agree with each other, is an outlier. */
 const MIN_OUTLIER_DISTANCE = 0.35;
 /** Longest interval between two visible samples that a straight line can replace. */
@@ -67,9 +68,16 @@ function fillShortGaps(path: JointPath): JointPath {
   return filledPath;
 }
 
+function getMinHeatmapPeak(name: JointName): number {
+  if (/wrist|elbow/.test(name)) {
+    return MIN_ARM_HEATMAP_PEAK;
+  }
+  return /knee|ankle/.test(name) ? MIN_LEG_HEATMAP_PEAK : 0;
+}
+
 /** Returns a joint's path with outliers and short runs of blurred samples interpolated. */
 export function readJointPath(segment: Segment, name: JointName): JointPath {
-  const minHeatmapPeak = /wrist|elbow/.test(name) ? MIN_ARM_HEATMAP_PEAK : 0;
+  const minHeatmapPeak = getMinHeatmapPeak(name);
   const path = segment.frames.map((frame) => {
     const { confidence, heatmapPeak } = getJoint(frame, name);
     const isVisible = confidence >= MIN_JOINT_CONFIDENCE && heatmapPeak >= minHeatmapPeak;

@@ -8,7 +8,12 @@ const SAMPLE_OFFSETS_MS = [-800, -600, -400, -200, -100, 0, 100, 200, 350, 500];
 const EQUAL_QUALITY_FRACTION = 0.75;
 
 /** A swing is worth less when the wrist is hidden, and much less when a cut truncates it. */
-function getQuality({ wristPath, contactMs, timeScale, strength }: SwingCandidate): number {
+export function getSwingQuality({
+  wristPath,
+  contactMs,
+  timeScale,
+  strength,
+}: SwingCandidate): number {
   const timesMs = SAMPLE_OFFSETS_MS.map((offsetMs) => contactMs + offsetMs * timeScale);
   const recordedFraction = getMean(
     timesMs.map((tMs) =>
@@ -23,8 +28,8 @@ function getQuality({ wristPath, contactMs, timeScale, strength }: SwingCandidat
 
 /** Returns the swing that the camera saw best. candidates must not be empty. */
 export function selectBestSwing(candidates: readonly SwingCandidate[]): SwingCandidate {
-  const minQuality = EQUAL_QUALITY_FRACTION * Math.max(...candidates.map(getQuality));
-  return candidates.filter((candidate) => getQuality(candidate) >= minQuality)[0];
+  const minQuality = EQUAL_QUALITY_FRACTION * Math.max(...candidates.map(getSwingQuality));
+  return candidates.filter((candidate) => getSwingQuality(candidate) >= minQuality)[0];
 }
 
 /** candidates must not be empty. */

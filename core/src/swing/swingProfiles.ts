@@ -17,6 +17,9 @@ export interface SwingProfile {
   rotationSign: number;
 }
 
+/** A weaker swing could be a gesture, so it does not contradict the declared hand or angle. */
+export const MIN_EVIDENCE_STRENGTH = 1.5;
+
 const FULL_SWING: SwingProfile = {
   liftWeights: [1],
   liftFractionAtContact: 0.25,
