@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
 import { SAMPLE_CLIPS } from '../../dev/sampleClips/sampleClips';
-import { analyzeClip, importClip, tapButton, waitForReport } from '../e2e/support/newAnalysis';
-import { getSkeleton, scrollToTop, toClip, waitForFrames } from '../e2e/support/reviewPlayer';
+import { ANALYSIS_TIMEOUT_MS, analyzeClip, importClip, tapButton, waitForReport } from '../e2e/support/newAnalysis';
+import { getSkeleton, scrollToTop, tapSwitch, toClip, waitForFrames } from '../e2e/support/reviewPlayer';
 import { dragHorizontally } from '../e2e/support/touch';
 
 function scrollToSection(page: Page, name: string) {
@@ -18,16 +18,16 @@ test('a landscape clip from Trim to its report', async ({ page, launchApp, captu
   await captureScreen('trim-landscape');
 
   await tapButton(page, 'Analyze');
-  await expect(getSkeleton(page)).toBeVisible({ timeout: 120_000 });
+  await expect(getSkeleton(page)).toBeVisible({ timeout: ANALYSIS_TIMEOUT_MS });
   await captureScreen('processing-extracting');
 
   await waitForReport(page);
   await captureScreen('detail-landscape', () => waitForFrames(page));
-  await page.getByRole('switch', { name: 'Wrist path' }).tap();
-  await page.getByRole('switch', { name: 'Full screen' }).tap();
+  await tapSwitch(page, 'Wrist path');
+  await tapSwitch(page, 'Full screen');
   await captureScreen('detail-full-screen');
-  await page.getByRole('switch', { name: 'Full screen' }).tap();
-  await page.getByRole('switch', { name: 'Zoom to the player' }).tap();
+  await tapSwitch(page, 'Full screen');
+  await tapSwitch(page, 'Zoom to the player');
   await captureScreen('detail-whole-frame');
 
   await tapButton(page, 'Compare');

@@ -1,6 +1,6 @@
 import { getFault } from '@sideon/core/catalog/catalog';
 import { getFaultRule } from '@sideon/core/catalog/faultRules';
-import type { Fault } from '@sideon/core/catalog/types';
+import type { Fault, Metric } from '@sideon/core/catalog/types';
 import {
   getMeasurementEvidence,
   type MeasurementEvidence,
@@ -60,4 +60,12 @@ export function getFindings(result: AnalysisResult): Findings {
     drill,
     hidden: result.stroke.hidden,
   };
+}
+
+/** Hidden legs conceal three metrics at once, and their reason should be read only once. */
+export function groupByReason(hidden: HiddenMetric[]): { reason: string; metrics: Metric[] }[] {
+  return [...new Set(hidden.map(({ reason }) => reason))].map((reason) => ({
+    reason,
+    metrics: hidden.filter((entry) => entry.reason === reason).map(({ metric }) => metric),
+  }));
 }

@@ -36,11 +36,11 @@ export function RunProgressView({ analysis, videoUri }: RunProgressViewProps): R
           {videoUri !== null && <ExtractionPreview analysis={analysis} videoUri={videoUri} />}
         </View>
         <RunSteps analysis={analysis} />
-      </ScrollContent>
-      <View style={styles.footer}>
-        <AppText variant="caption" color="textMuted" isCentered>
+        <AppText variant="caption" color="textMuted" style={styles.note}>
           You can go back. The analysis carries on.
         </AppText>
+      </ScrollContent>
+      <View style={styles.footer}>
         <Button
           label="Cancel"
           variant="outlined"
@@ -56,12 +56,13 @@ const styles = StyleSheet.create({
   preview: {
     flexGrow: 1,
     minHeight: MIN_PREVIEW_HEIGHT,
-    marginBottom: spacing.lg,
+    marginBottom: spacing.edge,
     overflow: 'hidden',
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.accent,
     backgroundColor: colors.surface,
   },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.edge, paddingBottom: spacing.md },
+  note: { marginTop: spacing.lg },
+  footer: { paddingHorizontal: spacing.edge, paddingBottom: spacing.md },
 });

@@ -9,6 +9,7 @@ import { VideoStage } from '~/components/player/VideoStage';
 import { OverviewBar } from '~/components/trim/OverviewBar';
 import { TrimHandles } from '~/components/trim/TrimHandles';
 import { WindowLength } from '~/components/trim/WindowLength';
+import { useStageHeight } from '~/hooks/useStageHeight';
 import { useStartAnalysis } from '~/hooks/useStartAnalysis';
 import { useTrim } from '~/hooks/useTrim';
 import type { Analysis } from '~/services/analysis/types';
@@ -24,6 +25,8 @@ interface TrimViewProps {
 export function TrimView({ analysis, videoUri }: TrimViewProps): ReactElement {
   const trim = useTrim(analysis, videoUri);
   const start = useStartAnalysis(analysis.id);
+  const stageHeight = useStageHeight(analysis.videoSize);
+  const isLandscape = analysis.videoSize.width > analysis.videoSize.height;
   const { committedWindow, playback } = trim;
 
   function analyze(): void {
@@ -33,7 +36,7 @@ export function TrimView({ analysis, videoUri }: TrimViewProps): ReactElement {
   return (
     <>
       <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-        <View style={styles.preview}>
+        <View style={[styles.preview, isLandscape && { maxHeight: stageHeight }]}>
           <VideoStage analysis={analysis} playback={playback} style={StyleSheet.absoluteFill} />
           <Touchable
             aria-label={playback.isPlaying ? 'Pause' : 'Play'}

@@ -17,6 +17,10 @@ export function toClip(sampleClip: SampleClip) {
   return { filePath: getSampleClipPath(sampleClip), setup: sampleClip.setup };
 }
 
+export async function tapSwitch(page: Page, name: string) {
+  await page.getByRole('switch', { name }).tap();
+}
+
 export function getStages(page: Page) {
   return page.getByTestId('video-stage').filter({ visible: true });
 }

@@ -14,9 +14,6 @@ const PHASE_LABELS: Record<Phase, string> = {
   finish: 'Finish',
 };
 
-/** The largest font scale at which the four labels fit one row of a 320-point screen. */
-const MAX_FONT_SCALE = 1.35;
-
 interface PhaseButtonsProps {
   swing: Swing;
   playback: VideoPlayback;
@@ -38,8 +35,7 @@ export function PhaseButtons({ swing, playback }: PhaseButtonsProps): ReactEleme
             style={styles.button}>
             <AppText
               variant={isCurrent ? 'captionStrong' : 'caption'}
-              color={isCurrent ? 'accent' : 'textMuted'}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              color={isCurrent ? 'accent' : 'textMuted'}>
               {PHASE_LABELS[phase]}
             </AppText>
           </Touchable>
@@ -50,6 +46,6 @@ export function PhaseButtons({ swing, playback }: PhaseButtonsProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingHorizontal: spacing.md },
-  button: { flexGrow: 1, alignItems: 'center', paddingTop: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.md },
+  button: { flexGrow: 1, alignItems: 'center', padding: spacing.xs },
 });

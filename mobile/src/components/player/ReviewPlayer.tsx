@@ -127,7 +127,7 @@ export function ReviewPlayer({
         <View style={styles.toggles}>
           <RoundToggle
             label="Wrist path"
-            icon="vector-curve"
+            icon="gesture"
             isOn={isWristPathOn && isSkeletonOn}
             onChange={toggleWristPath}
           />

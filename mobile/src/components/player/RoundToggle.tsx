@@ -6,7 +6,7 @@ import { Touchable } from '~/atoms/Touchable';
 import { colors } from '~/theme/colors';
 import { radii } from '~/theme/layout';
 
-const BADGE_SIZE = 38;
+const BADGE_SIZE = 42;
 
 interface RoundToggleProps {
   label: string;

@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EvidenceStill } from './EvidenceStill';
 import { InlineAction } from './InlineAction';
@@ -15,6 +15,9 @@ import { getPlayerBounds } from '~/utils/videoGeometry';
 
 /** The player fills only part of the frame, so a still needs more pixels than it displays. */
 const STILL_SIDE_LENGTH = 960;
+
+/** On a narrower window, measured at the default font size, the text goes below the still. */
+const MIN_TWO_COLUMN_WIDTH = 340;
 
 export interface IssueActions {
   onShowEvidence: (evidence: FaultEvidence) => void;
@@ -34,6 +37,9 @@ function IssueCard({
   onShowEvidence,
   onOpenFault,
 }: IssueCardProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomBesideStill = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+
   if (source === null) {
     return (
       <Card>
@@ -60,9 +66,10 @@ function IssueCard({
         )}
         <View style={styles.text}>
           <AppText variant="bodyStrong">{fault.name}</AppText>
-          <AppText>{text}</AppText>
+          {hasRoomBesideStill && <AppText>{text}</AppText>}
         </View>
       </View>
+      {!hasRoomBesideStill && <AppText style={styles.textBelow}>{text}</AppText>}
       <View style={styles.actions}>
         {hasVideo && (
           <InlineAction
@@ -111,5 +118,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.xs },
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   text: { flex: 1, gap: 2 },
+  textBelow: { marginTop: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.edge },
 });

@@ -8,9 +8,10 @@ import { ReportSection } from './ReportSection';
 
 import { AppText } from '~/atoms/AppText';
 import { Card } from '~/atoms/Card';
+import { Icon } from '~/atoms/Icon';
 import type { AnalysisReview } from '~/hooks/useAnalysisReview';
 import { spacing } from '~/theme/layout';
-import { getFindings } from '~/utils/findings';
+import { getFindings, groupByReason } from '~/utils/findings';
 
 interface ReportSectionsProps extends IssueActions {
   review: AnalysisReview;
@@ -25,7 +26,10 @@ export function ReportSections({ review, ...issueActions }: ReportSectionsProps)
       <ReportSection label="Working" icon="check-circle-outline" color="success">
         <Card style={styles.list}>
           {working.map((text) => (
-            <AppText key={text}>{text}</AppText>
+            <View key={text} style={styles.workingItem}>
+              <Icon name="check" color="success" size={20} />
+              <AppText style={styles.workingText}>{text}</AppText>
+            </View>
           ))}
         </Card>
       </ReportSection>
@@ -62,9 +66,13 @@ export function ReportSections({ review, ...issueActions }: ReportSectionsProps)
           {hidden.length === 0 && (
             <AppText color="textMuted">Nothing. The camera saw everything we read.</AppText>
           )}
-          {hidden.map(({ metric, reason }) => (
-            <View key={metric} accessible>
-              <AppText variant="bodyStrong">{METRIC_LABELS[metric]}</AppText>
+          {groupByReason(hidden).map(({ metrics, reason }) => (
+            <View key={reason} accessible>
+              {metrics.map((metric) => (
+                <AppText key={metric} variant="bodyStrong">
+                  {METRIC_LABELS[metric]}
+                </AppText>
+              ))}
               <AppText color="textMuted">{reason}</AppText>
             </View>
           ))}
@@ -76,4 +84,6 @@ export function ReportSections({ review, ...issueActions }: ReportSectionsProps)
 
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
+  workingItem: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  workingText: { flex: 1 },
 });

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
   window: {
     position: 'absolute',
     minWidth: 12,
-    height: 12,
+    height: 8,
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
   },

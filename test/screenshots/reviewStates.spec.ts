@@ -1,0 +1,107 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './fixtures';
+import { SAMPLE_CLIPS } from '../../dev/sampleClips/sampleClips';
+import { selectDevOption } from '../e2e/support/devMenu';
+import {
+  ANALYSIS_TIMEOUT_MS,
+  getVisibleText,
+  importClip,
+  tapButton,
+  waitForReport,
+} from '../e2e/support/newAnalysis';
+import { toClip, waitForFrames } from '../e2e/support/reviewPlayer';
+
+const DINK = toClip(SAMPLE_CLIPS.dinkSideBefore);
+
+const FAILING_CLIPS = [
+  { name: 'no-person', clip: toClip(SAMPLE_CLIPS.emptyCourt), heading: 'No player in view' },
+  { name: 'no-swing', clip: toClip(SAMPLE_CLIPS.noSwing), heading: 'No swing in this part' },
+  { name: 'tap-yourself', clip: toClip(SAMPLE_CLIPS.twoPlayers), heading: 'Which one is you?' },
+  {
+    name: 'wrong-hand',
+    clip: { ...DINK, setup: { ...DINK.setup, hittingHand: 'right' as const } },
+    heading: 'Is the paddle in your left hand?',
+  },
+];
+
+const FAILING_WRITER_MODES = [
+  { mode: '400', heading: "The report couldn't be written" },
+  { mode: 'banned', heading: "The report didn't pass our checks" },
+  { mode: '503', heading: "The report writer isn't answering" },
+];
+
+async function waitForText(page: Page, text: string | RegExp) {
+  await expect(getVisibleText(page, text)).toBeVisible({ timeout: ANALYSIS_TIMEOUT_MS });
+}
+
+async function deleteStoredFiles(page: Page) {
+  await page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    await root.removeEntry('analyses', { recursive: true });
+  });
+}
+
+for (const { name, clip, heading } of FAILING_CLIPS) {
+  test(`Processing: ${name}`, async ({ page, launchApp, captureScreen }) => {
+    await launchApp({ billingState: 'trial' });
+    await importClip(page, clip);
+    await tapButton(page, 'Analyze');
+    await waitForText(page, heading);
+    await captureScreen(`processing-${name}`, () => waitForFrames(page));
+  });
+}
+
+test('Processing: interrupted, then a missing video', async ({ page, launchApp, captureScreen }) => {
+  await launchApp({ billingState: 'trial' });
+  await importClip(page, toClip(SAMPLE_CLIPS.forehandDriveSide));
+  await tapButton(page, 'Analyze');
+  await waitForText(page, /^Frame \d+/);
+  await page.reload();
+  await tapButton(page, /^Forehand drive, /);
+  await waitForText(page, 'The analysis was interrupted');
+  await captureScreen('processing-interrupted');
+
+  await deleteStoredFiles(page);
+  await page.reload();
+  await tapButton(page, /^Forehand drive, /);
+  await tapButton(page, 'Try again');
+  await waitForText(page, 'The video is no longer on this phone');
+  await captureScreen('processing-video-missing');
+});
+
+test('a report that is queued, refused and written', async ({ page, launchApp, captureScreen }) => {
+  await launchApp({ billingState: 'trial', writerMode: '400' });
+  await selectDevOption(page, 'Network', 'offline');
+  await importClip(page, DINK);
+  await tapButton(page, 'Analyze');
+  await waitForText(page, 'Waiting for a connection');
+  await captureScreen('processing-queued');
+  await tapButton(page, 'See the findings');
+  const progressButton = page.getByRole('button', { name: 'See progress' });
+  await captureScreen('detail-queued', () => progressButton.scrollIntoViewIfNeeded());
+  await progressButton.tap();
+
+  await selectDevOption(page, 'Network', 'online');
+  for (const { mode, heading } of FAILING_WRITER_MODES) {
+    await selectDevOption(page, 'Report writer', mode);
+    await tapButton(page, 'Try again');
+    await waitForText(page, heading);
+    await captureScreen(`processing-writer-${mode}`);
+  }
+
+  await selectDevOption(page, 'Report writer', 'slow');
+  await tapButton(page, 'Try again');
+  await waitForText(page, 'Joints found');
+  await captureScreen('processing-writing');
+  await selectDevOption(page, 'Report writer', 'backend');
+  await waitForReport(page);
+
+  await tapButton(page, 'Delete');
+  await captureScreen('detail-delete');
+  await deleteStoredFiles(page);
+  await page.reload();
+  await tapButton(page, /^Dink, /);
+  await waitForReport(page);
+  await captureScreen('detail-video-missing');
+});
