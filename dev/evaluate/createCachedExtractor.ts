@@ -4,6 +4,7 @@ import { filterByTime } from '@sideon/core/swing/statistics';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { getClipErrorCode } from './getClipErrorCode';
 import { getCachedJson, hashContent, writeCacheFile } from './jsonCache';
 
 interface CacheEntry {
@@ -11,14 +12,6 @@ interface CacheEntry {
   extraction: PoseTrack | AnalysisErrorCode;
   /** Result of refining each frame, by tMs. */
   refinedFrames: Record<number, PoseFrame>;
-}
-
-function getErrorCode(error: unknown): AnalysisErrorCode {
-  // A model that fails to load says nothing about the clip, so that failure is not cached.
-  if (error instanceof AnalysisError && error.code !== 'model_unavailable') {
-    return error.code;
-  }
-  throw error;
 }
 
 /**
@@ -60,7 +53,7 @@ export function createCachedExtractor(
           await openExtractor()
         )
           .extractPoseFrames(window, playerPoint)
-          .catch(getErrorCode),
+          .catch(getClipErrorCode),
         refinedFrames: {},
       }));
       if (typeof entry.extraction === 'string') {

@@ -1,11 +1,12 @@
 import type { PlayerPoint, TimeRange } from '@sideon/core/pose/types';
 import { detectFaults } from '@sideon/core/report/detectFaults';
-import { AnalysisError, type AnalysisErrorCode } from '@sideon/core/stroke/AnalysisError';
+import type { AnalysisErrorCode } from '@sideon/core/stroke/AnalysisError';
 import { analyzeStroke } from '@sideon/core/stroke/analyzeStroke';
 import type { StrokeReading, StrokeSetup } from '@sideon/core/stroke/types';
 import path from 'node:path';
 
 import { createCachedExtractor } from './createCachedExtractor';
+import { getClipErrorCode } from './getClipErrorCode';
 import { openHarness, type Harness } from '../harness/openHarness';
 
 export interface Clip {
@@ -35,7 +36,7 @@ export function openClipAnalyzer(cacheDirectory: string): ClipAnalyzer {
 
   async function analyzeClip({ videoPath, ...request }: Clip): Promise<ClipOutcome> {
     const extractor = createCachedExtractor(cacheDirectory, videoPath, async () => {
-      console.error(`Extracting poses from ${path.basename(videoPath)}`);
+      console.error(`Extracting uncached frames of ${path.basename(videoPath)}`);
       harness ??= await openHarness();
       return harness.openVideo(videoPath);
     });
@@ -50,10 +51,7 @@ export function openClipAnalyzer(cacheDirectory: string): ClipAnalyzer {
       const { issueFaultIds } = detectFaults(shotTypeId, angle, jointSummary);
       return { stroke, errorCode: null, issueFaultIds };
     } catch (error) {
-      if (error instanceof AnalysisError && error.code !== 'model_unavailable') {
-        return { stroke: null, errorCode: error.code, issueFaultIds: [] };
-      }
-      throw error;
+      return { stroke: null, errorCode: getClipErrorCode(error), issueFaultIds: [] };
     }
   }
 
