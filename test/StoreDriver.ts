@@ -40,7 +40,9 @@ export class StoreDriver {
     await this.state.startAnalysis(analysisId, changes);
     const findAnalysis = (): Analysis | undefined =>
       this.state.analyses.find(({ id }) => id === analysisId);
-    await this.waitForState(() => [expectedStatus, 'failed'].includes(findAnalysis()?.status ?? ''));
+    await this.waitForState(() =>
+      [expectedStatus, 'failed'].includes(findAnalysis()?.status ?? '')
+    );
     const { status, errorCode } = findAnalysis() ?? {};
     if (status !== expectedStatus) {
       throw new Error(`Analysis ${analysisId} failed with errorCode ${errorCode}.`);

@@ -1,5 +1,11 @@
 import { expectConsistentState } from '~test/expectConsistentState';
-import { createPhone, FOREHAND_SETUP, HeadlessApp, launchApp, waitUntilIdle } from '~test/launchApp';
+import {
+  createPhone,
+  FOREHAND_SETUP,
+  HeadlessApp,
+  launchApp,
+  waitUntilIdle,
+} from '~test/launchApp';
 
 /** Starts on a phone with one finished analysis. */
 type Operation = (app: HeadlessApp, analysisId: string) => Promise<unknown>;

@@ -17,11 +17,7 @@ import { logError } from '~/utils/logError';
 const FIRST_PAGE_SIZE = 10;
 
 type AnalysisServiceName =
-  | 'appLifecycle'
-  | 'backgroundScheduler'
-  | 'openDatabase'
-  | 'reportHttpClient'
-  | 'videoInspector';
+  'appLifecycle' | 'backgroundScheduler' | 'openDatabase' | 'reportHttpClient' | 'videoInspector';
 
 export interface AnalysisDependencies
   extends ExtractionDependencies, Pick<AppServices, AnalysisServiceName> {

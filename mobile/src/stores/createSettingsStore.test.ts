@@ -25,7 +25,10 @@ it('keeps two simultaneous changes over a restart', async () => {
     updateSettings({ cameraFacing: 'front' }),
   ]);
 
-  expect((await loadState()).settings).toMatchObject({ countdownSeconds: 10, cameraFacing: 'front' });
+  expect((await loadState()).settings).toMatchObject({
+    countdownSeconds: 10,
+    cameraFacing: 'front',
+  });
 });
 
 it('resets everything except the onboarding flag', async () => {

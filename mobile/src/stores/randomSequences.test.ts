@@ -91,7 +91,8 @@ class Simulation {
 
   private startAction(action: Action): Promise<unknown> | void {
     const { phone, state } = this.app;
-    const analysisId = ('analysisIndex' in action && state.analyses[action.analysisIndex]?.id) || '';
+    const analysisId =
+      ('analysisIndex' in action && state.analyses[action.analysisIndex]?.id) || '';
     switch (action.type) {
       case 'analyze':
         return this.clearAllCount > 0

@@ -14,7 +14,10 @@ import { checkIsOnline } from '~/services/network/checkIsOnline';
 import type { StrokeAnalysisJob } from '~/services/pose/runStrokeAnalysis';
 import { logError } from '~/utils/logError';
 
-export interface ExtractionDependencies extends Pick<AppServices, 'networkMonitor' | 'videoStorage'> {
+export interface ExtractionDependencies extends Pick<
+  AppServices,
+  'networkMonitor' | 'videoStorage'
+> {
   analyzeVideo: (job: StrokeAnalysisJob) => Promise<StrokeAnalysis>;
   createId: () => string;
 }

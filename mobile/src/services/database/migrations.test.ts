@@ -36,7 +36,9 @@ describe.each(SCHEMA_VERSIONS)('a database written with schema version %d', (ver
   it('ends up with the schema of a new installation', async () => {
     const newApp = await launchApp();
 
-    expect(await selectSchema(app.phone.database)).toEqual(await selectSchema(newApp.phone.database));
+    expect(await selectSchema(app.phone.database)).toEqual(
+      await selectSchema(newApp.phone.database)
+    );
   });
 
   it('has every measurement that the current release reads', async () => {

@@ -1,6 +1,6 @@
 /**
  * The script at index i upgrades schema version i to i + 1. Append a script for every change to a
- * table, a JSON column or the joints blob, and never edit a released one.
+ * table or a JSON column, and never edit a released one.
  */
 export const MIGRATIONS = [
   `
@@ -45,7 +45,7 @@ export const MIGRATIONS = [
     t_ms REAL NOT NULL,
     is_refined INTEGER NOT NULL,
     region_json TEXT NOT NULL,
-    joints BLOB,
+    joints_json TEXT NOT NULL,
     PRIMARY KEY (result_id, frame_index)
   ) STRICT;
 

@@ -1,7 +1,6 @@
 import type { PoseFrame } from '@sideon/core/pose/types';
 
 import { insertRows } from './insertRows';
-import { decodeJoints, encodeJoints } from './jointsBlob';
 import type { SqlConnection } from './types';
 
 interface PoseFrameRow {
@@ -9,7 +8,7 @@ interface PoseFrameRow {
   t_ms: number;
   is_refined: number;
   region_json: string;
-  joints: Uint8Array | null;
+  joints_json: string;
 }
 
 export function insertPoseFrames(
@@ -23,7 +22,7 @@ export function insertPoseFrames(
     t_ms: frame.tMs,
     is_refined: Number(frame.isRefined),
     region_json: JSON.stringify(frame.region),
-    joints: encodeJoints(frame.joints),
+    joints_json: JSON.stringify(frame.joints),
   }));
   return insertRows(connection, 'pose_frames', rows);
 }
@@ -33,14 +32,14 @@ export async function selectPoseFrames(
   resultId: string
 ): Promise<PoseFrame[]> {
   const rows = await connection.getAllAsync<PoseFrameRow>(
-    `SELECT frame_index, t_ms, is_refined, region_json, joints
+    `SELECT frame_index, t_ms, is_refined, region_json, joints_json
      FROM pose_frames WHERE result_id = ? ORDER BY frame_index`,
     [resultId]
   );
   return rows.map((row) => ({
     frameIndex: row.frame_index,
     tMs: row.t_ms,
-    joints: decodeJoints(row.joints),
+    joints: JSON.parse(row.joints_json),
     region: JSON.parse(row.region_json),
     isRefined: row.is_refined === 1,
   }));

@@ -17,7 +17,7 @@ beforeEach(async () => {
   result = { id: 'result-1', request, ...(await app.phone.analyzer.getAnalysis(request)) };
 });
 
-it('returns 600 frames without losing a bit', async () => {
+it('returns 600 frames as they were inserted', async () => {
   await insertResult(database, analysisId, result);
 
   expect(result.track.frames).toHaveLength(600);
@@ -37,7 +37,13 @@ it('returns the request and the readings as they were inserted', async () => {
 
   await insertResult(database, analysisId, result);
 
-  expect(await selectResult(database, id)).toEqual({ id, analysisId, request, stroke, report: null });
+  expect(await selectResult(database, id)).toEqual({
+    id,
+    analysisId,
+    request,
+    stroke,
+    report: null,
+  });
 });
 
 it('inserts a result with one statement for each table', async () => {

@@ -1,8 +1,8 @@
-export type SqlValue = string | number | null | Uint8Array;
+export type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's SQLiteDatabase that the app uses. */
 export interface SqlConnection {
   execAsync(source: string): Promise<void>;
-  runAsync(source: string, parameters: SqlValue[]): Promise<{ changes: number }>;
+  runAsync(source: string, parameters: SqlValue[]): Promise<unknown>;
   getAllAsync<Row>(source: string, parameters: SqlValue[]): Promise<Row[]>;
 }
