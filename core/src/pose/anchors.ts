@@ -44,11 +44,7 @@ export interface Anchor {
   mismatchCount: number;
 }
 
-export function createAnchor(
-  pose: Pose,
-  hasLookAlike: boolean,
-  identity = createIdentity(pose)
-): Anchor {
+export function createAnchor(pose: Pose, identity: Identity, hasLookAlike: boolean): Anchor {
   return { pose, region: pose.region, identity, hasLookAlike, missedCount: 0, mismatchCount: 0 };
 }
 
@@ -90,7 +86,7 @@ export async function findNextAnchor(frame: InferenceFrame, previous: Anchor): P
       ? occupant
       : await searchForPlayer(frame, previous);
   if (pose) {
-    return createAnchor(pose, previous.hasLookAlike, updateIdentity(previous.identity, pose));
+    return createAnchor(pose, updateIdentity(previous.identity, pose), previous.hasLookAlike);
   }
   const isPlayerSized =
     isPlausiblePerson(occupant) &&
@@ -98,7 +94,7 @@ export async function findNextAnchor(frame: InferenceFrame, previous: Anchor): P
       MAX_MISMATCH_SIZE_RATIO;
   const mismatchCount = isPlayerSized ? previous.mismatchCount + 1 : 0;
   if (occupant && mismatchCount > MAX_MISMATCH_COUNT) {
-    return createAnchor(occupant, previous.hasLookAlike);
+    return createAnchor(occupant, createIdentity(occupant), previous.hasLookAlike);
   }
   return { ...previous, pose: null, missedCount: previous.missedCount + 1, mismatchCount };
 }

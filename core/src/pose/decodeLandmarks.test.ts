@@ -30,11 +30,11 @@ it('returns null when the pose score is under 0.5', () => {
   expect(decodeLandmarks(createOutputs({ score: 0.49 }))).toBeNull();
 });
 
-it('reads the position, the visibility and the world position of a joint', () => {
+it('reads the position, the confidence and the world position of a joint', () => {
   expect(decodeWrist()).toMatchObject({
     x: 0.5,
     y: 0.25,
-    visibility: 0.5,
+    confidence: 0.5,
     world: { x: 0.25, y: -0.5, z: 0.75 },
   });
 });
@@ -51,6 +51,18 @@ it('keeps the regressed position when the peak is under 0.5', () => {
     x: 0.5,
     heatmapPeak: expect.closeTo(0.27),
   });
+});
+
+it('raises the confidence to a decisive heatmap peak', () => {
+  const wrist = decodeWrist({ heatmapCell: { column: 32, row: 16, logit: 2 } });
+
+  expect(wrist?.confidence).toBeCloseTo(0.88);
+});
+
+it('keeps the visibility as the confidence when the peak is moderate', () => {
+  const wrist = decodeWrist({ heatmapCell: { column: 32, row: 16, logit: 0.5 } });
+
+  expect(wrist?.confidence).toBe(0.5);
 });
 
 it('ignores a peak more than three cells away', () => {

@@ -36,10 +36,15 @@ const HEATMAP_SIDE_LENGTH = 64;
 const HEATMAP_KERNEL_RADIUS = 3;
 /** Under this peak the heatmap does not locate the joint, and the regressed position is kept. */
 const MIN_REFINEMENT_PEAK = 0.5;
+/**
+ * The model gives a low visibility to limbs on the body's far side even when they are in plain
+ * view. With a peak this high, nine in ten of those joints are in the labelled position.
+ */
+const MIN_DECISIVE_PEAK = 0.7;
 
 /** x and y are fractions of the crop, and world is along the crop's axes. */
 export interface Landmark extends Point {
-  visibility: number;
+  confidence: number;
   heatmapPeak: number;
   world: Point3D;
 }
@@ -99,9 +104,13 @@ export function decodeLandmarks(outputs: Float32Array[]): Landmarks | null {
       x: positions[offset] / LANDMARK_INPUT.sideLength,
       y: positions[offset + 1] / LANDMARK_INPUT.sideLength,
     };
+    const { x, y, heatmapPeak } = refinePosition(position, heatmap, index);
+    const visibility = applySigmoid(positions[offset + 3]);
     return {
-      ...refinePosition(position, heatmap, index),
-      visibility: applySigmoid(positions[offset + 3]),
+      x,
+      y,
+      heatmapPeak,
+      confidence: heatmapPeak >= MIN_DECISIVE_PEAK ? Math.max(visibility, heatmapPeak) : visibility,
       world: {
         x: worldPositions[index * 3],
         y: worldPositions[index * 3 + 1],

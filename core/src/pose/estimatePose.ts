@@ -37,7 +37,7 @@ function createJoint(name: JointName, landmark: Landmark, crop: Region, size: Si
     x: clamp(x, 0, 1),
     y: clamp(y, 0, 1),
     // The model reports a high visibility for many joints that it extrapolates beyond the frame.
-    confidence: isInFrame ? landmark.visibility : 0,
+    confidence: isInFrame ? landmark.confidence : 0,
     heatmapPeak: landmark.heatmapPeak,
     world: { ...rotatePoint(landmark.world, crop.rotationRad), z: landmark.world.z },
   };

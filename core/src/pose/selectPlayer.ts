@@ -1,6 +1,6 @@
 import { findMinimum, sum } from './arithmetic';
 import type { Pose } from './estimatePose';
-import { createIdentity, getIdentityDistance, matchesIdentity } from './identity';
+import { createIdentity, getIdentityDistance, type Identity, matchesIdentity } from './identity';
 import type { FrameSource } from './inference';
 import { removePassersBy } from './removePassersBy';
 import { getDistanceToBody, type SurveyedFrame, surveyFrames } from './surveyFrames';
@@ -19,6 +19,7 @@ export interface PlayerSeed {
   frameIndex: number;
   frameSize: Size;
   pose: Pose;
+  identity: Identity;
   /** True when someone else in the window has the player's size and clothes. */
   hasLookAlike: boolean;
 }
@@ -100,5 +101,8 @@ export async function selectPlayer(
   // The earliest frame leaves the fewest frames for backward tracking, which decodes slowly.
   const { frameIndex, frameSize, people } =
     votes.find((vote) => isMatch(vote.people[0])) ?? typicalVote;
-  return { frameIndex, frameSize, pose: people[0], hasLookAlike };
+  const [pose] = people;
+  // A paddle or an arm can cover the clothes in the first frame, but hardly in the typical one.
+  const seedIdentity = { ...identity, pixelsPerMeter: pose.pixelsPerMeter };
+  return { frameIndex, frameSize, pose, identity: seedIdentity, hasLookAlike };
 }

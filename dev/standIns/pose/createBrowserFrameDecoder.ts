@@ -1,16 +1,13 @@
 import type { TimeRange } from '@sideon/core/pose/types';
 import { AnalysisError } from '@sideon/core/stroke/AnalysisError';
 import {
-  ALL_FORMATS,
-  BlobSource,
   EncodedPacketSink,
-  Input,
   type InputVideoTrack,
   type VideoSample,
   VideoSampleSink,
 } from 'mediabunny';
 
-import { fetchBlob } from '../browser/fetchBlob';
+import { openVideoTrack } from '../browser/openVideoTrack';
 
 import {
   type DecodedFrame,
@@ -80,33 +77,13 @@ function openReader(track: InputVideoTrack, timesMs: number[]): FrameReader {
   };
 }
 
-async function getDecodableTrack(input: Input): Promise<InputVideoTrack> {
-  const track = await input.getPrimaryVideoTrack();
-  if (!track) {
-    throw new Error('The file has no video track.');
-  }
-  if (!(await track.canDecode())) {
-    throw new Error(`This browser has no decoder for codec ${await track.getCodec()}.`);
-  }
-  return track;
-}
-
 async function openVideo(videoUri: string): Promise<OpenedVideo> {
-  const input = new Input({
-    source: new BlobSource(await fetchBlob(videoUri)),
-    formats: ALL_FORMATS,
-  });
-  try {
-    const track = await getDecodableTrack(input);
-    return {
-      getFrameTimes: (range) => getFrameTimes(track, range).catch(rejectAsUnreadable),
-      openReader: (timesMs) => openReader(track, timesMs),
-      close: async () => input.dispose(),
-    };
-  } catch (error) {
-    input.dispose();
-    throw error;
-  }
+  const track = await openVideoTrack(videoUri);
+  return {
+    getFrameTimes: (range) => getFrameTimes(track, range).catch(rejectAsUnreadable),
+    openReader: (timesMs) => openReader(track, timesMs),
+    close: async () => track.input.dispose(),
+  };
 }
 
 /** Decodes with WebCodecs. A videoUri is any URL that fetch accepts, usually an object URL. */
