@@ -111,7 +111,7 @@ function findMissingDataCause(name: MeasurementName, view: StrokeView): HiddenCa
   if (phaseMs > frames[frames.length - 1].tMs) {
     return 'clip_ends_early';
   }
-  return findJointCause(frames, evidenceJoints, view.hittingHand);
+  return findJointCause(frames, evidenceJoints, view.motion.measuredArm);
 }
 
 export function computeMeasurement(

@@ -67,7 +67,7 @@ function readMetric(
     return definition.metric === metric && definition.angles.includes(angle);
   }).map((name) => ({ name, ...computeMeasurement(name, context) }));
   const cause =
-    findVisibilityCause(metric, windowFrames, context.view.hittingHand) ??
+    findVisibilityCause(metric, windowFrames, context.view.motion.measuredArm) ??
     findResultCause(results, context);
   if (cause) {
     return hideMetric(metric, cause, context);

@@ -34,7 +34,7 @@ const REASONS: Record<Exclude<HiddenCause, 'angle'>, string> = {
     'Your legs were blocked from view or hard to make out. Put the phone where nothing stands between it and your feet.',
   arm_out_of_frame:
     'Your paddle arm left the frame. Move the phone back so that the whole swing fits.',
-  arm_covered: `Your paddle arm was behind your body or blurred for too much of the clip. ${FILM_FROM_THE_SIDE}`,
+  arm_covered: `Your paddle arm was behind your body or blurred for too much of the clip. ${FILM_FROM_THE_SIDE} Trimming close to the swing also helps.`,
   upper_body_hidden:
     'Your head or shoulders were out of view. Move the phone back until it shows you from head to feet.',
   ambiguous:

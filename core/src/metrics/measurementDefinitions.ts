@@ -23,7 +23,7 @@ export const MEASUREMENT_DEFINITIONS: Record<MeasurementName, MeasurementDefinit
     phase: 'contact',
     angles: ['front', 'behind'],
     needsSquareView: true,
-    margin: 0.08,
+    margin: 0.11,
     evidenceJoints: ANKLES,
   },
   strideLengthAtContact: {
@@ -31,7 +31,7 @@ export const MEASUREMENT_DEFINITIONS: Record<MeasurementName, MeasurementDefinit
     phase: 'contact',
     angles: ['side'],
     needsSquareView: true,
-    margin: 0.08,
+    margin: 0.1,
     evidenceJoints: ANKLES,
   },
   kneeFlexionAtContactDeg: {
@@ -39,7 +39,7 @@ export const MEASUREMENT_DEFINITIONS: Record<MeasurementName, MeasurementDefinit
     phase: 'contact',
     angles: ['side'],
     needsSquareView: false,
-    margin: 7,
+    margin: 8,
     evidenceJoints: ['hitting_knee', 'off_knee', ...HIPS, ...ANKLES],
   },
   wristHeightAtReady: {
@@ -55,7 +55,7 @@ export const MEASUREMENT_DEFINITIONS: Record<MeasurementName, MeasurementDefinit
     phase: 'backswing',
     angles: ['side', 'front'],
     needsSquareView: false,
-    margin: 10,
+    margin: 12,
     evidenceJoints: SHOULDERS,
   },
   hipForwardDisplacement: {
@@ -87,7 +87,7 @@ export const MEASUREMENT_DEFINITIONS: Record<MeasurementName, MeasurementDefinit
     phase: 'contact',
     angles: ['side', 'front'],
     needsSquareView: false,
-    margin: 0.1,
+    margin: 0.12,
     evidenceJoints: HITTING_ARM,
   },
   wristSideReachAtContact: {
@@ -95,7 +95,7 @@ export const MEASUREMENT_DEFINITIONS: Record<MeasurementName, MeasurementDefinit
     phase: 'contact',
     angles: ['front'],
     needsSquareView: true,
-    margin: 0.1,
+    margin: 0.12,
     evidenceJoints: HITTING_ARM,
   },
   wristRearwardOffsetAtBackswing: {
@@ -103,7 +103,7 @@ export const MEASUREMENT_DEFINITIONS: Record<MeasurementName, MeasurementDefinit
     phase: 'backswing',
     angles: ['side'],
     needsSquareView: true,
-    margin: 0.08,
+    margin: 0.1,
     evidenceJoints: HITTING_ARM,
   },
   elbowFlexionAtContactDeg: {
@@ -111,7 +111,7 @@ export const MEASUREMENT_DEFINITIONS: Record<MeasurementName, MeasurementDefinit
     phase: 'contact',
     angles: ['side'],
     needsSquareView: false,
-    margin: 12,
+    margin: 15,
     evidenceJoints: ['hitting_elbow', 'hitting_shoulder', 'hitting_wrist'],
   },
   elbowRangeThroughSwingDeg: {
@@ -119,7 +119,7 @@ export const MEASUREMENT_DEFINITIONS: Record<MeasurementName, MeasurementDefinit
     phase: 'finish',
     angles: ['side'],
     needsSquareView: false,
-    margin: 12,
+    margin: 15,
     evidenceJoints: ['hitting_elbow', 'hitting_shoulder', 'hitting_wrist'],
   },
   elbowHeightAtContact: {
@@ -135,7 +135,7 @@ export const MEASUREMENT_DEFINITIONS: Record<MeasurementName, MeasurementDefinit
     phase: 'contact',
     angles: ['side'],
     needsSquareView: true,
-    margin: 5,
+    margin: 4,
     evidenceJoints: [...SHOULDERS, ...HIPS],
   },
   trunkLeanSideAtContactDeg: {
@@ -143,7 +143,7 @@ export const MEASUREMENT_DEFINITIONS: Record<MeasurementName, MeasurementDefinit
     phase: 'contact',
     angles: ['front', 'behind'],
     needsSquareView: true,
-    margin: 5,
+    margin: 3,
     evidenceJoints: [...SHOULDERS, ...HIPS],
   },
   headVerticalDisplacement: {
@@ -183,7 +183,7 @@ export const MEASUREMENT_DEFINITIONS: Record<MeasurementName, MeasurementDefinit
     phase: 'finish',
     angles: ['front'],
     needsSquareView: true,
-    margin: 0.1,
+    margin: 0.12,
     evidenceJoints: HITTING_ARM,
   },
 };

@@ -27,6 +27,8 @@ export type Landmark = JointRole | keyof typeof MIDPOINT_ROLES;
 /** The frames around one swing, and the smoothed path of each landmark through them. */
 export interface StrokeMotion {
   frames: PoseFrame[];
+  /** The side that the hitting_ landmarks belong to. */
+  measuredArm: Hand;
   getPath(landmark: Landmark): JointPath;
 }
 
@@ -34,7 +36,7 @@ function isMidpoint(landmark: Landmark): landmark is keyof typeof MIDPOINT_ROLES
   return landmark in MIDPOINT_ROLES;
 }
 
-export function createStrokeMotion(candidate: SwingCandidate, hittingHand: Hand): StrokeMotion {
+export function createStrokeMotion(candidate: SwingCandidate, measuredArm: Hand): StrokeMotion {
   const { contactMs, timeScale } = candidate;
   const segment = sliceSegment(
     candidate.segment,
@@ -46,7 +48,7 @@ export function createStrokeMotion(candidate: SwingCandidate, hittingHand: Hand)
   function createPath(landmark: Landmark): JointPath {
     if (!isMidpoint(landmark)) {
       return smoothPath(
-        readJointPath(segment, getJointName(landmark, hittingHand)),
+        readJointPath(segment, getJointName(landmark, measuredArm)),
         SMOOTHING_MS * Math.sqrt(timeScale)
       );
     }
@@ -67,5 +69,5 @@ export function createStrokeMotion(candidate: SwingCandidate, hittingHand: Hand)
     return path;
   }
 
-  return { frames: segment.frames, getPath };
+  return { frames: segment.frames, measuredArm, getPath };
 }

@@ -41,6 +41,13 @@ describe('visibility', () => {
     expect(getReason(stroke, 'extension')).toContain('the side where you meet the ball');
   });
 
+  it('reads a two-handed backhand from the other arm when the dominant one is hidden', async () => {
+    const backhand = createStrokeScene({ shotTypeId: 'backhand_drive', isTwoHanded: true });
+    const hiddenTrack = editJoints(createNoisyTrack(backhand), /right_wrist/, { confidence: 0.3 });
+
+    expect(getHiddenMetrics(await analyzeTrack(hiddenTrack, backhand.setup))).toEqual([]);
+  });
+
   it('leaves no measurement of a hidden metric', async () => {
     const stroke = await analyzeTrack(editJoints(track, /ankle/, { confidence: 0 }), scene.setup);
 

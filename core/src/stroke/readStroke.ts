@@ -2,20 +2,37 @@ import { AnalysisError } from './AnalysisError';
 import { findAngleMismatch } from './findAngleMismatch';
 import type { LocatedSwing } from './locateSwing';
 import type { SetupMismatch, StrokeReading, StrokeRequest } from './types';
-import { type MeasurementContext } from '../metrics/computeMeasurement';
+import type { Hand } from '../catalog/types';
+import type { MeasurementContext } from '../metrics/computeMeasurement';
 import { computeMetricReadings } from '../metrics/computeMetricReadings';
 import { estimateCamera } from '../metrics/estimateCamera';
+import { findVisibilityCause } from '../metrics/jointVisibility';
 import { createStrokeMotion } from '../metrics/strokeMotion';
 import type { PoseTrack } from '../pose/types';
 import { findPhaseFrames, findPhases } from '../swing/findPhases';
+import { getOppositeHand } from '../swing/jointRoles';
 import { getForwardAzimuthRad } from '../swing/netAzimuth';
 
+/** A two-handed stroke has two hitting arms, and from the ball's side the dominant one is hidden. */
+function selectMeasuredArm(track: PoseTrack, swingingHand: Hand, isTwoHanded: boolean): Hand {
+  const otherHand = getOppositeHand(swingingHand);
+  const isArmVisible = (hand: Hand): boolean =>
+    !findVisibilityCause('extension', track.frames, hand);
+  return isTwoHanded && !isArmVisible(swingingHand) && isArmVisible(otherHand)
+    ? otherHand
+    : swingingHand;
+}
+
 export function createMeasurementContext(
+  track: PoseTrack,
   { setup, contactSelection }: StrokeRequest,
   { selected, swingingHand }: LocatedSwing
 ): MeasurementContext {
   const timing = findPhases(selected, setup.shotTypeId);
-  const motion = createStrokeMotion(selected, swingingHand);
+  const motion = createStrokeMotion(
+    selected,
+    selectMeasuredArm(track, swingingHand, setup.isTwoHanded)
+  );
   const camera = estimateCamera(motion, timing, selected.timeScale);
   const setupMismatch: SetupMismatch | null =
     swingingHand === setup.hittingHand
@@ -47,7 +64,7 @@ export function readStroke(
   located: LocatedSwing
 ): StrokeReading {
   const { shotTypeId, angle } = request.setup;
-  const context = createMeasurementContext(request, located);
+  const context = createMeasurementContext(track, request, located);
   const { setupMismatch } = context;
   const metrics = computeMetricReadings(track.frames, context);
 
