@@ -170,6 +170,25 @@ describe('deleteAllAnalyses', () => {
     expect(listStoredData(app.phone)).toEqual([]);
   });
 
+  it('leaves no trace of a row in the database file', async () => {
+    const analysisId = await app.addAnalysis();
+    const { completed } = await app.state.loadResults(analysisId);
+
+    await app.state.deleteAllAnalyses();
+
+    const content = Buffer.from(app.phone.database.exportFile());
+    const markers = [analysisId, completed!.id, 'left_wrist'];
+    expect(markers.filter((marker) => content.includes(marker))).toEqual([]);
+  });
+
+  it('leaves the cascade of a later Delete working', async () => {
+    await app.state.deleteAllAnalyses();
+
+    await app.state.deleteAnalysis(await app.addAnalysis());
+
+    expect(listStoredData(app.phone)).toEqual([]);
+  });
+
   it('shrinks the database file', async () => {
     const emptySize = app.phone.database.exportFile().length;
     await app.addAnalysis();

@@ -43,7 +43,7 @@ export class AnalysisFiles {
 
   deleteAnalysis(analysisId: string): Promise<void> {
     return this.limit(async () => {
-      await this.deleteRows([analysisId]);
+      await this.deleteRows([analysisId], () => this.repository.deleteRecord(analysisId));
       await this.deleteFiles([analysisId]);
       await this.repository.eraseDeletedRows();
     });
@@ -51,7 +51,7 @@ export class AnalysisFiles {
 
   deleteAllAnalyses(): Promise<void> {
     return this.limit(async () => {
-      await this.deleteRows(this.repository.getRecords().map((record) => record.id));
+      await this.deleteRows(this.getListedIds(), () => this.repository.deleteAllRecords());
       await this.deleteUnreferencedData();
     });
   }
@@ -71,16 +71,16 @@ export class AnalysisFiles {
     }
   }
 
-  private async deleteRows(analysisIds: string[]): Promise<void> {
+  private async deleteRows(analysisIds: string[], runDeletion: () => Promise<void>): Promise<void> {
     try {
-      await this.repository.deleteRecords(analysisIds);
+      await runDeletion();
     } catch (error) {
       if (!isDiskFullError(error)) {
         throw error;
       }
       // Deleting rows needs space for the write-ahead log, which the videos provide.
       await this.deleteFiles(analysisIds);
-      await this.repository.deleteRecords(analysisIds);
+      await runDeletion();
     }
   }
 
@@ -90,10 +90,14 @@ export class AnalysisFiles {
     }
   }
 
+  private getListedIds(): string[] {
+    return this.repository.getRecords().map((record) => record.id);
+  }
+
   private async deleteUnreferencedData(): Promise<void> {
     const { videoStorage } = this.dependencies;
     await videoStorage.purgeTemporaryFiles();
-    const referencedIds = new Set(this.repository.getRecords().map((record) => record.id));
+    const referencedIds = new Set(this.getListedIds());
     const storedIds = await videoStorage.listAnalysisIds();
     await this.deleteFiles(storedIds.filter((analysisId) => !referencedIds.has(analysisId)));
     await this.repository.eraseDeletedRows();

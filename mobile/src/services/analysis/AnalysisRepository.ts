@@ -5,7 +5,8 @@ import { type AnalysisEvent, transitionAnalysis } from './transitionAnalysis';
 import type { AnalysisRecord, AnalysisResults } from './types';
 
 import type { Database } from '~/services/database/Database';
-import { deleteAnalyses, insertAnalysis, selectAnalyses } from '~/services/database/analysisTable';
+import { deleteAnalysis, insertAnalysis, selectAnalyses } from '~/services/database/analysisTable';
+import { deleteAllRows } from '~/services/database/deleteAllRows';
 import { selectResult, selectTrack } from '~/services/database/resultTable';
 import { logError } from '~/utils/logError';
 
@@ -86,11 +87,17 @@ export class AnalysisRepository {
     });
   }
 
-  deleteRecords(analysisIds: string[]): Promise<void> {
+  deleteRecord(analysisId: string): Promise<void> {
     return this.database.runTask(async (connection) => {
-      await deleteAnalyses(connection, analysisIds);
-      const deletedIds = new Set(analysisIds);
-      this.setRecords(this.records.filter((record) => !deletedIds.has(record.id)));
+      await deleteAnalysis(connection, analysisId);
+      this.setRecords(this.records.filter((record) => record.id !== analysisId));
+    });
+  }
+
+  deleteAllRecords(): Promise<void> {
+    return this.database.runTask(async (connection) => {
+      await deleteAllRows(connection);
+      this.setRecords([]);
     });
   }
 

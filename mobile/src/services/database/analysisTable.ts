@@ -72,10 +72,8 @@ export async function selectAnalyses(
 }
 
 /** The foreign keys cascade to every other table. */
-export async function deleteAnalyses(connection: SqlConnection, ids: string[]): Promise<void> {
-  await connection.runAsync('DELETE FROM analyses WHERE id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(ids),
-  ]);
+export async function deleteAnalysis(connection: SqlConnection, analysisId: string): Promise<void> {
+  await connection.runAsync('DELETE FROM analyses WHERE id = ?', [analysisId]);
 }
 
 function convertToRow(record: AnalysisRecord): AnalysisRow {
