@@ -83,6 +83,6 @@ test.describe('with the camera permission', () => {
     await tapButton(page, 'Filming help');
 
     const sheet = page.getByRole('dialog', { name: 'Where to put the phone' });
-    await expect(sheet.getByRole('img')).toBeVisible();
+    await expect(sheet.getByRole('img', { name: /^Prop the phone/ })).toBeVisible();
   });
 });

@@ -3,15 +3,15 @@ import { readFile } from 'node:fs/promises';
 
 import { test } from './fixtures';
 import { getSampleClipPath } from '../../dev/sampleClips/getSampleClipPath';
-import { SAMPLE_CLIPS } from '../../dev/sampleClips/sampleClips';
+import { SAMPLE_CLIPS, type SampleClip } from '../../dev/sampleClips/sampleClips';
 import { openCapture, waitForRecordingTime } from '../e2e/support/camera';
 import { tapButton } from '../e2e/support/newAnalysis';
 
 const CLIP = SAMPLE_CLIPS.dinkSideAfter;
 
 /** Replaces Chromium's test pattern with a generated clip. */
-async function showClipInCamera(page: Page) {
-  const clip = await readFile(getSampleClipPath(CLIP));
+async function showClipInCamera(page: Page, sampleClip: SampleClip) {
+  const clip = await readFile(getSampleClipPath(sampleClip));
   await page.evaluate(
     (clipUrl) => {
       navigator.mediaDevices.getUserMedia = async () => {
@@ -40,7 +40,7 @@ test.describe('with the camera permission', () => {
   test.use({ permissions: ['camera'] });
 
   test('Capture', async ({ captureScreen, page }) => {
-    await showClipInCamera(page);
+    await showClipInCamera(page, CLIP);
     await openCapture(page, CLIP.setup);
     await tapButton(page, 'Countdown: off');
     await tapButton(page, 'Countdown: 5 seconds');
@@ -59,8 +59,8 @@ test.describe('with the camera permission', () => {
   });
 
   test('Capture in landscape', async ({ captureScreen, page }) => {
-    await showClipInCamera(page);
-    await openCapture(page, CLIP.setup);
+    await showClipInCamera(page, SAMPLE_CLIPS.forehandDriveSide);
+    await openCapture(page, SAMPLE_CLIPS.forehandDriveSide.setup);
     await captureScreen('capture-landscape', async () => {
       const { width, height } = page.viewportSize()!;
       await page.setViewportSize({

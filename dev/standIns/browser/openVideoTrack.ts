@@ -6,7 +6,7 @@ import {
   EncodedVideoPacketSource,
   Input,
   type InputVideoTrack,
-  Mp4OutputFormat,
+  MkvOutputFormat,
   Output,
 } from 'mediabunny';
 
@@ -50,10 +50,11 @@ async function hasJoinedNalUnits(track: InputVideoTrack): Promise<boolean> {
   return keyPacket === null && (await track.getCodec()) === 'avc';
 }
 
+/** Matroska, because mediabunny's MP4 would let the bitstream override the file's pixel shape. */
 async function remuxWithSplitNalUnits(track: InputVideoTrack): Promise<Blob> {
   const source = new EncodedVideoPacketSource('avc');
   const target = new BufferTarget();
-  const output = new Output({ format: new Mp4OutputFormat(), target });
+  const output = new Output({ format: new MkvOutputFormat(), target });
   output.addVideoTrack(source, { rotation: await track.getRotation() });
   const decoderConfig = (await track.getDecoderConfig()) ?? undefined;
 

@@ -30,7 +30,7 @@ const PROBLEM_TEXT: Record<CameraProblem, { icon: IconName; title: string; messa
     message: 'The camera stopped before the video was finished. Please film the shot again.',
   },
   storage_full: {
-    icon: 'harddisk-remove',
+    icon: 'database-alert-outline',
     title: 'Your phone is almost full',
     message:
       "There isn't enough room for a new video. Delete a few old shots, photos or apps, then try again.",

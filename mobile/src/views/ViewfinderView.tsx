@@ -39,6 +39,18 @@ function getHint(status: CapturePhase['status']): string {
   }
 }
 
+function StatusLine({ phase }: { phase: CapturePhase }): ReactElement {
+  return (
+    <View style={styles.status}>
+      {phase.status === 'recording' ? (
+        <RecordingClock startedAt={phase.startedAt} />
+      ) : (
+        <Chip isOverVideo color="text" label={getHint(phase.status)} />
+      )}
+    </View>
+  );
+}
+
 /** The camera with its heads-up display. It is the one screen that also has a landscape layout. */
 export function ViewfinderView({ setup, capture, onClose }: ViewfinderViewProps): ReactElement {
   const { width, height } = useWindowDimensions();
@@ -46,7 +58,6 @@ export function ViewfinderView({ setup, capture, onClose }: ViewfinderViewProps)
   const { phase } = capture;
   const isLandscape = width > height;
   const isIdle = phase.status === 'idle';
-  const isRecording = phase.status === 'recording';
 
   return (
     <View style={styles.screen}>
@@ -63,9 +74,15 @@ export function ViewfinderView({ setup, capture, onClose }: ViewfinderViewProps)
         <View style={styles.fill}>
           <View style={styles.header}>
             {isIdle && <IconButton icon="close" label="Close camera" onPress={onClose} />}
-            <AppText role="heading" variant="displaySmall" isCentered style={styles.fill}>
-              {getShotType(setup.shotTypeId).name} · {ANGLE_LABELS[setup.angle]}
-            </AppText>
+            <View style={styles.fill}>
+              {isLandscape ? (
+                <StatusLine phase={phase} />
+              ) : (
+                <AppText role="heading" variant="displaySmall" isCentered>
+                  {getShotType(setup.shotTypeId).name} · {ANGLE_LABELS[setup.angle]}
+                </AppText>
+              )}
+            </View>
             {isIdle && (
               <IconButton
                 icon="help-circle-outline"
@@ -74,15 +91,9 @@ export function ViewfinderView({ setup, capture, onClose }: ViewfinderViewProps)
               />
             )}
           </View>
-          <View style={styles.status}>
-            {isRecording ? (
-              <RecordingClock startedAt={phase.startedAt} />
-            ) : (
-              <Chip isOverVideo color="text" label={getHint(phase.status)} />
-            )}
-          </View>
-          <View style={styles.guideArea}>
-            <FramingGuide color={isRecording ? 'danger' : 'accent'}>
+          {!isLandscape && <StatusLine phase={phase} />}
+          <View style={[styles.guideArea, isLandscape && styles.landscapeGuideArea]}>
+            <FramingGuide color={phase.status === 'recording' ? 'danger' : 'accent'}>
               {phase.status === 'countdown' && (
                 <CountdownDial remainingSeconds={phase.remainingSeconds} />
               )}
@@ -117,4 +128,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   guideArea: { flex: 1, paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },
+  landscapeGuideArea: { paddingTop: 0, paddingRight: 0 },
 });

@@ -5,7 +5,7 @@ import { AppText } from '~/atoms/AppText';
 import { colors } from '~/theme/colors';
 import { GLOW_SHADOW, radii } from '~/theme/layout';
 
-const DIAL_SIZE = 200;
+const DIAL_SIZE = 168;
 
 /** Large enough to read from the court, and therefore not scaled with the system font. */
 export function CountdownDial({ remainingSeconds }: { remainingSeconds: number }): ReactElement {
@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
     boxShadow: GLOW_SHADOW,
   },
-  digits: { fontSize: 108, lineHeight: 132, letterSpacing: 0 },
+  digits: { fontSize: 84, lineHeight: 104, letterSpacing: 0 },
 });

@@ -16,7 +16,7 @@ const CORNER_STYLES = [
 
 interface FramingGuideProps {
   color: ColorName;
-  /** Centred between the corners. */
+  /** Drawn between the upper corners, where it covers least of the player. */
   children?: ReactNode;
 }
 
@@ -44,6 +44,6 @@ export function FramingGuide({ color, children }: FramingGuideProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  guide: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  guide: { flex: 1, alignItems: 'center' },
   corner: { position: 'absolute' },
 });

@@ -26,7 +26,7 @@ export function RecordingClock({ startedAt }: { startedAt: number }): ReactEleme
       <AppText variant="displayLabel" color="danger">
         Rec
       </AppText>
-      <AppText variant="displayMedium" isCentered style={styles.time}>
+      <AppText variant="subheading" isCentered style={styles.time}>
         {elapsedText}
       </AppText>
     </View>
@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
   },
   dot: { width: 12, height: 12, borderRadius: radii.pill, backgroundColor: colors.danger },
-  // Orbitron's digits differ in width, which would make the clock jitter.
-  time: { minWidth: 68 },
+  // The digits differ in width, which would make the clock jitter.
+  time: { minWidth: 48 },
 });
