@@ -7,13 +7,14 @@ import {
   type TimeRange,
   type TrackedJoint,
 } from '@sideon/core/pose/types';
+import { subtractPoints } from '@sideon/core/swing/geometry';
 
 import { createRandom, type Random } from './createRandom';
 import { getHipCenter } from './motion/skeleton';
 import type { Skeleton } from './motion/types';
 import { projectPoint, toCameraAxes } from './scene/camera';
 import type { Camera, Scene } from './scene/types';
-import { add, subtract } from './vector';
+import { add } from './vector';
 
 const VISIBLE_CONFIDENCE = 0.99;
 /** Side in metres of a square crop that contains a person with a raised arm. */
@@ -85,7 +86,7 @@ function projectJoints(
     const x = pixel.x / camera.frameSize.width;
     const y = pixel.y / camera.frameSize.height;
     const confidence = x >= 0 && x <= 1 && y >= 0 && y <= 1 ? VISIBLE_CONFIDENCE : 0;
-    const world = toCameraAxes(camera, subtract(position, hipCenter));
+    const world = toCameraAxes(camera, subtractPoints(position, hipCenter));
     return { name, x, y, confidence, heatmapPeak: confidence, world };
   });
 }

@@ -1,13 +1,11 @@
+import { clamp } from '@sideon/core/pose/arithmetic';
 import type { Point3D } from '@sideon/core/pose/types';
+import { subtractPoints } from '@sideon/core/swing/geometry';
 
 export const UP: Point3D = { x: 0, y: 1, z: 0 };
 
 export function add(a: Point3D, b: Point3D): Point3D {
   return { x: a.x + b.x, y: a.y + b.y, z: a.z + b.z };
-}
-
-export function subtract(a: Point3D, b: Point3D): Point3D {
-  return { x: a.x - b.x, y: a.y - b.y, z: a.z - b.z };
 }
 
 export function scale(vector: Point3D, factor: number): Point3D {
@@ -32,7 +30,7 @@ export function getLength(vector: Point3D): number {
 }
 
 export function getDistance(a: Point3D, b: Point3D): number {
-  return getLength(subtract(a, b));
+  return getLength(subtractPoints(a, b));
 }
 
 export function normalize(vector: Point3D): Point3D {
@@ -40,20 +38,12 @@ export function normalize(vector: Point3D): Point3D {
 }
 
 export function getDirection(from: Point3D, to: Point3D): Point3D {
-  return normalize(subtract(to, from));
+  return normalize(subtractPoints(to, from));
 }
 
 /** Returns the unit vector nearest to `vector` that is perpendicular to the unit vector `axis`. */
 export function orthogonalize(vector: Point3D, axis: Point3D): Point3D {
   return normalize(addScaled(vector, [axis, -dot(vector, axis)]));
-}
-
-export function interpolatePoints(from: Point3D, to: Point3D, fraction: number): Point3D {
-  return add(from, scale(subtract(to, from), fraction));
-}
-
-export function getMidpoint(a: Point3D, b: Point3D): Point3D {
-  return interpolatePoints(a, b, 0.5);
 }
 
 /** A positive angle turns +z toward -x: a person who faces the net turns to their right. */
@@ -73,10 +63,6 @@ export function toRadians(degrees: number): number {
 
 export function toDegrees(radians: number): number {
   return (radians * 180) / Math.PI;
-}
-
-export function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(maximum, Math.max(minimum, value));
 }
 
 /** Rises from 0 at `start` to 1 at `end`, with zero slope at both. */

@@ -5,6 +5,7 @@ import type { Measurements } from '@sideon/core/metrics/types';
 import type { PoseTrack, TimeRange } from '@sideon/core/pose/types';
 import type { StrokeSetup } from '@sideon/core/stroke/types';
 import { getOppositeHand } from '@sideon/core/swing/jointRoles';
+import { findMaximum } from '@sideon/core/swing/statistics';
 import type { Swing } from '@sideon/core/swing/types';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
@@ -28,6 +29,8 @@ import type { OutfitName } from '../clipGenerator/scene/types';
 
 const CONTACT_MS = 1200;
 const CLIP_DURATION_MS = 2000;
+/** The recordings' frames within 0.4 s of a swing. */
+const OVERHEAD_SEARCH_OFFSETS_MS = Array.from({ length: 41 }, (_, index) => 20 * index - 400);
 /** Swings taken from each recording. Most faults are read from the side. */
 const SWING_COUNTS: Record<Angle, number> = { side: 2, front: 1, behind: 1 };
 const OUTFITS: OutfitName[] = ['coral', 'lime', 'white'];
@@ -127,8 +130,9 @@ function getSplit(index: number): MocapCase['split'] {
 /** The recordings have no ball: a swing is timed by its wrist's top speed or, overhead, height. */
 function listContactTimes({ stroke, swingTimesMs, durationMs, motion }: MocapRecording): number[] {
   const findHighestWrist = (swingMs: number): number =>
-    Array.from({ length: 41 }, (_, index) => swingMs - 400 + 20 * index).reduce((highestMs, tMs) =>
-      motion(tMs).right_wrist.y > motion(highestMs).right_wrist.y ? tMs : highestMs
+    findMaximum(
+      OVERHEAD_SEARCH_OFFSETS_MS.map((offsetMs) => swingMs + offsetMs),
+      (tMs) => motion(tMs).right_wrist.y
     );
   return swingTimesMs
     .map((tMs) => (SHOT_TYPES_BY_STROKE[stroke] === 'overhead' ? findHighestWrist(tMs) : tMs))

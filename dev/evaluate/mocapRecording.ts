@@ -1,21 +1,14 @@
 import { HANDS, type Hand } from '@sideon/core/catalog/types';
+import { clamp } from '@sideon/core/pose/arithmetic';
 import type { Point3D } from '@sideon/core/pose/types';
+import { interpolatePoints } from '@sideon/core/swing/geometry';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
 import { createSkeleton } from '../clipGenerator/motion/skeleton';
 import { getFaceJoints } from '../clipGenerator/motion/solveSkeleton';
 import type { Motion, Skeleton } from '../clipGenerator/motion/types';
-import {
-  add,
-  addScaled,
-  clamp,
-  cross,
-  getDirection,
-  interpolatePoints,
-  orthogonalize,
-  UP,
-} from '../clipGenerator/vector';
+import { add, addScaled, cross, getDirection, orthogonalize, UP } from '../clipGenerator/vector';
 
 /** Height in metres of the toe joint of a foot that stands on the floor. */
 const TOE_HEIGHT = 0.035;

@@ -19,7 +19,8 @@ const FOREHAND_ARGUMENTS = ['--shot', 'forehand_drive', '--angle', 'side', '--ha
 const FOREHAND_PATH = getSampleClipPath(SAMPLE_CLIPS.forehandDriveSide);
 
 function runAnalyze(...commandArguments: string[]): SpawnSyncReturns<string> {
-  return spawnSync('npm', ['run', 'analyze', '--', ...commandArguments], {
+  // Without --silent, npm prints its own banner on stdout.
+  return spawnSync('npm', ['run', '--silent', 'analyze', '--', ...commandArguments], {
     encoding: 'utf8',
     maxBuffer: Infinity,
   });

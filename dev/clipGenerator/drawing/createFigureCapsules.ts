@@ -1,21 +1,13 @@
 import { HANDS, type Hand } from '@sideon/core/catalog/types';
 import type { Point3D } from '@sideon/core/pose/types';
+import { getMidpoint, interpolatePoints } from '@sideon/core/swing/geometry';
 
 import type { Capsule, Color } from './types';
 import { getHipCenter, getShoulderCenter, getSideSign } from '../motion/skeleton';
 import type { Skeleton } from '../motion/types';
 import { getPaddlePose } from '../scene/getPaddlePose';
 import type { Figure, OutfitName } from '../scene/types';
-import {
-  addScaled,
-  cross,
-  getDirection,
-  getMidpoint,
-  interpolatePoints,
-  normalize,
-  orthogonalize,
-  UP,
-} from '../vector';
+import { addScaled, cross, getDirection, normalize, orthogonalize, UP } from '../vector';
 
 type Outfit = Record<'skin' | 'hair' | 'shirt' | 'shorts' | 'paddle', Color>;
 

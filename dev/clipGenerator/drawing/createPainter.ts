@@ -1,9 +1,10 @@
 import type { Point3D } from '@sideon/core/pose/types';
+import { interpolatePoints, subtractPoints } from '@sideon/core/swing/geometry';
 
 import type { DrawingContext } from './types';
 import { projectPoint } from '../scene/camera';
 import type { Camera } from '../scene/types';
-import { add, dot, interpolatePoints, subtract } from '../vector';
+import { add, dot } from '../vector';
 
 /** Geometry nearer to the camera than this, in metres, is clipped. */
 const NEAR_PLANE_DEPTH = 0.2;
@@ -47,7 +48,7 @@ export function createPainter(context: DrawingContext, camera: Camera, origin: P
 
 function clipToNearPlane(points: Point3D[], camera: Camera): Point3D[] {
   const getClearance = (point: Point3D): number =>
-    dot(subtract(point, camera.position), camera.forward) - NEAR_PLANE_DEPTH;
+    dot(subtractPoints(point, camera.position), camera.forward) - NEAR_PLANE_DEPTH;
   return points.flatMap((point, index) => {
     const next = points[(index + 1) % points.length];
     const [clearance, nextClearance] = [point, next].map(getClearance);

@@ -1,9 +1,10 @@
+import { clamp } from '@sideon/core/pose/arithmetic';
 import type { Box, Point3D } from '@sideon/core/pose/types';
 
 import type { Capsule, DrawingContext } from './types';
 import { projectPoint } from '../scene/camera';
 import type { Camera } from '../scene/types';
-import { clamp, normalize } from '../vector';
+import { normalize } from '../vector';
 
 /** Capsules are rasterized at this multiple of the frame's resolution, which smooths the edges. */
 const SUPERSAMPLING = 2;

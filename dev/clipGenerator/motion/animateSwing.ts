@@ -1,10 +1,12 @@
 import type { Hand } from '@sideon/core/catalog/types';
+import { clamp } from '@sideon/core/pose/arithmetic';
+import { findMaximum } from '@sideon/core/swing/statistics';
 
 import { getFooting, type FootPath } from './getFooting';
 import { getSideSign } from './skeleton';
 import { solveSkeleton } from './solveSkeleton';
 import type { BodyPose, Motion, SwingStyle } from './types';
-import { clamp, getSmoothStep } from '../vector';
+import { getSmoothStep } from '../vector';
 
 // Times are relative to contact.
 const PREPARATION_START_MS = -760;
@@ -48,9 +50,7 @@ export function animateSwing(
 }
 
 export function findNearestTime(timesMs: readonly number[], tMs: number): number {
-  return timesMs.reduce((nearestMs, candidateMs) =>
-    Math.abs(candidateMs - tMs) < Math.abs(nearestMs - tMs) ? candidateMs : nearestMs
-  );
+  return findMaximum(timesMs, (candidateMs) => -Math.abs(candidateMs - tMs));
 }
 
 function getBodyPose(style: SwingStyle, offsetMs: number): BodyPose {

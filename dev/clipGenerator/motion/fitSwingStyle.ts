@@ -1,6 +1,7 @@
+import { clamp, sum } from '@sideon/core/pose/arithmetic';
+
 import type { TrueMeasurements } from './measureSwing';
 import type { BodyPose, StrokeControls, SwingStyle } from './types';
-import { clamp } from '../vector';
 
 export interface MeasurementBound {
   getValue(measurements: TrueMeasurements): number;
@@ -148,8 +149,4 @@ function getControlValue(style: SwingStyle, { group, name }: Control): number {
 function moveControl(style: SwingStyle, control: Control, stepCount: number): SwingStyle {
   const value = getControlValue(style, control) + stepCount * control.range[2];
   return { ...style, [control.group]: { ...style[control.group], [control.name]: value } };
-}
-
-function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
 }

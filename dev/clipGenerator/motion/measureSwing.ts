@@ -1,13 +1,16 @@
 import type { Hand } from '@sideon/core/catalog/types';
 import type { MeasurementName } from '@sideon/core/metrics/types';
+import { clamp } from '@sideon/core/pose/arithmetic';
 import type { Point3D } from '@sideon/core/pose/types';
 import type { StrokeSetup } from '@sideon/core/stroke/types';
+import { getMidpoint, subtractPoints } from '@sideon/core/swing/geometry';
 import { getOppositeHand } from '@sideon/core/swing/jointRoles';
+import { findMaximum } from '@sideon/core/swing/statistics';
 import type { Swing } from '@sideon/core/swing/types';
 
 import { getHipCenter, getShoulderCenter, getSideSign } from './skeleton';
 import type { Motion, Skeleton } from './types';
-import { clamp, dot, getDirection, getDistance, getMidpoint, subtract, toDegrees } from '../vector';
+import { dot, getDirection, getDistance, toDegrees } from '../vector';
 
 const SAMPLE_INTERVAL_MS = 25;
 // Phase limits, relative to contact.
@@ -29,7 +32,7 @@ type SwingSetup = Pick<StrokeSetup, 'shotTypeId' | 'hittingHand'>;
 
 /**
  * Measures a swing in 3D, with no camera involved. This is the reference that core's estimators
- * are evaluated against, so it shares no computation with them.
+ * are evaluated against, so it shares no formula with them.
  */
 export function measureSwing(motion: Motion, setup: SwingSetup, contactMs: number): MeasuredSwing {
   const samples = new Map(
@@ -56,10 +59,9 @@ function findBackswing(motion: Motion, { shotTypeId, hittingHand }: SwingSetup):
   if (shotTypeId === 'overhead') {
     return OVERHEAD_BACKSWING_MS;
   }
-  const getForwardOffset = (offsetMs: number): number =>
-    getWristOffset(motion(offsetMs), hittingHand).z;
-  return listOffsets(EARLIEST_BACKSWING_MS, 0).reduce((rearmostMs, offsetMs) =>
-    getForwardOffset(offsetMs) < getForwardOffset(rearmostMs) ? offsetMs : rearmostMs
+  return findMaximum(
+    listOffsets(EARLIEST_BACKSWING_MS, 0),
+    (offsetMs) => -getWristOffset(motion(offsetMs), hittingHand).z
   );
 }
 
@@ -87,15 +89,15 @@ function computeMeasurements(
   const [backswing, contact, finish] = [backswingMs, 0, finishMs].map(motion);
   const trunk = getTrunk(contact);
   const torsoLength = getDistance(getHipCenter(contact), getShoulderCenter(contact));
-  const stance = subtract(contact.left_ankle, contact.right_ankle);
+  const stance = subtractPoints(contact.left_ankle, contact.right_ankle);
   const ankleCenter = getMidpoint(contact.left_ankle, contact.right_ankle);
-  const shoulderLine = subtract(backswing.left_shoulder, backswing.right_shoulder);
+  const shoulderLine = subtractPoints(backswing.left_shoulder, backswing.right_shoulder);
   const wrist = getWristOffset(contact, hand);
   const elbowFlexions = sampleRange(backswingMs, finishMs, (s) => getElbowFlexion(s, hand));
   const readyHeights = sampleRange(READY_MS.start, READY_MS.end, (s) => getWristOffset(s, hand).y);
   const offHandHeights = sampleRange(-800, -300, (s) => getWristOffset(s, getOppositeHand(hand)).y);
   const reaches = sampleRange(0, finishMs, (s) => getWristOffset(s, hand).z - getTrunk(s).z);
-  const finishOffset = subtract(getWristOffset(finish, hand), getTrunk(finish));
+  const finishOffset = subtractPoints(getWristOffset(finish, hand), getTrunk(finish));
 
   return {
     stanceWidthAtContact: Math.abs(stance.x) / torsoLength,
@@ -134,11 +136,11 @@ function listOffsets(startMs: number, endMs: number): number[] {
 }
 
 function getWristOffset(skeleton: Skeleton, hand: Hand): Point3D {
-  return subtract(skeleton[`${hand}_wrist`], getHipCenter(skeleton));
+  return subtractPoints(skeleton[`${hand}_wrist`], getHipCenter(skeleton));
 }
 
 function getTrunk(skeleton: Skeleton): Point3D {
-  return subtract(getShoulderCenter(skeleton), getHipCenter(skeleton));
+  return subtractPoints(getShoulderCenter(skeleton), getHipCenter(skeleton));
 }
 
 function getHeadHeight({ nose, left_ear, right_ear }: Skeleton): number {

@@ -1,8 +1,9 @@
 import type { Hand } from '@sideon/core/catalog/types';
 import { JOINT_NAMES, type JointName, type Point3D } from '@sideon/core/pose/types';
+import { getMidpoint } from '@sideon/core/swing/geometry';
 
 import type { Motion, Skeleton } from './types';
-import { add, getMidpoint, rotateYaw, scale } from '../vector';
+import { add, rotateYaw, scale } from '../vector';
 
 export function createSkeleton(getJoint: (name: JointName) => Point3D): Skeleton {
   return Object.fromEntries(JOINT_NAMES.map((name) => [name, getJoint(name)])) as Skeleton;
@@ -36,7 +37,7 @@ export function mirrorMotion(motion: Motion): Motion {
   };
 }
 
-export interface Placement {
+interface Placement {
   x?: number;
   z?: number;
   yawDeg?: number;

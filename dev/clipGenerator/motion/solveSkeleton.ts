@@ -1,4 +1,5 @@
 import { HANDS, type Hand } from '@sideon/core/catalog/types';
+import { clamp } from '@sideon/core/pose/arithmetic';
 import type { Point3D } from '@sideon/core/pose/types';
 
 import { getSideSign } from './skeleton';
@@ -6,7 +7,6 @@ import type { BodyPose, Footing, FootPlacement, Skeleton } from './types';
 import {
   add,
   addScaled,
-  clamp,
   cross,
   dot,
   getDirection,

@@ -1,9 +1,10 @@
 import type { Angle, Hand } from '@sideon/core/catalog/types';
 import type { Point3D, Size } from '@sideon/core/pose/types';
+import { subtractPoints } from '@sideon/core/swing/geometry';
 
 import type { Camera } from './types';
 import { getSideSign } from '../motion/skeleton';
-import { addScaled, cross, dot, rotateYaw, scale, subtract, toRadians, UP } from '../vector';
+import { addScaled, cross, dot, rotateYaw, scale, toRadians, UP } from '../vector';
 
 export const LANDSCAPE: Size = { width: 1280, height: 720 };
 export const PORTRAIT: Size = { width: 720, height: 1280 };
@@ -65,7 +66,7 @@ export function toCameraAxes(camera: Camera, vector: Point3D): Point3D {
 
 /** Returns x and y in pixels, and z as the depth in metres. */
 export function projectPoint(camera: Camera, point: Point3D): Point3D {
-  const { x, y, z } = toCameraAxes(camera, subtract(point, camera.position));
+  const { x, y, z } = toCameraAxes(camera, subtractPoints(point, camera.position));
   return {
     x: camera.frameSize.width / 2 + (camera.focalLengthPx * x) / z,
     y: camera.frameSize.height / 2 + (camera.focalLengthPx * y) / z,

@@ -1,13 +1,14 @@
 import type { Hand } from '@sideon/core/catalog/types';
 import type { Point3D } from '@sideon/core/pose/types';
+import { subtractPoints } from '@sideon/core/swing/geometry';
 
 import { getHipCenter } from '../motion/skeleton';
 import type { Skeleton } from '../motion/types';
-import { addScaled, getDirection, normalize, subtract, UP } from '../vector';
+import { addScaled, getDirection, normalize, UP } from '../vector';
 
 const WRIST_TO_FACE_CENTER = 0.3;
 
-export interface PaddlePose {
+interface PaddlePose {
   /** Unit vector from the wrist along the handle. */
   axis: Point3D;
   faceCenter: Point3D;
@@ -16,7 +17,7 @@ export interface PaddlePose {
 /** The paddle extends the forearm, tilted up for a high hand and outward for a wide one. */
 export function getPaddlePose(skeleton: Skeleton, hand: Hand): PaddlePose {
   const wrist = skeleton[`${hand}_wrist`];
-  const offset = subtract(wrist, getHipCenter(skeleton));
+  const offset = subtractPoints(wrist, getHipCenter(skeleton));
   const axis = normalize(
     addScaled(
       getDirection(skeleton[`${hand}_elbow`], wrist),
