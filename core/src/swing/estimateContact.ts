@@ -7,6 +7,7 @@ import {
   getCrossingMs,
   getPeakMs,
   getRiseHeight,
+  type Signal,
 } from './signal';
 import { filterByTime, getWeightedMean } from './statistics';
 import { SWING_PROFILES } from './swingProfiles';
@@ -25,6 +26,10 @@ const SPEED_PEAK_DEPTH = 0.2;
 const PADDLE_LAG_MS = 40;
 /** Fraction of its downward travel that the wrist of a high-to-low swing has made at contact. */
 const DROP_FRACTION_AT_CONTACT = 0.7;
+/** Least fraction of its forward travel that the wrist has made at contact. */
+const MIN_FORWARD_FRACTION_AT_CONTACT = 0.3;
+/** Noise in the model's depth can fake a shorter forward travel than this, in torso lengths. */
+const MIN_RELIABLE_FORWARD_TRAVEL = 1.1;
 
 /** A time that indicates contact, weighted by the travel on which it rests. */
 interface ContactCue {
@@ -33,20 +38,7 @@ interface ContactCue {
 }
 
 /** The wrist moves toward the net fastest just before contact. */
-function findForwardCue(
-  { setup, axisRad }: SwingSearch,
-  swing: UntimedSwing,
-  swingPath: JointPath
-): ContactCue | null {
-  const rise = findHighestRise(
-    swingPath.map((wrist) => ({
-      tMs: wrist.tMs,
-      value: projectOnAzimuth(wrist, axisRad),
-    }))
-  );
-  if (!rise) {
-    return null;
-  }
+function getForwardCue({ setup }: SwingSearch, swing: UntimedSwing, rise: Signal): ContactCue {
   const speeds = differentiateSignal(rise);
   const peakSpeed = Math.max(...speeds.map(({ value }) => value));
   const isInImagePlane = setup.angle === 'side' && isSquareView(swing);
@@ -103,9 +95,18 @@ export function estimateContactMs(
     return findTopOfReachMs(filterByTime(swing.wristPath, startMs - lookbackMs, endMs));
   }
 
-  const cues = [
-    findForwardCue(search, swing, swingPath),
-    findVerticalCue(search, swingPath),
-  ].filter((cue) => cue !== null);
-  return cues.length > 0 ? getWeightedMean(cues) : (startMs + endMs) / 2;
+  const forwardRise = findHighestRise(
+    swingPath.map((wrist) => ({ tMs: wrist.tMs, value: projectOnAzimuth(wrist, search.axisRad) }))
+  );
+  const verticalCue = findVerticalCue(search, swingPath);
+  if (!forwardRise) {
+    return verticalCue?.value ?? (startMs + endMs) / 2;
+  }
+
+  const forwardCue = getForwardCue(search, swing, forwardRise);
+  const contactMs = getWeightedMean(verticalCue ? [forwardCue, verticalCue] : [forwardCue]);
+  // A wrist that starts to rise early still cannot meet the ball before it swings forward.
+  return getRiseHeight(forwardRise) >= MIN_RELIABLE_FORWARD_TRAVEL
+    ? Math.max(contactMs, getCrossingMs(forwardRise, MIN_FORWARD_FRACTION_AT_CONTACT))
+    : contactMs;
 }
