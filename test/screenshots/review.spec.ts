@@ -1,13 +1,30 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
+import { getLongRecording } from '../../dev/clipGenerator/getLongRecording';
 import { SAMPLE_CLIPS } from '../../dev/sampleClips/sampleClips';
-import { ANALYSIS_TIMEOUT_MS, analyzeClip, importClip, tapButton, waitForReport } from '../e2e/support/newAnalysis';
-import { getSkeleton, scrollToTop, tapSwitch, toClip, waitForFrames } from '../e2e/support/reviewPlayer';
+import {
+  ANALYSIS_TIMEOUT_MS,
+  analyzeClip,
+  importClip,
+  tapButton,
+  waitForReport,
+} from '../e2e/support/newAnalysis';
+import {
+  getSkeleton,
+  scrollToTop,
+  tapSwitch,
+  toClip,
+  waitForFrames,
+} from '../e2e/support/reviewPlayer';
 import { dragHorizontally } from '../e2e/support/touch';
 
 function scrollToSection(page: Page, name: string) {
   return () => scrollToTop(page.getByRole('region', { name }));
+}
+
+async function waitForFilmstrip(page: Page) {
+  await expect(page.getByTestId('filmstrip').locator('img')).not.toHaveCount(0);
 }
 
 test('a landscape clip from Trim to its report', async ({ page, launchApp, captureScreen }) => {
@@ -15,6 +32,7 @@ test('a landscape clip from Trim to its report', async ({ page, launchApp, captu
   await importClip(page, toClip(SAMPLE_CLIPS.forehandDriveSide));
   await dragHorizontally(page.getByRole('slider', { name: 'Shot start' }), 90);
   await dragHorizontally(page.getByRole('slider', { name: 'Shot end' }), -90);
+  await waitForFilmstrip(page);
   await captureScreen('trim-landscape');
 
   await tapButton(page, 'Analyze');
@@ -35,9 +53,24 @@ test('a landscape clip from Trim to its report', async ({ page, launchApp, captu
   await captureScreen('comparison-empty');
 });
 
+test('a long recording with several swings', async ({ page, launchApp, captureScreen }) => {
+  const filePath = await getLongRecording(40_000, { width: 640, height: 360 });
+  await launchApp({ billingState: 'trial' });
+  await importClip(page, { filePath, setup: SAMPLE_CLIPS.forehandDriveSide.setup });
+  await waitForFilmstrip(page);
+  await captureScreen('trim-long-recording');
+
+  await tapButton(page, 'Analyze');
+  await waitForReport(page);
+  await tapButton(page, 'Correct it');
+  const swingChoices = page.getByRole('radiogroup', { name: 'Swing' });
+  await captureScreen('correction-swings', () => swingChoices.scrollIntoViewIfNeeded());
+});
+
 test('two portrait dinks, corrected and compared', async ({ page, launchApp, captureScreen }) => {
   await launchApp({ billingState: 'trial' });
   await importClip(page, toClip(SAMPLE_CLIPS.dinkSideBefore));
+  await waitForFilmstrip(page);
   await captureScreen('trim-portrait');
   await tapButton(page, 'Analyze');
   await waitForReport(page);

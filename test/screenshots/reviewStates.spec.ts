@@ -18,11 +18,6 @@ const FAILING_CLIPS = [
   { name: 'no-person', clip: toClip(SAMPLE_CLIPS.emptyCourt), heading: 'No player in view' },
   { name: 'no-swing', clip: toClip(SAMPLE_CLIPS.noSwing), heading: 'No swing in this part' },
   { name: 'tap-yourself', clip: toClip(SAMPLE_CLIPS.twoPlayers), heading: 'Which one is you?' },
-  {
-    name: 'wrong-hand',
-    clip: { ...DINK, setup: { ...DINK.setup, hittingHand: 'right' as const } },
-    heading: 'Is the paddle in your left hand?',
-  },
 ];
 
 const FAILING_WRITER_MODES = [
@@ -52,7 +47,11 @@ for (const { name, clip, heading } of FAILING_CLIPS) {
   });
 }
 
-test('Processing: interrupted, then a missing video', async ({ page, launchApp, captureScreen }) => {
+test('Processing: interrupted, then a missing video', async ({
+  page,
+  launchApp,
+  captureScreen,
+}) => {
   await launchApp({ billingState: 'trial' });
   await importClip(page, toClip(SAMPLE_CLIPS.forehandDriveSide));
   await tapButton(page, 'Analyze');
@@ -68,6 +67,15 @@ test('Processing: interrupted, then a missing video', async ({ page, launchApp, 
   await tapButton(page, 'Try again');
   await waitForText(page, 'The video is no longer on this phone');
   await captureScreen('processing-video-missing');
+});
+
+test('a clip declared with the wrong hand', async ({ page, launchApp, captureScreen }) => {
+  await launchApp({ billingState: 'trial' });
+  await importClip(page, { ...DINK, setup: { ...DINK.setup, hittingHand: 'right' } });
+  await tapButton(page, 'Analyze');
+  await waitForText(page, 'Is the paddle in your left hand?');
+  const correctionButton = page.getByRole('button', { name: 'Use left hand' });
+  await captureScreen('wrong-hand', () => correctionButton.scrollIntoViewIfNeeded());
 });
 
 test('a report that is queued, refused and written', async ({ page, launchApp, captureScreen }) => {

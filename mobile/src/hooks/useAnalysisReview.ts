@@ -18,14 +18,13 @@ export interface AnalysisReview {
   hasEarlierReport: boolean;
 }
 
-/**
- * Loads the newest result, or with isReportPreferred the newest one that has a report. The value is
- * null when no run has produced a result.
- */
-export function useAnalysisReview(
-  analysis: Analysis,
-  isReportPreferred = false
-): AsyncValue<AnalysisReview | null> {
+export interface ReviewLoad extends Pick<AsyncValue<unknown>, 'status' | 'retry'> {
+  /** Null until status is 'ready', and when no run has produced a result. */
+  review: AnalysisReview | null;
+}
+
+/** Loads the newest result, or with isReportPreferred the newest one that has a report. */
+export function useAnalysisReview(analysis: Analysis, isReportPreferred = false): ReviewLoad {
   const { videoStorage } = useAppContext().services;
   const loadResults = useAnalysisStore((state) => state.loadResults);
   const loadTrack = useAnalysisStore((state) => state.loadTrack);
@@ -44,5 +43,7 @@ export function useAnalysisReview(
     return { analysis, result, track, videoUri, hasEarlierReport };
   }, [analysis, isReportPreferred, loadResults, loadTrack, videoStorage]);
 
-  return useAsyncValue(loadReview);
+  const load = useAsyncValue(loadReview);
+  const review = load.status === 'ready' ? load.value : null;
+  return { status: load.status, retry: load.retry, review };
 }

@@ -14,6 +14,7 @@ interface Correction {
   playback: ReviewPlayback;
   setup: StrokeSetup;
   setSetup: (setup: StrokeSetup) => void;
+  isContactMoved: boolean;
   hasEdits: boolean;
   isSubmitting: boolean;
   submit: () => void;
@@ -46,6 +47,7 @@ export function useCorrection(review: AnalysisReview, videoUri: string): Correct
     playback,
     setup,
     setSetup,
+    isContactMoved,
     hasEdits: isContactMoved || !shallow(setup, result.request.setup),
     isSubmitting: start.isRunning,
     submit,

@@ -85,6 +85,20 @@ describe('the report', () => {
     expect(screen.queryAllByText('Gone since last time')).toHaveLength(noteCount);
   });
 
+  test('offers a retry when it cannot be loaded', async () => {
+    const app = await launchApp();
+    await app.addAnalysis(WITH_FAULT);
+    const resolveUri = jest
+      .spyOn(app.phone.files, 'resolveUri')
+      .mockRejectedValue(new Error('I/O'));
+    await openNewestAnalysis(app);
+    resolveUri.mockRestore();
+
+    await pressControl('Try again');
+
+    expect(screen.getByText(FAULT.observation)).toBeOnTheScreen();
+  });
+
   test('releases the stills of its issues', async () => {
     const phone = await openNewAnalysis(WITH_FAULT);
     expect(phone.files.temporaryFiles.size).toBeGreaterThan(0);
@@ -189,6 +203,23 @@ describe('actions', () => {
     await pressControl('Re-run');
 
     expect(screen.getByRole('button', { name: 'Restore purchases' })).toBeOnTheScreen();
+  });
+
+  test('a contradicted paddle hand is corrected with one tap', async () => {
+    const app = await launchApp();
+    const { analyzer } = app.phone;
+    const getAnalysis = analyzer.getAnalysis.bind(analyzer);
+    jest.spyOn(analyzer, 'getAnalysis').mockImplementationOnce(async (request) => {
+      const { track, stroke } = await getAnalysis(request);
+      const setupMismatch = { field: 'hittingHand', suggestedValue: 'left' } as const;
+      return { track, stroke: { ...stroke, setupMismatch } };
+    });
+    await app.addAnalysis();
+    await openNewestAnalysis(app);
+
+    await pressControl('Use left hand');
+
+    expect(analyzer.jobs[1].request.setup.hittingHand).toBe('left');
   });
 
   test('the report survives a failed re-run', async () => {

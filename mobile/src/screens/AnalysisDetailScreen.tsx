@@ -27,7 +27,7 @@ function AnalysisDetail({ analysis, navigation }: AnalysisDetailProps): ReactEle
   const [isFullScreen, setIsFullScreen] = useState(false);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const load = useAnalysisReview(analysis, isReportPreferred);
-  const review = load.status === 'ready' ? load.value : null;
+  const { review } = load;
   const { shotTypeId } = review?.result.request.setup ?? analysis;
 
   // Android's back button leaves full screen first.

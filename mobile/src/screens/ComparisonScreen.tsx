@@ -23,7 +23,7 @@ interface ComparisonContentProps extends Pick<Props, 'navigation'> {
 
 function ComparisonContent({ analysis, navigation }: ComparisonContentProps): ReactElement {
   const load = useAnalysisReview(analysis);
-  const review = load.status === 'ready' ? load.value : null;
+  const { review } = load;
   const { summaries, previous } = useComparableAnalyses(
     analysis,
     review?.result.request.setup ?? analysis
@@ -46,7 +46,10 @@ function ComparisonContent({ analysis, navigation }: ComparisonContentProps): Re
         icon="compare"
         title="Nothing to compare with yet"
         message={`Do the drill, then film another ${shotName} ${ANGLE_PHRASES[setup.angle]}. You will see the two side by side.`}>
-        <Button label="Film it again" onPress={() => navigation.navigate('ShotPicker', { setup })} />
+        <Button
+          label="Film it again"
+          onPress={() => navigation.navigate('ShotPicker', { setup })}
+        />
       </MessageState>
     </ScrollContent>
   );

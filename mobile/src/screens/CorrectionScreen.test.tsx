@@ -36,6 +36,15 @@ test('a frame step fixes contact on that frame', async () => {
   });
 });
 
+test('resetting a moved contact leaves nothing to update', async () => {
+  await openCorrection();
+  await pressControl('Next frame');
+
+  await pressControl('Reset contact');
+
+  expect(screen.getByRole('button', { name: 'Update the report' })).toBeDisabled();
+});
+
 test('choosing another swing selects that swing', async () => {
   const { phone, stroke } = await openCorrection();
   const otherIndex = stroke.detectedSwings.findIndex(

@@ -12,7 +12,7 @@ import { ReviewFallbackView } from '~/views/ReviewFallbackView';
 
 function CorrectionContent({ analysis }: { analysis: Analysis }): ReactElement {
   const load = useAnalysisReview(analysis);
-  const review = load.status === 'ready' ? load.value : null;
+  const { review } = load;
 
   if (review === null) {
     return <ReviewFallbackView load={load} />;

@@ -56,6 +56,15 @@ test('a handle dragged past the other one leaves one second', async () => {
   expect(screen.getByText('1.0 s')).toBeOnTheScreen();
 });
 
+test('a handle dragged far outward stops at twenty seconds', async () => {
+  await openDraft(180_000);
+  const endHandleX = STRIP_INSET + (LAYOUT_SIZE.width * 2) / 3;
+
+  await dragGesture('trim-handles', endHandleX, 2 * LAYOUT_SIZE.width);
+
+  expect(screen.getByText('20.0 s max')).toBeOnTheScreen();
+});
+
 test('the overview bar moves the window anywhere in a three-minute recording', async () => {
   await openDraft(180_000);
 
@@ -74,6 +83,14 @@ test('a screen reader can move a handle', async () => {
   expect(screen.getByRole('adjustable', { name: 'Shot end' })).toHaveAccessibilityValue({
     text: '5.5 s',
   });
+});
+
+test('the preview keeps playing after an adjustment', async () => {
+  await openDraft();
+
+  await adjustSlider('Shot end', 'decrement');
+
+  expect(getVideoPlayers()[0].playing).toBe(true);
 });
 
 test('a double tap on Analyze starts one run', async () => {

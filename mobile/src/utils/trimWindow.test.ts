@@ -1,6 +1,12 @@
 import * as fc from 'fast-check';
 
-import { centerRange, getTouchedPart, getViewport, moveTrimPart, updateViewport } from './trimWindow';
+import {
+  centerRange,
+  getTouchedPart,
+  getViewport,
+  moveTrimPart,
+  updateViewport,
+} from './trimWindow';
 
 const DURATION_MS = 180_000;
 const RECORDING = { startMs: 0, endMs: DURATION_MS };

@@ -56,7 +56,6 @@ export function getTouchedPart(window: TimeRange, tMs: number, reachMs: number):
 
 /** The part of the recording that the filmstrip shows, centred on the window. */
 export function getViewport(window: TimeRange, durationMs: number): TimeRange {
-  'worklet';
   return centerRange(
     { startMs: 0, endMs: Math.min(durationMs, MAX_VIEWPORT_MS) },
     (window.startMs + window.endMs) / 2,

@@ -8,8 +8,9 @@ import {
 } from '@sideon/core/pose/types';
 import { clamp } from 'react-native-reanimated';
 
-/** Margin for the head, the paddle and the shoes, as a fraction of the joints' extent. */
-const PLAYER_MARGIN = 0.16;
+/** Room for the paddle and for the head, as fractions of the joints' width and height. */
+const HORIZONTAL_MARGIN = 0.24;
+const VERTICAL_MARGIN = 0.16;
 
 /** Beyond this multiple of the contained size, a 720p frame is too blurred to be of use. */
 const MAX_ZOOM = 5;
@@ -31,10 +32,10 @@ function getPaddedBounds(points: Point[]): Box {
 
   const [width, height] = [right - left, bottom - top];
   return {
-    x: left - width * PLAYER_MARGIN,
-    y: top - height * PLAYER_MARGIN,
-    width: width * (1 + 2 * PLAYER_MARGIN),
-    height: height * (1 + 2 * PLAYER_MARGIN),
+    x: left - width * HORIZONTAL_MARGIN,
+    y: top - height * VERTICAL_MARGIN,
+    width: width * (1 + 2 * HORIZONTAL_MARGIN),
+    height: height * (1 + 2 * VERTICAL_MARGIN),
   };
 }
 

@@ -23,7 +23,7 @@ interface ReviewPairProps {
 
 function ReviewPair({ review, otherAnalysis }: ReviewPairProps): ReactElement {
   const load = useAnalysisReview(otherAnalysis, true);
-  const other = load.status === 'ready' ? load.value : null;
+  const other = load.review;
   if (other === null) {
     return <ReviewFallbackView load={load} />;
   }
@@ -70,22 +70,23 @@ export function ComparisonView({
   defaultSummary,
 }: ComparisonViewProps): ReactElement {
   const [chosenId, setChosenId] = useState(defaultSummary.analysisId);
-  const { analysisId } = summaries.find((summary) => summary.analysisId === chosenId) ?? defaultSummary;
+  const { analysisId } =
+    summaries.find((summary) => summary.analysisId === chosenId) ?? defaultSummary;
   const others = summaries.filter((summary) => summary !== defaultSummary);
   const choices = [defaultSummary, ...others].slice(0, MAX_CHOICE_COUNT);
 
   return (
     <>
       {choices.length > 1 && (
-          <ChoiceChips
-            label="Compare with"
-            options={choices.map((summary) => ({
-              value: summary.analysisId,
-              label: formatDayAndTime(summary.createdAt),
-            }))}
-            value={analysisId}
-            onChange={setChosenId}
-          />
+        <ChoiceChips
+          label="Compare with"
+          options={choices.map((summary) => ({
+            value: summary.analysisId,
+            label: formatDayAndTime(summary.createdAt),
+          }))}
+          value={analysisId}
+          onChange={setChosenId}
+        />
       )}
       <WithAnalysis key={analysisId} analysisId={analysisId}>
         {(otherAnalysis) => <ReviewPair review={review} otherAnalysis={otherAnalysis} />}

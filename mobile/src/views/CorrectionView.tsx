@@ -3,8 +3,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '~/atoms/AppText';
 import { Button } from '~/atoms/Button';
+import { Chip } from '~/atoms/Chip';
+import { Touchable } from '~/atoms/Touchable';
 import { ChoiceChips } from '~/components/ChoiceChips';
 import { ConfirmDialog } from '~/components/ConfirmDialog';
+import { FooterActions } from '~/components/FooterActions';
 import { StrokeSetupFields } from '~/components/StrokeSetupFields';
 import { FrameStepButton } from '~/components/player/FrameStepButton';
 import { Scrubber } from '~/components/player/Scrubber';
@@ -45,6 +48,14 @@ export function CorrectionView({ review, videoUri }: CorrectionViewProps): React
           focusBox={playerBounds}
           style={{ height: stageHeight }}
         />
+        {correction.isContactMoved && (
+          <Touchable
+            aria-label="Reset contact"
+            onPress={() => playback.controls.seek(swing.contactMs)}
+            style={styles.resetButton}>
+            <Chip label="Reset contact" icon="undo" isOverVideo />
+          </Touchable>
+        )}
         <Scrubber
           playback={playback}
           range={getTrackRange(track)}
@@ -55,7 +66,7 @@ export function CorrectionView({ review, videoUri }: CorrectionViewProps): React
           <FrameStepButton playback={playback} direction={-1} />
           <View aria-live="polite" style={styles.contact}>
             <AppText variant="bodyStrong" isCentered>
-              Stop where paddle meets ball
+              Stop on the contact frame
             </AppText>
             <AppText variant="caption" color="accent" isCentered>
               {contactText}
@@ -83,14 +94,14 @@ export function CorrectionView({ review, videoUri }: CorrectionViewProps): React
           <StrokeSetupFields setup={correction.setup} onChange={correction.setSetup} />
         </View>
       </ScrollView>
-      <View style={styles.footer}>
+      <FooterActions>
         <Button
           label="Update the report"
           isDisabled={!correction.hasEdits}
           isBusy={correction.isSubmitting}
           onPress={correction.submit}
         />
-      </View>
+      </FooterActions>
       <ConfirmDialog
         title="Discard your corrections?"
         message="The report stays as it is."
@@ -102,9 +113,14 @@ export function CorrectionView({ review, videoUri }: CorrectionViewProps): React
 }
 
 const styles = StyleSheet.create({
+  resetButton: {
+    position: 'absolute',
+    top: spacing.xs,
+    right: spacing.md,
+    justifyContent: 'center',
+  },
   stepper: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
   contact: { flex: 1 },
   swingHeading: { paddingHorizontal: spacing.edge, paddingTop: spacing.edge },
   fields: { gap: spacing.lg, padding: spacing.edge },
-  footer: { paddingHorizontal: spacing.edge, paddingVertical: spacing.md },
 });

@@ -16,7 +16,7 @@ export function QueuedView({ onOpenFindings, onLeave }: QueuedViewProps): ReactE
         icon="cloud-off-outline"
         color="warning"
         title="Waiting for a connection"
-        message="Your report is queued and will be written as soon as you have a signal. Your phone has already read the shot.">
+        message="Your report is queued and will be written as soon as SideOn can connect. Your phone has already read the shot.">
         <Button label="See the findings" onPress={onOpenFindings} />
         <Button label="Back to my shots" variant="outlined" onPress={onLeave} />
       </MessageState>

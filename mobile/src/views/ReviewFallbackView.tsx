@@ -5,10 +5,10 @@ import { Button } from '~/atoms/Button';
 import { LoadingState } from '~/components/LoadingState';
 import { MessageState } from '~/components/MessageState';
 import { ScrollContent } from '~/components/ScrollContent';
-import type { AsyncValue } from '~/hooks/useAsyncValue';
+import type { ReviewLoad } from '~/hooks/useAnalysisReview';
 
 /** Shown in place of a result that is loading, could not be loaded or does not exist. */
-export function ReviewFallbackView({ load }: { load: AsyncValue<unknown> }): ReactElement {
+export function ReviewFallbackView({ load }: { load: ReviewLoad }): ReactElement {
   const navigation = useNavigation();
 
   if (load.status === 'loading') {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '~/atoms/AppText';
 import { Button } from '~/atoms/Button';
+import { FooterActions } from '~/components/FooterActions';
 import { ScrollContent } from '~/components/ScrollContent';
 import { ExtractionPreview } from '~/components/processing/ExtractionPreview';
 import { RunSteps } from '~/components/processing/RunSteps';
@@ -40,14 +41,14 @@ export function RunProgressView({ analysis, videoUri }: RunProgressViewProps): R
           You can go back. The analysis carries on.
         </AppText>
       </ScrollContent>
-      <View style={styles.footer}>
+      <FooterActions>
         <Button
           label="Cancel"
           variant="outlined"
           isBusy={cancellation.isRunning}
           onPress={cancellation.run}
         />
-      </View>
+      </FooterActions>
     </>
   );
 }
@@ -64,5 +65,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   note: { marginTop: spacing.lg },
-  footer: { paddingHorizontal: spacing.edge, paddingBottom: spacing.md },
 });

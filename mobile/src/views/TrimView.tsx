@@ -5,6 +5,7 @@ import { AppText } from '~/atoms/AppText';
 import { Button } from '~/atoms/Button';
 import { Chip } from '~/atoms/Chip';
 import { Touchable } from '~/atoms/Touchable';
+import { FooterActions } from '~/components/FooterActions';
 import { VideoStage } from '~/components/player/VideoStage';
 import { OverviewBar } from '~/components/trim/OverviewBar';
 import { TrimHandles } from '~/components/trim/TrimHandles';
@@ -59,9 +60,9 @@ export function TrimView({ analysis, videoUri }: TrimViewProps): ReactElement {
         <TrimHandles trim={trim} videoUri={videoUri} />
         <OverviewBar trim={trim} />
       </ScrollView>
-      <View style={styles.footer}>
+      <FooterActions>
         <Button label="Analyze" isBusy={start.isRunning} onPress={analyze} />
-      </View>
+      </FooterActions>
     </>
   );
 }
@@ -84,5 +85,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   instruction: { flex: 1 },
-  footer: { paddingHorizontal: spacing.edge, paddingTop: spacing.lg, paddingBottom: spacing.md },
 });

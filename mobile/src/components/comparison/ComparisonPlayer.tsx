@@ -13,7 +13,7 @@ import type { VideoPlayback } from '~/hooks/usePlayback';
 import { useReviewPlayback } from '~/hooks/useReviewPlayback';
 import { useStageHeight } from '~/hooks/useStageHeight';
 import { spacing } from '~/theme/layout';
-import { formatDay, formatDayAndTime } from '~/utils/formatDate';
+import { formatDay } from '~/utils/formatDate';
 import { linkControls } from '~/utils/linkControls';
 import { describeContactOffset, getAlignedRange, getSwingRange } from '~/utils/swingTimes';
 import { getFramesInRange, getPlayerBounds } from '~/utils/videoGeometry';
@@ -74,7 +74,6 @@ export function ComparisonPlayer({
     { swing: earlierSwing, track: earlier.track }
   );
   const isOneDay = isSameDay(earlier.analysis.createdAt, later.analysis.createdAt);
-  const formatLabel = isOneDay ? formatDayAndTime : formatDay;
 
   return (
     <View>
@@ -82,12 +81,12 @@ export function ComparisonPlayer({
         <Pane
           review={earlier}
           playback={earlierPlayback}
-          label={formatLabel(earlier.analysis.createdAt)}
+          label={isOneDay ? 'Earlier' : formatDay(earlier.analysis.createdAt)}
         />
         <Pane
           review={later}
           playback={laterPlayback}
-          label={formatLabel(later.analysis.createdAt)}
+          label={isOneDay ? 'Later' : formatDay(later.analysis.createdAt)}
         />
       </View>
       <Scrubber
@@ -100,8 +99,13 @@ export function ComparisonPlayer({
         Lined up at contact
       </AppText>
       <TransportControls playback={playback} onPlay={() => controls.play(range, false)}>
-<IconButton icon="target" label="Go to contact" color="accent" onPress={() => controls.seek(laterSwing.contactMs)} />
-</TransportControls>
+        <IconButton
+          icon="target"
+          label="Go to contact"
+          color="accent"
+          onPress={() => controls.seek(laterSwing.contactMs)}
+        />
+      </TransportControls>
     </View>
   );
 }

@@ -153,7 +153,12 @@ export function ReviewPlayer({
       />
       <PhaseButtons swing={swing} playback={playback} />
       <TransportControls playback={playback} onPlay={() => play(isLooping)}>
-        <RoundToggle label="Loop the swing" icon="repeat" isOn={isLooping} onChange={toggleLooping} />
+        <RoundToggle
+          label="Loop the swing"
+          icon="repeat"
+          isOn={isLooping}
+          onChange={toggleLooping}
+        />
       </TransportControls>
     </View>
   );

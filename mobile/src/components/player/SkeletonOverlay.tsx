@@ -88,7 +88,12 @@ export function SkeletonOverlay({
         <OutlinedPoints points={wristPath} mode="lines" color={colors.text} width={2} />
         <OutlinedPoints points={body} mode="lines" color={colors.accent} width={boneWidth} />
         <OutlinedPoints points={hittingArm} mode="lines" color={colors.success} width={boneWidth} />
-        <OutlinedPoints points={highlighted} mode="lines" color={colors.warning} width={boneWidth} />
+        <OutlinedPoints
+          points={highlighted}
+          mode="lines"
+          color={colors.warning}
+          width={boneWidth}
+        />
         <OutlinedPoints points={dots} mode="points" color={colors.text} width={boneWidth * 1.8} />
         <Group style="stroke" opacity={ringOpacity}>
           <Circle c={ringCenter} r={FOCUS_RING_RADIUS} color={colors.background} strokeWidth={5} />

@@ -97,7 +97,10 @@ interface IssueListProps extends IssueActions {
 }
 
 export function IssueList({ issues, ...cardProps }: IssueListProps): ReactElement {
-  const timesMs = useMemo(() => issues.flatMap(({ source }) => source?.evidence.tMs ?? []), [issues]);
+  const timesMs = useMemo(
+    () => issues.flatMap(({ source }) => source?.evidence.tMs ?? []),
+    [issues]
+  );
   const stills = useStills(cardProps.review.videoUri, timesMs, STILL_SIDE_LENGTH);
 
   return (

@@ -38,7 +38,7 @@ export function ReportSections({ review, ...issueActions }: ReportSectionsProps)
         {issues.length === 0 && (
           <Card>
             <AppText variant="bodyStrong">No issues found</AppText>
-            <AppText color="textMuted">Nothing that the camera saw was clearly off.</AppText>
+            <AppText color="textMuted">Nothing in view was clearly off.</AppText>
           </Card>
         )}
         <IssueList issues={issues} review={review} {...issueActions} />

@@ -24,7 +24,7 @@ export function Filmstrip({ videoUri, viewport }: FilmstripProps): ReactElement 
   const stills = useStills(videoUri, timesMs, TILE_SIDE_LENGTH);
 
   return (
-    <View aria-hidden style={styles.strip}>
+    <View aria-hidden testID="filmstrip" style={styles.strip}>
       {timesMs.map((tMs) => {
         const still = stills.find((candidate) => candidate.tMs === tMs);
         return (

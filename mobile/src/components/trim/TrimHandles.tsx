@@ -44,8 +44,8 @@ export function TrimHandles({ trim, videoUri }: TrimHandlesProps): ReactElement 
     return interpolate(tMs, viewportTimesMs, [0, stripWidth], 'clamp');
   }
 
-  const startX = useDerivedValue(() => getX(liveWindow.get().startMs), [getX]);
-  const endX = useDerivedValue(() => getX(liveWindow.get().endMs), [getX]);
+  const startX = useDerivedValue(() => getX(liveWindow.get().startMs));
+  const endX = useDerivedValue(() => getX(liveWindow.get().endMs));
   const leftShadeStyle = useAnimatedStyle(() => ({ left: 0, width: startX.get() }));
   const rightShadeStyle = useAnimatedStyle(() => ({ right: 0, width: stripWidth - endX.get() }));
   const frameStyle = useAnimatedStyle(() => ({

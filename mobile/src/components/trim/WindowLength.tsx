@@ -1,4 +1,5 @@
 import type { TimeRange } from '@sideon/core/pose/types';
+import { MAX_WINDOW_MS } from '@sideon/core/stroke/types';
 import { type ReactElement, useState } from 'react';
 import { type SharedValue, useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -30,6 +31,7 @@ export function WindowLength({ initialWindow, liveWindow }: WindowLengthProps): 
   return (
     <AppText variant="bodyStrong" color="accent">
       {formatSeconds(lengthMs)}
+      {lengthMs === MAX_WINDOW_MS && ' max'}
     </AppText>
   );
 }

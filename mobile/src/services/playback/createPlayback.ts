@@ -124,9 +124,16 @@ export function createPlayback(options: PlaybackOptions): Playback {
   function handleRangeEnd(): void {
     if (activePlay?.isLooping) {
       showFrame(activePlay.range.startMs);
-      adapter.play();
     } else if (activePlay) {
       seek(activePlay.range.endMs);
+    }
+  }
+
+  function handleFileEnd(): void {
+    handleRangeEnd();
+    // The player stops itself at the end of the file, so a loop must start it again.
+    if (activePlay) {
+      adapter.play();
     }
   }
 
@@ -156,7 +163,7 @@ export function createPlayback(options: PlaybackOptions): Playback {
       onError: () => store.setState({ loadStatus: 'failed' }),
       onTimeUpdate: handleTimeUpdate,
       onAdvancingChange: (isAdvancing) => setClock(getTimeMs(), isAdvancing && activePlay !== null),
-      onFileEnd: handleRangeEnd,
+      onFileEnd: handleFileEnd,
     });
     return () => {
       stopPlaying();

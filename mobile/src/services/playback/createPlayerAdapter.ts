@@ -43,9 +43,7 @@ export function createPlayerAdapter(player: VideoPlayer): PlayerAdapter {
   return {
     play() {
       player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_MS / 1000;
-      if (!player.playing) {
-        player.play();
-      }
+      player.play();
     },
 
     pause() {
