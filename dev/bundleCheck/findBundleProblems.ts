@@ -1,4 +1,4 @@
-export interface BundleContents {
+interface BundleContents {
   /** The source map's entries: paths from the repository root, with a leading slash. */
   sourcePaths: string[];
   /** Expo names each exported asset by the MD5 hash of its content. */

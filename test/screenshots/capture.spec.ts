@@ -81,6 +81,16 @@ test.describe('with the camera permission', () => {
     await captureScreen('capture-camera-unavailable');
   });
 
+  test('Capture after a failed recording', async ({ captureScreen, page }) => {
+    await page.evaluate(() => {
+      VideoEncoder.isConfigSupported = async () => ({ supported: false });
+    });
+    await openCapture(page, CLIP.setup);
+    await tapButton(page, 'Record');
+    await page.getByRole('button', { name: 'Try again' }).waitFor();
+    await captureScreen('capture-recording-failed');
+  });
+
   test('Capture on a full disk', async ({ captureScreen, page }) => {
     await page.evaluate(() => {
       FileSystemFileHandle.prototype.createWritable = () =>
