@@ -19,7 +19,7 @@ export function createSwingAtFrame(
   const netAzimuthRad = estimateNetAzimuthRad(segment, contactMs, 1);
   return {
     segment,
-    wristPath: readWristPath(segment, setup.hittingHand),
+    wristPath: readWristPath(segment, setup.hittingHand, 'shoulder'),
     netAzimuthRad,
     declaredAzimuthRad: findDeclaredAzimuthRad(setup.angle, netAzimuthRad),
     timeScale: 1,

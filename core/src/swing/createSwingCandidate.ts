@@ -55,7 +55,7 @@ export function createSwingCandidate(search: SwingSearch, rise: Signal): SwingCa
     return null;
   }
 
-  const contactMs = estimateContactMs(search, swing, swingPath);
+  const contactMs = estimateContactMs(search, swing, { startMs, endMs });
   const isBelowShoulders = samplePath(wristPath, contactMs).y < 0;
   if (setup.shotTypeId === 'overhead' && isBelowShoulders) {
     return null;

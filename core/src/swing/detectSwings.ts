@@ -38,7 +38,8 @@ export function detectSwings(segments: readonly Segment[], setup: StrokeSetup): 
   ];
   const candidates = segments
     .flatMap((segment) => {
-      const wristPath = readWristPath(segment, setup.hittingHand);
+      // Walking, bending down and a moving camera leave the wrist still relative to the shoulders.
+      const wristPath = readWristPath(segment, setup.hittingHand, 'shoulder');
       return axesRad.flatMap((axisRad) =>
         SWING_PROFILES[setup.shotTypeId].liftWeights.flatMap((liftWeight) =>
           findCandidates({ setup, segment, wristPath, axisRad, liftWeight })

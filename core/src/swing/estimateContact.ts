@@ -12,9 +12,11 @@ import {
 import { filterByTime, getWeightedMean } from './statistics';
 import { SWING_PROFILES } from './swingProfiles';
 import type { SwingSearch, UntimedSwing } from './types';
+import { readWristPath } from './wristPath';
+import type { TimeRange } from '../pose/types';
 
-/** The wrist tops out this long, at most, before an overhead's downward swing gathers pace. */
-const OVERHEAD_LOOKBACK_MS = 200;
+/** The trunk starts a swing, and an overhead tops out, up to this long before the arm speeds up. */
+const LOOKBACK_MS = 200;
 /** Wrist heights within this distance of the highest count as the top of the reach. */
 const OVERHEAD_PEAK_DEPTH = 0.1;
 /** Forward speed times contact best, unless the swing runs along the lens and only depth shows it. */
@@ -86,13 +88,18 @@ function findTopOfReachMs(path: JointPath): number {
 export function estimateContactMs(
   search: SwingSearch,
   swing: UntimedSwing,
-  swingPath: JointPath
+  { startMs, endMs }: TimeRange
 ): number {
-  const startMs = swingPath[0].tMs;
-  const endMs = swingPath[swingPath.length - 1].tMs;
-  if (search.setup.shotTypeId === 'overhead') {
-    const lookbackMs = OVERHEAD_LOOKBACK_MS * swing.timeScale;
-    return findTopOfReachMs(filterByTime(swing.wristPath, startMs - lookbackMs, endMs));
+  const { setup, segment } = search;
+  const lookbackMs = LOOKBACK_MS * swing.timeScale;
+  // Relative to the hips, the wrist's path includes what the trunk adds to the swing.
+  const swingPath = readWristPath(
+    { ...segment, frames: filterByTime(segment.frames, startMs - lookbackMs, endMs) },
+    setup.hittingHand,
+    'hip'
+  );
+  if (setup.shotTypeId === 'overhead') {
+    return findTopOfReachMs(swingPath);
   }
 
   const forwardRise = findHighestRise(
