@@ -12,7 +12,7 @@ test('onboarding panels follow a swipe', async ({ page, launchApp }) => {
 
   await dragHorizontally(page.getByRole('img', { name: /^Prop the phone/ }), -180);
 
-  await expect(page.getByRole('heading', { name: 'We read your body' })).toBeInViewport();
+  await expect(page.getByRole('heading', { name: /^We read your body/ })).toBeInViewport();
 });
 
 test('a fault has two different figures, each with a description', async ({ page, launchApp }) => {

@@ -91,6 +91,7 @@ test('settings and about', async ({ page, launchApp, captureScreen }) => {
   await tapButton(page, 'Restore purchases');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen('settings-restored');
+  await tapButton(page, 'OK');
   await tapButton(page, 'Clear all data');
   await captureScreen('settings-clear-confirmation');
   await tapButton(page, 'Cancel');

@@ -1,7 +1,7 @@
 import { expect, test } from './fixtures';
 import { getSampleClipPath } from '../../dev/sampleClips/getSampleClipPath';
 import { type SampleClip, SAMPLE_CLIPS } from '../../dev/sampleClips/sampleClips';
-import { getHistoryRow, openFault, openTab } from '../e2e/support/browse';
+import { getHistoryRow, openFault, openTab, readFirstIssue } from '../e2e/support/browse';
 import { selectDevOption } from '../e2e/support/devMenu';
 import {
   ANALYSIS_TIMEOUT_MS,
@@ -31,6 +31,7 @@ test('home with a row for each status', async ({ page, launchApp, captureScreen 
 
   await launchApp({ billingState: 'trial' });
   await analyzeClip(page, toClip(SAMPLE_CLIPS.dinkSideBefore));
+  const firstFault = await readFirstIssue(page, 'dink');
   await tapButton(page, 'Back');
   await analyzeFromHome(SAMPLE_CLIPS.emptyCourt);
   await waitForRow("Couldn't finish");
@@ -44,19 +45,30 @@ test('home with a row for each status', async ({ page, launchApp, captureScreen 
 
   const oldestRow = getHistoryRow(page, 'Report ready');
   await captureScreen('home-statuses', () => oldestRow.scrollIntoViewIfNeeded());
-  await dragHorizontally(oldestRow, -120);
-  await captureScreen('home-swiped');
-  await tapButton(page, 'Delete');
-  await captureScreen('home-delete-confirmation');
-  await tapButton(page, 'Cancel');
 
-  await openFault(page, SAMPLE_CLIPS.dinkSideBefore.faultIds[0]);
+  await openFault(page, firstFault.id);
   await captureScreen('fault-detail-own-shots', () =>
     page.getByRole('button', { name: 'Check my own shot' }).scrollIntoViewIfNeeded()
   );
 });
 
-test('home while the history loads and after it fails', async ({ page, launchApp, captureScreen }) => {
+test('deleting a row', async ({ page, launchApp, captureScreen }) => {
+  await launchApp();
+  await importClip(page, toClip(SAMPLE_CLIPS.dinkSideAfter));
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Back');
+
+  await dragHorizontally(getHistoryRow(page, 'Ready to trim'), -120);
+  await captureScreen('home-swiped');
+  await tapButton(page, 'Delete');
+  await captureScreen('home-delete-confirmation');
+});
+
+test('home while the history loads and after it fails', async ({
+  page,
+  launchApp,
+  captureScreen,
+}) => {
   // The database cannot open until SQLite's WebAssembly file has been served.
   const gate = new Gate();
   gate.close();

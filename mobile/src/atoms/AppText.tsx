@@ -36,5 +36,10 @@ export function AppText({
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
-  glowing: { textShadowColor: colors.accentGlow, textShadowRadius: 12 },
+  // iOS draws no text shadow without an offset.
+  glowing: {
+    textShadowColor: colors.accentGlow,
+    textShadowOffset: { width: 0, height: 0 },
+    textShadowRadius: 12,
+  },
 });

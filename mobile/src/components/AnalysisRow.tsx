@@ -63,7 +63,9 @@ function Thumbnail({ analysis }: { analysis: Analysis }): ReactElement | null {
     case 'loading':
       return null;
     case 'missing':
-      return <ShotFigure shotTypeId={shotTypeId} hittingHand={hittingHand} height={ROW_PICTURE_SIZE} />;
+      return (
+        <ShotFigure shotTypeId={shotTypeId} hittingHand={hittingHand} height={ROW_PICTURE_SIZE} />
+      );
     case 'ready':
       return <Image source={{ uri: thumbnail.uri }} style={StyleSheet.absoluteFill} />;
   }

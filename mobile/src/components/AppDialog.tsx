@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { AppText } from '~/atoms/AppText';
 import { colors } from '~/theme/colors';
 import { radii, spacing } from '~/theme/layout';
+
+/** Taller content, such as large text on a small phone, scrolls. */
+const MAX_HEIGHT_FRACTION = 0.8;
 
 interface AppDialogProps {
   isVisible: boolean;
@@ -23,10 +26,16 @@ export function AppDialog({
   onDismiss,
   children,
 }: AppDialogProps): ReactElement {
+  const { height } = useWindowDimensions();
+
   return (
     <Portal>
       <Dialog visible={isVisible} onDismiss={onDismiss} style={styles.dialog}>
-        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+        <ScrollView
+          role="alertdialog"
+          aria-label={title}
+          style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
+          contentContainerStyle={styles.content}>
           <AppText role="heading" variant="title">
             {title}
           </AppText>
@@ -42,7 +51,6 @@ export function AppDialog({
 
 const styles = StyleSheet.create({
   dialog: {
-    maxHeight: '85%',
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,

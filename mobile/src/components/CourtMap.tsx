@@ -11,12 +11,15 @@ import { describePlacement, getPlacement } from '~/utils/placement';
 
 /** Drawing units. The court is 44 by 20 feet, with a kitchen line 7 feet from the net. */
 const UNITS_PER_FOOT = 7;
-const VIEW = { width: 330, height: 220, netX: 268, farMargin: 92 };
-const COURT_OUTLINE = 'M0 -70H-154V70H0';
-const COURT_LINES = 'M-49 -70V70M-154 0H-49';
+const BASELINE_X = -154;
+const VIEW = { right: 56, height: 212, farMargin: 84, leftMargin: 6, aspectRatio: 1.4 };
+const COURT_OUTLINE = `M0 -70H${BASELINE_X}V70H0`;
+const COURT_LINES = `M-49 -70V70M${BASELINE_X} 0H-49`;
 const FAR_KITCHEN = 'M0 -70H49V70H0';
-const FIELD_OF_VIEW = 'M0 0L105 -44V44Z';
-const SHOT_ARROW_LENGTH = 84;
+const FIELD_OF_VIEW_HALF_WIDTH = 50;
+const FIELD_OF_VIEW = `M0 0L118 ${-FIELD_OF_VIEW_HALF_WIDTH}V${FIELD_OF_VIEW_HALF_WIDTH}Z`;
+const PHONE_LABEL_HALF_WIDTH = 22;
+const SHOT_ARROW_LENGTH = 72;
 
 function toDrawingUnits({ x, y }: Point): Point {
   return { x: x * UNITS_PER_FOOT, y: y * UNITS_PER_FOOT };
@@ -30,18 +33,22 @@ export function CourtMap({ setup }: { setup: StrokeSetup }): ReactElement {
   const cameraBearingDeg = (Math.atan2(player.y - phone.y, player.x - phone.x) * 180) / Math.PI;
   const isBallSideBelow = player.y > 0;
   const top = isBallSideBelow ? -VIEW.farMargin : VIEW.farMargin - VIEW.height;
+  const left =
+    Math.min(BASELINE_X, player.x - FIELD_OF_VIEW_HALF_WIDTH, phone.x - PHONE_LABEL_HALF_WIDTH) -
+    VIEW.leftMargin;
+  const viewBox = `${left} ${top} ${VIEW.right - left} ${VIEW.height}`;
   const shotArrow = {
     from: { x: player.x + 18, y: player.y },
     to: { x: player.x + SHOT_ARROW_LENGTH, y: player.y },
   };
   const phoneLabel =
     setup.angle === 'side'
-      ? { x: phone.x + 48, y: phone.y + 5 }
+      ? { x: phone.x + 48, y: phone.y + (isBallSideBelow ? 10 : -1) }
       : { x: phone.x, y: phone.y + (isBallSideBelow ? 37 : -27) };
 
   return (
     <View accessible role="img" aria-label={describePlacement(setup)} style={styles.map}>
-      <Svg width="100%" height="100%" viewBox={`${-VIEW.netX} ${top} ${VIEW.width} ${VIEW.height}`}>
+      <Svg width="100%" height="100%" viewBox={viewBox}>
         <G stroke={colors.accent} strokeOpacity={0.6} strokeWidth={1.5} strokeLinejoin="round">
           <Path d={FAR_KITCHEN} fill={colors.surfaceSelected} opacity={0.4} />
           <Path d={COURT_OUTLINE} fill={colors.surfaceSelected} />
@@ -68,9 +75,14 @@ export function CourtMap({ setup }: { setup: StrokeSetup }): ReactElement {
         />
         <Circle cx={player.x} cy={player.y} r={15} fill={colors.success} fillOpacity={0.2} />
         <Circle cx={player.x} cy={player.y} r={10} fill={colors.success} />
-        <MapLabel text="You" x={player.x - 33} y={player.y + 5} color={colors.success} />
+        <MapLabel
+          text="You"
+          x={player.x}
+          y={player.y + (isBallSideBelow ? -18 : 27)}
+          color={colors.success}
+        />
         <MapLabel text="Phone" {...phoneLabel} color={colors.accent} />
-        <MapLabel text="Net" x={24} y={5} color={colors.textMuted} />
+        <MapLabel text="Net" x={24} y={isBallSideBelow ? -30 : 40} color={colors.textMuted} />
       </Svg>
     </View>
   );
@@ -91,5 +103,5 @@ function MapLabel({ text, x, y, color }: Point & { text: string; color: string }
 }
 
 const styles = StyleSheet.create({
-  map: { width: '100%', aspectRatio: VIEW.width / VIEW.height },
+  map: { width: '100%', aspectRatio: VIEW.aspectRatio },
 });

@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FooterActions } from './FooterActions';
+
 import { CourtBackdrop } from '~/atoms/CourtBackdrop';
 import { colors } from '~/theme/colors';
 import { spacing } from '~/theme/layout';
@@ -36,7 +38,7 @@ export function Screen({ header, footer, layout = 'scroll', children }: ScreenPr
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <FooterActions>{footer}</FooterActions>}
     </View>
   );
 }
@@ -51,5 +53,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xl,
   },
-  footer: { gap: spacing.md, paddingHorizontal: spacing.edge, paddingVertical: spacing.md },
 });

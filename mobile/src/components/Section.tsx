@@ -18,5 +18,5 @@ export function Section({ children, ...labelProps }: SectionProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm, marginTop: spacing.xs },
+  section: { gap: 10, marginTop: spacing.xs },
 });

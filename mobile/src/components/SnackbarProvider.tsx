@@ -27,6 +27,8 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
     <SnackbarContext.Provider value={showSnackbar}>
       {children}
       <Snackbar
+        // A new message restarts the timer.
+        key={message}
         visible={isVisible}
         onDismiss={hideSnackbar}
         action={{ label: 'OK', textColor: colors.accent }}

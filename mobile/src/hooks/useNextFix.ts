@@ -31,7 +31,10 @@ function toNextFix({ analysisId, request, stroke, report }: AnalysisResult): Nex
     analysisId,
     setup,
     fault,
-    fixStep: report.issues.length > 0 ? report.fixSteps[0] : selectKeepCue(buildReportRequest(request, stroke)),
+    fixStep:
+      report.issues.length > 0
+        ? report.fixSteps[0]
+        : selectKeepCue(buildReportRequest(request, stroke)),
     drill: report.drill,
     drillSummary: (fault ?? getShotType(setup.shotTypeId)).drillSummary,
   };

@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { type AsyncAction, useAsyncAction } from './useAsyncAction';
 import { type AsyncValue, useAsyncValue } from './useAsyncValue';
@@ -33,6 +34,11 @@ export function usePaywall(): Paywall {
     }
   }, [isMember, isFocused, navigation]);
 
+  function showOutcome(nextOutcome: StoreOutcome): void {
+    setOutcome(nextOutcome);
+    AccessibilityInfo.announceForAccessibility(STORE_OUTCOME_MESSAGES[nextOutcome]);
+  }
+
   const purchase = useAsyncAction(async () => {
     setOutcome(null);
     const purchaseOutcome = await membership.purchase();
@@ -41,7 +47,7 @@ export function usePaywall(): Paywall {
         navigation.goBack();
       }
     } else if (purchaseOutcome !== 'purchased') {
-      setOutcome(purchaseOutcome);
+      showOutcome(purchaseOutcome);
     }
   }, STORE_OUTCOME_MESSAGES.unreachable);
 
@@ -49,7 +55,7 @@ export function usePaywall(): Paywall {
     setOutcome(null);
     const restoreOutcome = await membership.restore();
     if (restoreOutcome !== 'restored') {
-      setOutcome(restoreOutcome);
+      showOutcome(restoreOutcome);
     }
   }, STORE_OUTCOME_MESSAGES.unreachable);
 

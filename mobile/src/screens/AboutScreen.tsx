@@ -23,8 +23,8 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
     <Screen header={<ScreenHeader title="About" onBack={navigation.goBack} />}>
       <SwingSequence height={112} />
       <AppText>
-        SideOn finds your joints in each frame and tells you what your body did. It never grades you,
-        and every report says what the camera hid.
+        SideOn finds your joints in each frame and tells you what your body did. It never grades
+        you, and every report says what the camera hid.
       </AppText>
       <AnalysisScope />
       <Section label="Privacy" icon="shield-lock-outline">

@@ -21,7 +21,13 @@ async function renderFault(faultId: string, ...analyses: AnalysisOptions[]) {
 test('it shows the four fields and the camera angle', async () => {
   const { screen } = await renderFault(FAULT.id);
 
-  for (const text of [FAULT.name, FAULT.whereToSpot, FAULT.howToFix, FAULT.drill, 'Film from the side']) {
+  for (const text of [
+    FAULT.name,
+    FAULT.whereToSpot,
+    FAULT.howToFix,
+    FAULT.drill,
+    'Film from the side',
+  ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });
@@ -34,7 +40,11 @@ test('both figures are described for screen readers', async () => {
 });
 
 test('it lists only the analyses that showed the fault', async () => {
-  const { screen } = await renderFault(FAULT.id, { setup: DINK, faultIds: [FAULT.id] }, { setup: DINK });
+  const { screen } = await renderFault(
+    FAULT.id,
+    { setup: DINK, faultIds: [FAULT.id] },
+    { setup: DINK }
+  );
 
   expect(screen.getAllByRole('button', { name: /Report ready$/ })).toHaveLength(1);
 });

@@ -18,7 +18,9 @@ export function FaultDetailScreen({ navigation, route }: ScreenProps<'FaultDetai
   return (
     <Screen
       layout="fill"
-      header={<ScreenHeader title={getShotType(fault.shotTypeId).name} onBack={navigation.goBack} />}>
+      header={
+        <ScreenHeader title={getShotType(fault.shotTypeId).name} onBack={navigation.goBack} />
+      }>
       <FlatList
         data={analyses}
         contentContainerStyle={listContentStyle}

@@ -39,7 +39,9 @@ describe('history', () => {
   test('a history that failed to load can be loaded again', async () => {
     const phone = await createPhone();
     jest.spyOn(console, 'warn').mockImplementation();
-    const query = jest.spyOn(phone.database, 'getAllAsync').mockRejectedValue(new Error('I/O error'));
+    const query = jest
+      .spyOn(phone.database, 'getAllAsync')
+      .mockRejectedValue(new Error('I/O error'));
     const { user } = await renderApp({ phone });
 
     query.mockRestore();

@@ -7,7 +7,10 @@ import { Section } from '~/components/Section';
 import type { ScreenProps } from '~/navigation/types';
 import { LEGAL_DOCUMENTS } from '~/utils/legalDocuments';
 
-export function LegalDocumentScreen({ navigation, route }: ScreenProps<'LegalDocument'>): ReactElement {
+export function LegalDocumentScreen({
+  navigation,
+  route,
+}: ScreenProps<'LegalDocument'>): ReactElement {
   const { title, summary, sections } = LEGAL_DOCUMENTS[route.params.documentId];
 
   return (

@@ -2,14 +2,13 @@ import { type ReactElement, useRef } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Button } from '~/atoms/Button';
-import { AnalysisScope } from '~/components/AnalysisScope';
-import { CourtMap } from '~/components/CourtMap';
 import { Screen } from '~/components/Screen';
 import { WordmarkHeader } from '~/components/WordmarkHeader';
-import { SwingSequence } from '~/components/figure/SwingSequence';
+import { FilmingIllustration } from '~/components/onboarding/FilmingIllustration';
 import { OnboardingPanel } from '~/components/onboarding/OnboardingPanel';
 import { PageDots } from '~/components/onboarding/PageDots';
 import { ReportIllustration } from '~/components/onboarding/ReportIllustration';
+import { ScopeIllustration } from '~/components/onboarding/ScopeIllustration';
 import { useOnboarding } from '~/hooks/useOnboarding';
 
 const PANELS = [
@@ -17,25 +16,17 @@ const PANELS = [
     title: 'Film one shot from the side',
     message:
       'Prop your phone at hip height, 4 to 5 steps away, on the side where you meet the ball. Ten seconds is enough.',
-    illustration: (
-      <CourtMap
-        setup={{ shotTypeId: 'forehand_drive', angle: 'side', hittingHand: 'right', isTwoHanded: false }}
-      />
-    ),
+    illustration: <FilmingIllustration />,
   },
   {
     title: 'We read your body',
-    message: 'We follow your joints frame by frame. If the camera hid something, we say so and never guess.',
-    illustration: (
-      <>
-        <SwingSequence height={130} />
-        <AnalysisScope />
-      </>
-    ),
+    message: 'If the camera hid something, we say so. We never guess.',
+    illustration: <ScopeIllustration />,
   },
   {
     title: 'No score. Ever.',
-    message: "A number can't tell you what to change. You get plain words about what your body did.",
+    message:
+      "A number can't tell you what to change. You get plain words about what your body did.",
     illustration: <ReportIllustration />,
   },
 ];
@@ -71,7 +62,12 @@ export function OnboardingScreen(): ReactElement {
         scrollEventThrottle={16}
         onScroll={(event) => handleScroll(event.nativeEvent.contentOffset.x)}>
         {PANELS.map((panel, index) => (
-          <OnboardingPanel key={panel.title} {...panel} width={panelWidth} isCurrent={index === panelIndex} />
+          <OnboardingPanel
+            key={panel.title}
+            {...panel}
+            width={panelWidth}
+            isCurrent={index === panelIndex}
+          />
         ))}
       </ScrollView>
     </Screen>

@@ -10,6 +10,7 @@ import { Screen } from '~/components/Screen';
 import { WordmarkHeader } from '~/components/WordmarkHeader';
 import { SwingSequence } from '~/components/figure/SwingSequence';
 import { PlanCard } from '~/components/membership/PlanCard';
+import { useIsCompactHeight } from '~/hooks/useIsCompactHeight';
 import { usePaywall } from '~/hooks/usePaywall';
 import type { ScreenProps } from '~/navigation/types';
 import { spacing } from '~/theme/layout';
@@ -17,20 +18,20 @@ import { LEGAL_DOCUMENTS } from '~/utils/legalDocuments';
 import { describeRenewal, STORE_OUTCOME_MESSAGES } from '~/utils/membershipText';
 
 const BENEFITS = [
-  'Analyze as many shots as you like',
-  'One thing to fix first, and a drill for it',
-  'Your video never leaves your phone',
+  'Analyze every shot you film',
+  'One fix first, with a drill for it',
+  'Video stays on your phone',
 ];
 
 const LINKED_DOCUMENT_IDS = ['terms', 'privacy'] as const;
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
   const { offer, outcome, purchase, restore } = usePaywall();
+  const isCompact = useIsCompactHeight();
   const hasTrial = offer.status === 'ready' && offer.value.trialDayCount !== null;
 
   const footer = (
     <>
-      <PlanCard offer={offer} />
       {outcome && (
         <Notice
           icon={outcome === 'pending' ? 'clock-outline' : 'alert-circle-outline'}
@@ -69,12 +70,18 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
       }
       footer={footer}>
       <View style={styles.pitch}>
-        <SwingSequence height={124} />
-        <AppText role="heading" variant="displayLarge" color="accent" isGlowing isCentered>
-          See your own swing
+        {!isCompact && <SwingSequence height={124} />}
+        <AppText
+          role="heading"
+          variant={isCompact ? 'displayMedium' : 'displayLarge'}
+          color="accent"
+          isGlowing
+          isCentered>
+          {'See your\nown swing'}
         </AppText>
         <Checklist items={BENEFITS} />
       </View>
+      <PlanCard offer={offer} />
       <View>
         {offer.status === 'ready' && (
           <AppText variant="caption" color="textMuted" isCentered>
@@ -98,5 +105,9 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
 
 const styles = StyleSheet.create({
   pitch: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginBottom: -spacing.xl },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
 });

@@ -17,7 +17,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   return (
     <Screen header={<ScreenHeader title="Settings" onBack={navigation.goBack} />}>
       <Section label="Membership" color="textMuted">
-        <MembershipCard entitlement={settings.entitlement} onJoin={() => navigation.navigate('Paywall')} />
+        <MembershipCard
+          entitlement={settings.entitlement}
+          onJoin={() => navigation.navigate('Paywall')}
+        />
         <MenuList
           items={[
             {
@@ -27,7 +30,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
               isBusy: manageSubscription.isRunning,
               onPress: manageSubscription.run,
             },
-            { label: 'Restore purchases', icon: 'restore', isBusy: restore.isRunning, onPress: restore.run },
+            {
+              label: 'Restore purchases',
+              icon: 'restore',
+              isBusy: restore.isRunning,
+              onPress: restore.run,
+            },
           ]}
         />
       </Section>

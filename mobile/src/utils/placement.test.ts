@@ -2,21 +2,29 @@ import type { StrokeSetup } from '@sideon/core/stroke/types';
 
 import { describePlacement, getPlacement } from './placement';
 
-const SETUP: StrokeSetup = { shotTypeId: 'dink', angle: 'side', hittingHand: 'right', isTwoHanded: false };
+const SETUP: StrokeSetup = {
+  shotTypeId: 'dink',
+  angle: 'side',
+  hittingHand: 'right',
+  isTwoHanded: false,
+};
 
 test.each([
   ['forehand_drive', 'right', 'right'],
   ['forehand_drive', 'left', 'left'],
   ['backhand_drive', 'right', 'left'],
   ['backhand_drive', 'left', 'right'],
-] as const)('a %s with the %s hand is filmed from the %s', (shotTypeId, hittingHand, expectedSide) => {
-  const setup = { ...SETUP, shotTypeId, hittingHand };
+] as const)(
+  'a %s with the %s hand is filmed from the %s',
+  (shotTypeId, hittingHand, expectedSide) => {
+    const setup = { ...SETUP, shotTypeId, hittingHand };
 
-  const { player, phone } = getPlacement(setup);
+    const { player, phone } = getPlacement(setup);
 
-  expect(phone.y > player.y ? 'right' : 'left').toBe(expectedSide);
-  expect(describePlacement(setup)).toContain(`to your ${expectedSide}`);
-});
+    expect(phone.y > player.y ? 'right' : 'left').toBe(expectedSide);
+    expect(describePlacement(setup)).toContain(`to your ${expectedSide}`);
+  }
+);
 
 test.each([
   ['behind', -1],

@@ -9,15 +9,14 @@ import { WordmarkHeader } from '~/components/WordmarkHeader';
 /** Resetting the boundary mounts a new navigator, which starts at Home. */
 export function CrashView({ resetErrorBoundary }: FallbackProps): ReactElement {
   return (
-    <Screen
-      header={<WordmarkHeader />}
-      footer={<Button label="Back to my shots" onPress={() => resetErrorBoundary()} />}>
+    <Screen header={<WordmarkHeader />}>
       <MessageState
         icon="alert-outline"
         color="warning"
         title="Something went wrong"
-        message="Your saved shots are safe. If this keeps happening, close SideOn and open it again."
-      />
+        message="Your saved shots are safe. If this keeps happening, close SideOn and open it again.">
+        <Button label="Back to my shots" onPress={() => resetErrorBoundary()} />
+      </MessageState>
     </Screen>
   );
 }

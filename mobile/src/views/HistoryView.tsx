@@ -6,6 +6,7 @@ import { AppText } from '~/atoms/AppText';
 import { Button } from '~/atoms/Button';
 import { SectionLabel } from '~/atoms/SectionLabel';
 import { DeleteAnalysisDialog } from '~/components/DeleteAnalysisDialog';
+import { FooterActions } from '~/components/FooterActions';
 import { LoadingState } from '~/components/LoadingState';
 import { MessageState } from '~/components/MessageState';
 import { SwingSequence } from '~/components/figure/SwingSequence';
@@ -63,9 +64,9 @@ export function HistoryView({
           onDelete={history.requestDeletion}
         />
       )}
-      <View style={styles.footer}>
+      <FooterActions>
         <Button label="New analysis" icon="video-plus-outline" onPress={onNewAnalysis} />
-      </View>
+      </FooterActions>
       <DeleteAnalysisDialog
         isVisible={history.isConfirmingDeletion}
         onConfirm={history.confirmDeletion}
@@ -79,7 +80,7 @@ function EmptyHistory(): ReactElement {
   return (
     <ScrollView contentContainerStyle={[listContentStyle, styles.empty]}>
       <SwingSequence height={140} />
-      <AppText role="heading" variant="subheading" isCentered>
+      <AppText role="heading" variant="subheading" isCentered style={styles.emptyTitle}>
         No shots yet — film one from the side.
       </AppText>
       <AppText color="textMuted" isCentered>
@@ -105,6 +106,6 @@ function HistoryError({ onRetry }: { onRetry: () => void }): ReactElement {
 
 const styles = StyleSheet.create({
   listHeader: { gap: spacing.xl },
-  footer: { paddingHorizontal: spacing.edge, paddingVertical: spacing.md },
+  emptyTitle: { paddingHorizontal: '8%' },
   empty: { justifyContent: 'center' },
 });

@@ -48,7 +48,7 @@ if (Platform.OS === 'android') {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     const { screen } = await renderLibrary();
 
-    act(() => {
+    await act(async () => {
       addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 });
     });
 

@@ -2,7 +2,14 @@ import { FAULTS, getShotType, searchFaults } from '@sideon/core/catalog/catalog'
 import { METRIC_LABELS } from '@sideon/core/catalog/labels';
 import type { ShotTypeId } from '@sideon/core/catalog/types';
 import { type ReactElement, useState } from 'react';
-import { FlatList, Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '~/atoms/Button';

@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
-import { getFault, getShotType } from '@sideon/core/catalog/catalog';
+import { getFault, getFaultsForShot, getShotType } from '@sideon/core/catalog/catalog';
+import type { ShotTypeId } from '@sideon/core/catalog/types';
 
-import { tapButton } from './newAnalysis';
+import { getVisibleText, tapButton } from './newAnalysis';
 
 export async function openTab(page: Page, name: 'My shots' | 'Library') {
   await page.getByRole('tab', { name }).tap();
@@ -20,7 +21,15 @@ export async function openFault(page: Page, faultId: string) {
 export async function openPaywallFromSettings(page: Page) {
   await tapButton(page, 'Settings');
   await tapButton(page, 'See the plan');
-  await expect(page.getByRole('heading', { name: 'See your own swing' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: /^See your\sown swing/ })).toBeVisible();
+}
+
+/** Returns the fault that the open report lists first. */
+export async function readFirstIssue(page: Page, shotTypeId: ShotTypeId) {
+  const faults = getFaultsForShot(shotTypeId);
+  const namePattern = new RegExp(`^(${faults.map(({ name }) => name).join('|')})$`);
+  const firstName = await getVisibleText(page, namePattern).first().textContent();
+  return faults.find(({ name }) => name === firstName)!;
 }
 
 export function getHistoryRow(page: Page, statusLabel: string) {

@@ -31,7 +31,12 @@ export function FigureBody({ skeleton, bodyColor, armColor }: FigureBodyProps): 
   const farLimbsPath =
     createPolylinePath(offArm.root, offArm.middle, offArm.end) +
     createPolylinePath(trailLeg.root, trailLeg.middle, trailLeg.end, skeleton.trailToe);
-  const leadLegPath = createPolylinePath(leadLeg.root, leadLeg.middle, leadLeg.end, skeleton.leadToe);
+  const leadLegPath = createPolylinePath(
+    leadLeg.root,
+    leadLeg.middle,
+    leadLeg.end,
+    skeleton.leadToe
+  );
   const armPath = createPolylinePath(hittingArm.root, hittingArm.middle, wrist);
   // Each shoulder is joined to the hip on its own side, so that the outline does not cross itself.
   const areSidesAligned = (hittingArm.root.x - neck.x) * (trailLeg.root.x - pelvis.x) >= 0;

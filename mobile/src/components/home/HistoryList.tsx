@@ -22,7 +22,12 @@ interface HistoryListProps {
   onDelete: (analysisId: string) => void;
 }
 
-export function HistoryList({ analyses, header, onOpen, onDelete }: HistoryListProps): ReactElement {
+export function HistoryList({
+  analyses,
+  header,
+  onOpen,
+  onDelete,
+}: HistoryListProps): ReactElement {
   const [swipedId, setSwipedId] = useState<string | null>(null);
 
   return (

@@ -8,9 +8,10 @@ import { Card } from '~/atoms/Card';
 import { SectionLabel } from '~/atoms/SectionLabel';
 import { Touchable } from '~/atoms/Touchable';
 import { LineFigure } from '~/components/figure/LineFigure';
+import { useIsCompactHeight } from '~/hooks/useIsCompactHeight';
 import type { NextFix } from '~/hooks/useNextFix';
 import { spacing } from '~/theme/layout';
-import { createFaultScenes, createShotScene } from '~/utils/figure/createScenes';
+import { createFaultScenes, createPlainScene, createShotScene } from '~/utils/figure/createScenes';
 
 const FIGURE_SIZE = 96;
 
@@ -20,10 +21,15 @@ interface NextFixCardProps {
   onFilmAgain: () => void;
 }
 
-export function NextFixCard({ nextFix, onOpenReport, onFilmAgain }: NextFixCardProps): ReactElement {
+export function NextFixCard({
+  nextFix,
+  onOpenReport,
+  onFilmAgain,
+}: NextFixCardProps): ReactElement {
   const { setup, fault, fixStep, drill, drillSummary } = nextFix;
-  const { skeleton, viewBox } = fault
-    ? createFaultScenes(fault, setup.hittingHand).fix
+  const isCompact = useIsCompactHeight();
+  const scene = fault
+    ? createPlainScene(createFaultScenes(fault, setup.hittingHand).fix.skeleton)
     : createShotScene(setup.shotTypeId, 'contact', setup.hittingHand);
 
   return (
@@ -38,20 +44,26 @@ export function NextFixCard({ nextFix, onOpenReport, onFilmAgain }: NextFixCardP
             </AppText>
           </View>
           <View style={styles.figure}>
-            <LineFigure scene={{ skeleton, viewBox }} height={FIGURE_SIZE} />
+            <LineFigure scene={scene} height={FIGURE_SIZE} />
           </View>
         </View>
-        <AppText variant="caption" color="textMuted">
+        {/* The report, one press away, has the whole drill. */}
+        <AppText variant="caption" color="textMuted" numberOfLines={isCompact ? 2 : undefined}>
           {drill}
         </AppText>
       </Touchable>
-      <Button label="Film it again" icon="camera-retake-outline" variant="outlined" onPress={onFilmAgain} />
+      <Button
+        label="Film it again"
+        icon="camera-retake-outline"
+        variant="outlined"
+        onPress={onFilmAgain}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
+  card: { gap: spacing.md, marginTop: spacing.xs },
   summary: { gap: 2 },
   fix: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fixText: { flex: 1, gap: spacing.xs, paddingVertical: spacing.xs },

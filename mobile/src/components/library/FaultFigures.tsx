@@ -20,7 +20,12 @@ export function FaultFigures({ fault, hittingHand }: FaultFiguresProps): ReactEl
 
   return (
     <Card style={styles.card}>
-      <CaptionedFigure scene={scenes.fault} color="warning" title="The fault" caption={fault.evidenceLabel} />
+      <CaptionedFigure
+        scene={scenes.fault}
+        color="warning"
+        title="The fault"
+        caption={fault.evidenceLabel}
+      />
       <View style={styles.divider} />
       <CaptionedFigure scene={scenes.fix} color="accent" title="The fix" caption={fault.fixCue} />
     </Card>
@@ -49,7 +54,12 @@ function CaptionedFigure({ scene, color, title, caption }: CaptionedFigureProps)
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 6, paddingHorizontal: 6, paddingVertical: spacing.md },
+  card: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+  },
   figure: { flex: 1, gap: spacing.xs },
   divider: { width: 1, backgroundColor: colors.border },
 });

@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '~/atoms/AppText';
 import { ListRow, ROW_PICTURE_SIZE } from '~/components/ListRow';
 import { LineFigure } from '~/components/figure/LineFigure';
-import { createFaultScenes } from '~/utils/figure/createScenes';
-import { getViewBox } from '~/utils/figure/projectPose';
+import { createFaultScenes, createPlainScene } from '~/utils/figure/createScenes';
 
 interface FaultRowProps {
   fault: Fault;
@@ -15,9 +14,7 @@ interface FaultRowProps {
 }
 
 export function FaultRow({ fault, caption, hittingHand, onPress }: FaultRowProps): ReactElement {
-  // The annotations are too fine to read at this size.
-  const { skeleton } = createFaultScenes(fault, hittingHand).fault;
-  const scene = { skeleton, viewBox: getViewBox([skeleton]) };
+  const scene = createPlainScene(createFaultScenes(fault, hittingHand).fault.skeleton);
 
   return (
     <ListRow

@@ -37,7 +37,12 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         style={styles.input}
       />
       {value !== '' && (
-        <IconButton icon="close" label="Clear search" color="textMuted" onPress={() => onChange('')} />
+        <IconButton
+          icon="close"
+          label="Clear search"
+          color="textMuted"
+          onPress={() => onChange('')}
+        />
       )}
     </View>
   );

@@ -17,7 +17,10 @@ const STATUS_TEXT = {
 
 export function PlanCard({ offer }: { offer: AsyncValue<Offer> }): ReactElement {
   return (
-    <Card aria-live="polite" variant={offer.status === 'ready' ? 'selected' : 'plain'} style={styles.card}>
+    <Card
+      aria-live="polite"
+      variant={offer.status === 'ready' ? 'selected' : 'plain'}
+      style={styles.card}>
       <View style={styles.text}>
         <AppText variant="title">Yearly</AppText>
         <AppText color={offer.status === 'failed' ? 'warning' : 'text'}>
@@ -32,6 +35,11 @@ export function PlanCard({ offer }: { offer: AsyncValue<Offer> }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
   text: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '~/atoms/AppText';
+import { useIsCompactHeight } from '~/hooks/useIsCompactHeight';
 import { spacing } from '~/theme/layout';
 
 interface OnboardingPanelProps {
@@ -19,12 +20,18 @@ export function OnboardingPanel({
   width,
   isCurrent,
 }: OnboardingPanelProps): ReactElement {
+  const isCompact = useIsCompactHeight();
+
   return (
     <ScrollView aria-hidden={!isCurrent} style={{ width }} contentContainerStyle={styles.content}>
-      <AppText role="heading" variant="displayLarge" color="accent" isGlowing>
+      <AppText
+        role="heading"
+        variant={isCompact ? 'displayMedium' : 'displayLarge'}
+        color="accent"
+        isGlowing>
         {title}
       </AppText>
-      <AppText variant="bodyLarge" color="textMuted">
+      <AppText variant={isCompact ? 'body' : 'bodyLarge'} color="textMuted">
         {message}
       </AppText>
       <View style={styles.illustration}>{illustration}</View>
@@ -33,6 +40,11 @@ export function OnboardingPanel({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.edge, paddingTop: spacing.lg },
-  illustration: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.edge,
+    paddingVertical: spacing.xs,
+  },
+  illustration: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
 });

@@ -11,7 +11,11 @@ interface PageDotsProps {
 
 export function PageDots({ pageCount, pageIndex }: PageDotsProps): ReactElement {
   return (
-    <View accessible role="img" aria-label={`Page ${pageIndex + 1} of ${pageCount}`} style={styles.row}>
+    <View
+      accessible
+      role="img"
+      aria-label={`Page ${pageIndex + 1} of ${pageCount}`}
+      style={styles.row}>
       {Array.from({ length: pageCount }, (_, index) => (
         <View key={index} style={[styles.dot, index === pageIndex && styles.current]} />
       ))}

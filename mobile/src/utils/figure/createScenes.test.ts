@@ -13,7 +13,8 @@ function getFlexion({ root, middle, end }: Limb<Point>) {
 
 type Measure = (skeleton: Skeleton<Point>) => number;
 
-const getAnkleSeparation: Measure = ({ leadLeg, trailLeg }) => Math.abs(leadLeg.end.x - trailLeg.end.x);
+const getAnkleSeparation: Measure = ({ leadLeg, trailLeg }) =>
+  Math.abs(leadLeg.end.x - trailLeg.end.x);
 const getWristHeight: Measure = ({ hittingArm, pelvis }) => pelvis.y - hittingArm.end.y;
 const getWristOffset: Measure = ({ hittingArm, pelvis }) => hittingArm.end.x - pelvis.x;
 const getElbowFlexion: Measure = ({ hittingArm }) => getFlexion(hittingArm);
@@ -24,7 +25,8 @@ const MEASURES: Record<MeasurementName, Measure> = {
   strideLengthAtContact: getAnkleSeparation,
   kneeFlexionAtContactDeg: ({ leadLeg }) => getFlexion(leadLeg),
   wristHeightAtReady: getWristHeight,
-  shoulderTurnAtBackswingDeg: ({ hittingArm, offArm }) => Math.abs(hittingArm.root.x - offArm.root.x),
+  shoulderTurnAtBackswingDeg: ({ hittingArm, offArm }) =>
+    Math.abs(hittingArm.root.x - offArm.root.x),
   hipForwardDisplacement: ({ pelvis }) => pelvis.x,
   trunkForwardOffsetAtContact: ({ pelvis, neck }) => (pelvis.x + neck.x) / 2,
   wristForwardOffsetAtContact: getWristOffset,
@@ -61,7 +63,10 @@ test('a left-handed figure is the mirror image of a right-handed one', () => {
 
   const { paddle } = createFaultScenes(fault, 'right').fix.skeleton;
 
-  expect(createFaultScenes(fault, 'left').fix.skeleton.paddle).toEqual({ x: -paddle.x, y: paddle.y });
+  expect(createFaultScenes(fault, 'left').fix.skeleton.paddle).toEqual({
+    x: -paddle.x,
+    y: paddle.y,
+  });
 });
 
 test('backward travel is drawn as an arrow away from the net', () => {

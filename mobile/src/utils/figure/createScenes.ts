@@ -11,13 +11,17 @@ import type { FigureScene, Point, Segment, Skeleton, ViewBox } from './types';
 /** A shorter movement than this, in torso lengths, has no room for an arrowhead. */
 const MIN_ARROW_LENGTH = 0.3;
 
+/** Frames one skeleton without annotations, which are too fine to read in a small picture. */
+export function createPlainScene(skeleton: Skeleton<Point>): FigureScene {
+  return { skeleton, viewBox: getViewBox([skeleton]) };
+}
+
 export function createShotScene(
   shotTypeId: ShotTypeId,
   phase: Phase,
   hittingHand: Hand
 ): FigureScene {
-  const skeleton = projectPose(getShotPose(shotTypeId, phase), 'side', hittingHand);
-  return { skeleton, viewBox: getViewBox([skeleton]) };
+  return createPlainScene(projectPose(getShotPose(shotTypeId, phase), 'side', hittingHand));
 }
 
 function createGuide(axis: 'vertical' | 'horizontal', through: Point, viewBox: ViewBox): Segment {

@@ -42,7 +42,36 @@ const HIP_VERTICAL = { axis: 'vertical', through: getPelvis } as const;
 const SHOULDER_LEVEL = { axis: 'horizontal', through: getNeck } as const;
 
 const STRAIGHT_LEGS = { kneeFlexionDeg: 0, hipShift: 0, trailFootLift: 0, shoulderTurnDeg: 0 };
-const WEIGHT_BACK = { hipShift: -0.34, kneeFlexionDeg: 4, forwardLeanDeg: -14, leadFootLift: 0.08, trailFootLift: 0 };
+const WEIGHT_BACK = {
+  hipShift: -0.34,
+  kneeFlexionDeg: 4,
+  forwardLeanDeg: -14,
+  leadFootLift: 0.08,
+  trailFootLift: 0,
+};
+
+/** Where the wrist is when the ball gets past the contact point depends on the ball's height. */
+function getLateContact(pose: FigurePose): Partial<FigurePose> {
+  if (isArmOverhead(pose)) {
+    return { wristTarget: [-0.6, 0.92, 0.15], forwardLeanDeg: -14, shoulderTurnDeg: 30 };
+  }
+  const forwardLeanDeg = pose.forwardLeanDeg / 2;
+  const isBallAtChest = pose.wristTarget[1] > -0.3;
+  if (isBallAtChest) {
+    return {
+      wristTarget: [0.22, -0.48, 0.1],
+      elbowDirection: [-1, -0.2, 0],
+      paddleBias: [0.2, 0.7, 0],
+      forwardLeanDeg,
+    };
+  }
+  return {
+    wristTarget: [pose.isBackhand ? -0.5 : -0.22, -0.98, 0.2],
+    elbowDirection: [pose.isBackhand ? 1 : -1, -0.2, 0],
+    paddleBias: [-0.5, 0, 0],
+    forwardLeanDeg,
+  };
+}
 
 function isArmOverhead(pose: FigurePose): boolean {
   return pose.wristTarget[1] > 0.5;
@@ -94,7 +123,14 @@ export const MEASUREMENT_DEPICTIONS: Record<MeasurementName, MeasurementDepictio
       rule.threshold < 0
         ? { ...WEIGHT_BACK, travel: -0.4, leadFootLift: 0.25 }
         : { travel: 0, hipShift: -0.15, forwardLeanDeg: 0, trailFootLift: 0 },
-    above: () => ({ travel: 0.9, hipShift: 0.4, trailFootLift: 0.85, kneeFlexionDeg: 35, forwardLeanDeg: 30, wristTarget: [0.6, -0.1, 0] }),
+    above: () => ({
+      travel: 0.9,
+      hipShift: 0.4,
+      trailFootLift: 0.85,
+      kneeFlexionDeg: 35,
+      forwardLeanDeg: 30,
+      wristTarget: [0.6, -0.1, 0],
+    }),
   },
   trunkForwardOffsetAtContact: {
     focus: [getPelvis],
@@ -105,18 +141,7 @@ export const MEASUREMENT_DEPICTIONS: Record<MeasurementName, MeasurementDepictio
   wristForwardOffsetAtContact: {
     focus: [getWrist],
     guide: HIP_VERTICAL,
-    below: (pose) => {
-      if (isArmOverhead(pose)) {
-        return { wristTarget: [-0.6, 0.92, 0.15], forwardLeanDeg: -14, shoulderTurnDeg: 30 };
-      }
-      const isBallAtChest = pose.wristTarget[1] > -0.3;
-      return {
-        wristTarget: isBallAtChest ? [0.22, -0.48, 0.1] : [pose.isBackhand ? -0.5 : -0.22, -0.98, 0.2],
-        elbowDirection: [pose.isBackhand ? 1 : -1, -0.2, 0],
-        paddleBias: isBallAtChest ? [0.2, 0.7, 0] : [-0.5, 0, 0],
-        forwardLeanDeg: pose.forwardLeanDeg / 2,
-      };
-    },
+    below: getLateContact,
   },
   wristHeightAtContact: {
     focus: [getWrist],
@@ -133,7 +158,11 @@ export const MEASUREMENT_DEPICTIONS: Record<MeasurementName, MeasurementDepictio
     focus: [getWrist],
     guide: HIP_VERTICAL,
     above: (pose) => ({
-      wristTarget: [Math.min(pose.wristTarget[0] - 0.85, -0.85), pose.wristTarget[1] / 2 + 0.15, 0.1],
+      wristTarget: [
+        Math.min(pose.wristTarget[0] - 0.85, -0.85),
+        pose.wristTarget[1] / 2 + 0.15,
+        0.1,
+      ],
       elbowDirection: [-0.3, -1, 0],
       paddleBias: [-0.2, 0.4, 0],
       shoulderTurnDeg: Math.max(pose.shoulderTurnDeg, 50),
@@ -141,7 +170,9 @@ export const MEASUREMENT_DEPICTIONS: Record<MeasurementName, MeasurementDepictio
   },
   elbowFlexionAtContactDeg: {
     focus: [getElbow],
-    above: (pose) => ({ wristTarget: addVectors(scaleVector(pose.wristTarget, 0.55), [0.1, 0, 0]) }),
+    above: (pose) => ({
+      wristTarget: addVectors(scaleVector(pose.wristTarget, 0.55), [0.1, 0, 0]),
+    }),
   },
   elbowRangeThroughSwingDeg: {
     focus: [getWrist],

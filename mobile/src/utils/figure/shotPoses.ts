@@ -32,7 +32,7 @@ const DRIVE_CONTACT: PoseChanges = {
   shoulderTurnDeg: 22,
   wristTarget: [0.95, -0.48, 0.36],
   paddleBias: [0.2, 0.3, 0.4],
-  offWristTarget: [-0.85, -0.4, -0.5],
+  offWristTarget: [-0.85, -0.6, -0.35],
 };
 
 const DRIVE_BACKSWING: PoseChanges = {
@@ -94,7 +94,7 @@ const SHOT_POSES: Record<ShotTypeId, Record<Exclude<Phase, 'ready'>, PoseChanges
       ...DRIVE_FINISH,
       shoulderTurnDeg: 45,
       wristTarget: [1.02, 0.38, 0],
-      offWristTarget: [-0.95, -0.45, 0],
+      offWristTarget: [-0.9, -0.58, 0],
     },
   },
   third_shot_drop: {
@@ -106,10 +106,15 @@ const SHOT_POSES: Record<ShotTypeId, Record<Exclude<Phase, 'ready'>, PoseChanges
       shoulderTurnDeg: 25,
       wristTarget: [0.72, -0.8, 0.25],
       paddleBias: [0.4, 0, 0.2],
-      offWristTarget: [-1, -0.25, -0.45],
+      offWristTarget: [-0.95, -0.45, -0.35],
     },
     backswing: { wristTarget: [0.05, -1.05, 0.25], paddleBias: [0, -0.3, 0] },
-    finish: { hipShift: 0.15, kneeFlexionDeg: 36, wristTarget: [1.05, -0.25, 0.3] },
+    finish: {
+      hipShift: 0.15,
+      kneeFlexionDeg: 36,
+      wristTarget: [1.05, -0.25, 0.2],
+      paddleBias: [0, 0.5, 0],
+    },
   },
   dink: {
     contact: {
@@ -121,7 +126,7 @@ const SHOT_POSES: Record<ShotTypeId, Record<Exclude<Phase, 'ready'>, PoseChanges
       shoulderTurnDeg: 12,
       wristTarget: [0.72, -0.82, 0.1],
       paddleBias: [0.1, -0.2, 0.2],
-      offWristTarget: [-0.92, -0.3, -0.55],
+      offWristTarget: [-0.92, -0.42, -0.42],
     },
     backswing: { wristTarget: [0.45, -0.95, 0.1] },
     finish: { wristTarget: [1, -0.48, 0.1], paddleBias: [0, -0.2, 0.2] },

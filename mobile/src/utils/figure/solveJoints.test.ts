@@ -11,7 +11,10 @@ const READY_POSE = getShotPose('dink', 'ready');
 function getBoneLengths(pose: FigurePose) {
   const { hittingArm, offArm, leadLeg, trailLeg } = solveJoints(pose);
   return [hittingArm, offArm, leadLeg, trailLeg]
-    .flatMap(({ root, middle, end }) => [subtractVectors(middle, root), subtractVectors(end, middle)])
+    .flatMap(({ root, middle, end }) => [
+      subtractVectors(middle, root),
+      subtractVectors(end, middle),
+    ])
     .map((bone) => getLength(bone).toFixed(6));
 }
 
@@ -22,5 +25,7 @@ test.each(SHOT_TYPE_IDS)('bones keep their length in every phase of the %s', (sh
 });
 
 test('a wrist target out of reach does not stretch the arm', () => {
-  expect(getBoneLengths({ ...READY_POSE, wristTarget: [5, 0, 0] })).toEqual(getBoneLengths(READY_POSE));
+  expect(getBoneLengths({ ...READY_POSE, wristTarget: [5, 0, 0] })).toEqual(
+    getBoneLengths(READY_POSE)
+  );
 });

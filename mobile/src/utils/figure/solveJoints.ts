@@ -81,7 +81,12 @@ function solveLowerBody(
 
   return {
     pelvis,
-    leadLeg: solveLimb(subtractVectors(pelvis, hipOffset), leadAnkle, LEG_BONE_LENGTH, [1, 0, -0.3]),
+    leadLeg: solveLimb(
+      subtractVectors(pelvis, hipOffset),
+      leadAnkle,
+      LEG_BONE_LENGTH,
+      [1, 0, -0.3]
+    ),
     trailLeg: solveLimb(addVectors(pelvis, hipOffset), trailAnkle, LEG_BONE_LENGTH, [1, 0, 0.3]),
     leadToe: getToe(leadAnkle, -1),
     trailToe: getToe(trailAnkle, 1),
@@ -118,7 +123,7 @@ export function solveJoints(pose: FigurePose): Skeleton<Vector> {
     neck,
     head: addVectors(neck, setLength(addVectors(trunk, HEAD_UPRIGHT_BIAS), HEAD_DISTANCE)),
     hittingArm,
-    offArm: solveArm(offShoulder, pose.offWristTarget, [-0.5, -1, -0.4 * hittingSide]),
+    offArm: solveArm(offShoulder, pose.offWristTarget, [-1, -0.35, -0.4 * hittingSide]),
     paddle: addVectors(hittingArm.end, paddleOffset),
   };
 }
