@@ -1,9 +1,9 @@
-import fc from 'fast-check';
+import { assert, double, integer, property } from 'fast-check';
 
 import { createTileGrid, getTileSideLengths } from './tiles';
 
-const sideLength = fc.integer({ min: 120, max: 1280 });
-const fraction = fc.double({ min: 0, max: 1, noNaN: true });
+const sideLength = integer({ min: 120, max: 1280 });
+const fraction = double({ min: 0, max: 1, noNaN: true });
 
 it('starts with one tile around the whole frame', () => {
   const frameSize = { width: 1280, height: 720 };
@@ -14,8 +14,8 @@ it('starts with one tile around the whole frame', () => {
 });
 
 it('covers every point of any frame at every tile size', () => {
-  fc.assert(
-    fc.property(sideLength, sideLength, fraction, fraction, (width, height, x, y) => {
+  assert(
+    property(sideLength, sideLength, fraction, fraction, (width, height, x, y) => {
       for (const side of getTileSideLengths({ width, height })) {
         const distances = createTileGrid({ width, height }, side).map(({ centerX, centerY }) =>
           Math.max(Math.abs(centerX - x * width), Math.abs(centerY - y * height))
