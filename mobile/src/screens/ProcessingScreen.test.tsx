@@ -5,9 +5,12 @@ import {
   type AnalysisErrorDetails,
 } from '@sideon/core/stroke/AnalysisError';
 import { screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 
 import { FAILURE_CONTENTS } from '~/utils/failureContents';
 import { adjustSlider, openNewAnalysis, pressControl, settleScreen } from '~test/reviewHelpers';
+
+jest.mock('expo-keep-awake');
 
 function openDraft() {
   return openNewAnalysis({ status: 'draft' });
@@ -46,6 +49,26 @@ test('writing follows extraction', async () => {
   await pressControl('Analyze');
 
   expect(screen.getByText('Joints found')).toBeOnTheScreen();
+});
+
+test('the findings can be read while the report is being written', async () => {
+  const phone = await openDraft();
+  phone.server.gate.close();
+  await pressControl('Analyze');
+
+  await pressControl('Show findings while I wait');
+
+  expect(screen.getByText(/^These findings come from your phone/)).toBeOnTheScreen();
+});
+
+test('the screen is kept awake during a run', async () => {
+  const phone = await openDraft();
+  phone.analyzer.gate.close();
+  jest.mocked(useKeepAwake).mockClear();
+
+  await pressControl('Analyze');
+
+  expect(useKeepAwake).toHaveBeenCalled();
 });
 
 test('Cancel returns to Trim with the chosen window', async () => {

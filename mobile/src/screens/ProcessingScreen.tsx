@@ -38,12 +38,15 @@ function ProcessingContent({ analysis, onLeave }: ProcessingContentProps): React
     return null;
   }
   const videoUri = video.status === 'ready' ? video.uri : null;
+  const openFindings = (): void => openOverHome('AnalysisDetail');
 
   if (status === 'queued') {
-    return <QueuedView onOpenFindings={() => openOverHome('AnalysisDetail')} onLeave={onLeave} />;
+    return <QueuedView onOpenFindings={openFindings} onLeave={onLeave} />;
   }
   if (errorCode === null || status !== 'failed') {
-    return <RunProgressView analysis={analysis} videoUri={videoUri} />;
+    return (
+      <RunProgressView analysis={analysis} videoUri={videoUri} onOpenFindings={openFindings} />
+    );
   }
   if (errorDetails?.playerCandidates && videoUri !== null) {
     const candidates = errorDetails.playerCandidates;

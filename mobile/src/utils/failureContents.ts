@@ -9,6 +9,8 @@ export interface FailureContent {
   message: string;
   /** The first is the recommended one. */
   actions: FailureAction[];
+  /** The screen then also shows where to put the phone. */
+  isCausedByFraming?: boolean;
 }
 
 export const FAILURE_CONTENTS: Record<AnalysisErrorCode, FailureContent> = {
@@ -17,6 +19,7 @@ export const FAILURE_CONTENTS: Record<AnalysisErrorCode, FailureContent> = {
     title: 'No player in view',
     message: "We couldn't find you in most frames — film from the side, full body in view.",
     actions: ['film', 'trim'],
+    isCausedByFraming: true,
   },
   multiple_players: {
     icon: 'account-multiple-outline',
@@ -42,6 +45,7 @@ export const FAILURE_CONTENTS: Record<AnalysisErrorCode, FailureContent> = {
     message:
       "We couldn't see enough to read the shot, and we won't guess. Move the phone back until your head and feet stay in view.",
     actions: ['film', 'trim'],
+    isCausedByFraming: true,
   },
   video_unreadable: {
     icon: 'video-off-outline',

@@ -2,7 +2,9 @@ import type { AnalysisErrorCode } from '@sideon/core/stroke/AnalysisError';
 import type { ReactElement } from 'react';
 
 import { Button } from '~/atoms/Button';
+import { FooterActions } from '~/components/FooterActions';
 import { MessageState } from '~/components/MessageState';
+import { PlacementDiagram } from '~/components/PlacementDiagram';
 import { ScrollContent } from '~/components/ScrollContent';
 import { useFailureActions } from '~/hooks/useFailureActions';
 import type { Analysis } from '~/services/analysis/types';
@@ -29,8 +31,12 @@ export function FailureView({ analysis, errorCode }: FailureViewProps): ReactEle
   const { title, message } = mismatch ?? content;
 
   return (
-    <ScrollContent>
-      <MessageState icon={content.icon} color="warning" title={title} message={message}>
+    <>
+      <ScrollContent>
+        <MessageState icon={content.icon} color="warning" title={title} message={message} />
+        {content.isCausedByFraming && <PlacementDiagram setup={analysis} />}
+      </ScrollContent>
+      <FooterActions>
         {mismatch && (
           <Button
             label={mismatch.actionLabel}
@@ -50,7 +56,7 @@ export function FailureView({ analysis, errorCode }: FailureViewProps): ReactEle
         {hasEarlierReport && !content.actions.includes('findings') && (
           <Button label="See the earlier report" variant="text" onPress={handlers.findings} />
         )}
-      </MessageState>
-    </ScrollContent>
+      </FooterActions>
+    </>
   );
 }

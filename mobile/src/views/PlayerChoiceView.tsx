@@ -6,15 +6,15 @@ import { AppText } from '~/atoms/AppText';
 import { Button } from '~/atoms/Button';
 import { Chip } from '~/atoms/Chip';
 import { Touchable } from '~/atoms/Touchable';
+import { FooterActions } from '~/components/FooterActions';
 import { VideoStage } from '~/components/player/VideoStage';
 import { useFailureActions } from '~/hooks/useFailureActions';
 import { NO_FRAME_TIMES, usePlayback } from '~/hooks/usePlayback';
+import { useStageHeight } from '~/hooks/useStageHeight';
 import type { Analysis } from '~/services/analysis/types';
 import { colors } from '~/theme/colors';
-import { GLOW_SHADOW, radii, spacing } from '~/theme/layout';
+import { radii, spacing } from '~/theme/layout';
 import { getBoxCenter, getBoxLayout, getEnclosingBox } from '~/utils/videoGeometry';
-
-const MIN_STAGE_HEIGHT = 240;
 
 interface PlayerChoiceViewProps {
   analysis: Analysis;
@@ -30,6 +30,7 @@ export function PlayerChoiceView({
 }: PlayerChoiceViewProps): ReactElement {
   const playback = usePlayback(videoUri, NO_FRAME_TIMES, tMs);
   const { handlers, restartWith } = useFailureActions(analysis);
+  const stageHeight = useStageHeight(analysis.videoSize);
   const boxesFromLeft = [...boxes].sort((first, second) => first.x - second.x);
 
   function choosePlayer(box: Box): void {
@@ -37,40 +38,40 @@ export function PlayerChoiceView({
   }
 
   return (
-    <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-      <VideoStage
-        analysis={analysis}
-        playback={playback}
-        focusBox={getEnclosingBox(boxes)}
-        style={styles.stage}>
-        {(videoRect) =>
-          boxesFromLeft.map((box, index) => (
-            <Touchable
-              key={index}
-              aria-label={`Player ${index + 1} from the left`}
-              onPress={() => choosePlayer(box)}
-              style={[styles.candidate, getBoxLayout(box, videoRect)]}>
-              <Chip label="Me" isOverVideo />
-            </Touchable>
-          ))
-        }
-      </VideoStage>
-      <View style={styles.prompt}>
-        <AppText role="heading" variant="displayMedium" color="accent" isGlowing>
-          Which one is you?
-        </AppText>
-        <AppText color="textMuted" style={styles.message}>
-          Tap yourself, and we will follow only you.
-        </AppText>
+    <>
+      <ScrollView alwaysBounceVertical={false}>
+        <VideoStage
+          analysis={analysis}
+          playback={playback}
+          focusBox={getEnclosingBox(boxes)}
+          style={{ height: stageHeight }}>
+          {(videoRect) =>
+            boxesFromLeft.map((box, index) => (
+              <Touchable
+                key={index}
+                aria-label={`Player ${index + 1} from the left`}
+                onPress={() => choosePlayer(box)}
+                style={[styles.candidate, getBoxLayout(box, videoRect)]}>
+                <Chip label="Me" isOverVideo />
+              </Touchable>
+            ))
+          }
+        </VideoStage>
+        <View style={styles.prompt}>
+          <AppText role="heading" variant="displayMedium" color="accent" isGlowing>
+            Which one is you?
+          </AppText>
+          <AppText color="textMuted">Tap yourself, and we will follow only you.</AppText>
+        </View>
+      </ScrollView>
+      <FooterActions>
         <Button label="Trim again" variant="outlined" onPress={handlers.trim} />
-      </View>
-    </ScrollView>
+      </FooterActions>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-  stage: { flexGrow: 1, minHeight: MIN_STAGE_HEIGHT },
   candidate: {
     alignItems: 'center',
     justifyContent: 'flex-end',
@@ -78,8 +79,8 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.accent,
     borderRadius: radii.button,
-    boxShadow: GLOW_SHADOW,
+    // The dark outline keeps the box legible on any court.
+    boxShadow: `0 0 0 2px ${colors.background}`,
   },
-  prompt: { gap: spacing.sm, padding: spacing.edge, paddingBottom: spacing.md },
-  message: { marginBottom: spacing.lg },
+  prompt: { gap: spacing.sm, padding: spacing.edge },
 });

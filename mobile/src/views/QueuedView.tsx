@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '~/atoms/Button';
+import { FooterActions } from '~/components/FooterActions';
 import { MessageState } from '~/components/MessageState';
 import { ScrollContent } from '~/components/ScrollContent';
 
@@ -11,15 +12,19 @@ interface QueuedViewProps {
 
 export function QueuedView({ onOpenFindings, onLeave }: QueuedViewProps): ReactElement {
   return (
-    <ScrollContent>
-      <MessageState
-        icon="cloud-off-outline"
-        color="warning"
-        title="Waiting for a connection"
-        message="Your report is queued and will be written as soon as SideOn can connect. Your phone has already read the shot.">
+    <>
+      <ScrollContent>
+        <MessageState
+          icon="cloud-off-outline"
+          color="warning"
+          title="Waiting for a connection"
+          message="Your report is queued and will be written as soon as SideOn can connect. Your phone has already read the shot."
+        />
+      </ScrollContent>
+      <FooterActions>
         <Button label="See the findings" onPress={onOpenFindings} />
         <Button label="Back to my shots" variant="outlined" onPress={onLeave} />
-      </MessageState>
-    </ScrollContent>
+      </FooterActions>
+    </>
   );
 }

@@ -8,20 +8,26 @@ import { FooterActions } from '~/components/FooterActions';
 import { ScrollContent } from '~/components/ScrollContent';
 import { ExtractionPreview } from '~/components/processing/ExtractionPreview';
 import { RunSteps } from '~/components/processing/RunSteps';
+import { InlineAction } from '~/components/report/InlineAction';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useAnalysisStore } from '~/hooks/useStores';
 import type { Analysis } from '~/services/analysis/types';
 import { colors } from '~/theme/colors';
-import { radii, spacing } from '~/theme/layout';
+import { MIN_TOUCH_SIZE, radii, spacing } from '~/theme/layout';
 
 const MIN_PREVIEW_HEIGHT = 140;
 
 interface RunProgressViewProps {
   analysis: Analysis;
   videoUri: string | null;
+  onOpenFindings: () => void;
 }
 
-export function RunProgressView({ analysis, videoUri }: RunProgressViewProps): ReactElement {
+export function RunProgressView({
+  analysis,
+  videoUri,
+  onOpenFindings,
+}: RunProgressViewProps): ReactElement {
   // Auto-lock would suspend the app, and extraction with it.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const cancelAnalysis = useAnalysisStore((state) => state.cancelAnalysis);
@@ -37,9 +43,19 @@ export function RunProgressView({ analysis, videoUri }: RunProgressViewProps): R
           {videoUri !== null && <ExtractionPreview analysis={analysis} videoUri={videoUri} />}
         </View>
         <RunSteps analysis={analysis} />
-        <AppText variant="caption" color="textMuted" style={styles.note}>
-          You can go back. The analysis carries on.
-        </AppText>
+        <View style={styles.note}>
+          {analysis.status === 'writing' ? (
+            <InlineAction
+              label="Show findings while I wait"
+              icon="arrow-right"
+              onPress={onOpenFindings}
+            />
+          ) : (
+            <AppText variant="caption" color="textMuted">
+              You can go back. The analysis carries on.
+            </AppText>
+          )}
+        </View>
       </ScrollContent>
       <FooterActions>
         <Button
@@ -64,5 +80,5 @@ const styles = StyleSheet.create({
     borderColor: colors.accent,
     backgroundColor: colors.surface,
   },
-  note: { marginTop: spacing.lg },
+  note: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

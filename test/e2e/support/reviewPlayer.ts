@@ -56,9 +56,13 @@ export async function scrollToTop(locator: Locator) {
 /** Positions of the skeleton's pixels of one colour, in fractions of the video frame. */
 export async function getSkeletonPixels(page: Page, color: keyof typeof COLOR_MASKS) {
   const stage = getStages(page).first();
-  const screenshot = await stage.screenshot({ style: CANVAS_ONLY_STYLE, scale: 'css' });
   const stageBox = await getBoundingBox(stage);
   const videoBox = await getBoundingBox(stage.locator('video'));
+  const screenshot = await page.screenshot({
+    clip: stageBox,
+    style: CANVAS_ONLY_STYLE,
+    scale: 'css',
+  });
 
   const pixels = await page.evaluate(
     async ({ base64, mask }) => {
