@@ -111,7 +111,7 @@ export const MEASUREMENT_DEFINITIONS: Record<MeasurementName, MeasurementDefinit
     phase: 'contact',
     angles: ['side'],
     needsSquareView: false,
-    margin: 15,
+    margin: 20,
     evidenceJoints: ['hitting_elbow', 'hitting_shoulder', 'hitting_wrist'],
   },
   elbowRangeThroughSwingDeg: {

@@ -93,6 +93,16 @@ describe.each(SHOT_TYPE_IDS)('a %s', (shotTypeId) => {
   });
 });
 
+it('does not take the slow drift of a hidden wrist for a swing in slow motion', async () => {
+  const { setup, getFrame } = createStrokeScene({ shotTypeId: 'serve' });
+  const slowTrack = createNoisyTrack({ durationMs: 18_000, getFrame: (tMs) => getFrame(tMs / 8) });
+  const range = { startMs: 11_000, endMs: 17_000 };
+
+  const analysis = analyzeTrack(editJoints(slowTrack, /wrist/, { confidence: 0.2 }, range), setup);
+
+  await expect(analysis).rejects.toMatchObject({ code: 'no_swing' });
+});
+
 it('does not refine a window without a swing', async () => {
   const scene = createStrokeScene({ contactTimesMs: [9000] });
   const track = createNoisyTrack(scene);

@@ -30,7 +30,10 @@ function fixContact(
   );
   const selected = corrected ? { ...corrected, contactMs: swing.contactMs } : swing;
   const candidates = [...detected.filter((candidate) => candidate !== corrected), selected];
-  return { selected, candidates: candidates.sort((a, b) => a.contactMs - b.contactMs) };
+  return {
+    selected,
+    candidates: candidates.sort((first, second) => first.contactMs - second.contactMs),
+  };
 }
 
 /**

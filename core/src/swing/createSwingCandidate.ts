@@ -4,7 +4,7 @@ import { samplePath, type JointPath } from './jointPath';
 import { estimateNetAzimuthRad, findDeclaredAzimuthRad, getForwardAzimuthRad } from './netAzimuth';
 import { sliceSegment } from './segments';
 import { findSteepestHalf, type Signal } from './signal';
-import { filterByTime } from './statistics';
+import { filterByTime, getMean } from './statistics';
 import { getGazeFactor, getRotationFactor } from './swingPlausibility';
 import { SWING_PROFILES } from './swingProfiles';
 import type { SwingCandidate, SwingSearch, UntimedSwing } from './types';
@@ -17,6 +17,8 @@ const MAX_CREDITED_SPEED = 8;
 const MAX_HALF_SWING_MS = 330;
 /** 240 fps played at 30 fps slows a swing by 8. */
 const MAX_TIME_SCALE = 10;
+/** The model's guess of a hidden wrist wanders as far and as slowly as a swing in slow motion. */
+const MIN_SLOW_MOTION_VISIBLE_FRACTION = 0.5;
 
 /** From a diagonal the image shows only part of the forward travel, and the depth the rest. */
 function getTravel(search: SwingSearch, swingPath: JointPath, swing: UntimedSwing): number {
@@ -27,6 +29,20 @@ function getTravel(search: SwingSearch, swingPath: JointPath, swing: UntimedSwin
     projectOnAzimuth(chord, forwardRad)
   );
   return forwardTravel + search.liftWeight * chord.y;
+}
+
+function isSwingSized(
+  { setup }: SwingSearch,
+  swingPath: JointPath,
+  travel: number,
+  speed: number
+): boolean {
+  const { minTravel, minSlowMotionTravel } = SWING_PROFILES[setup.shotTypeId];
+  if (speed >= MIN_SPEED) {
+    return travel >= minTravel;
+  }
+  const visibleFraction = getMean(swingPath.map(({ isVisible }) => Number(isVisible)));
+  return travel >= minSlowMotionTravel && visibleFraction >= MIN_SLOW_MOTION_VISIBLE_FRACTION;
 }
 
 /** Returns the swing that a rise in the wrist's progress represents, or null if it is none. */
@@ -50,8 +66,7 @@ export function createSwingCandidate(search: SwingSearch, rise: Signal): SwingCa
   const localScale = segment.torsoLengthPx / localSegment.torsoLengthPx;
   const travel = getTravel(search, swingPath, swing) * localScale;
   const speed = travel / 2 / (halfSwingMs / 1000);
-  const { minTravel, minSlowMotionTravel } = SWING_PROFILES[setup.shotTypeId];
-  if (travel < (speed >= MIN_SPEED ? minTravel : minSlowMotionTravel)) {
+  if (!isSwingSized(search, swingPath, travel, speed)) {
     return null;
   }
 
