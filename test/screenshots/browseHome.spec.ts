@@ -96,5 +96,7 @@ test('crash', async ({ page, launchApp, captureScreen }) => {
   await page.getByRole('searchbox').fill('legs');
 
   await expect(getVisibleText(page, 'Something went wrong')).toBeVisible();
+  // On the web the stack pins the body's height, and stops updating it once it has unmounted.
+  await page.addStyleTag({ content: 'body { height: 100% !important; }' });
   await captureScreen('crash');
 });

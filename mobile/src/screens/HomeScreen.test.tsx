@@ -74,6 +74,21 @@ describe('history', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  test.each([
+    ['analyzer', 'Finding your joints'],
+    ['server', 'Writing your report'],
+  ] as const)('a row that waits for the %s says "%s"', async (stage, expectedLabel) => {
+    const { user, phone } = await renderHome({ status: 'draft' });
+    phone[stage].gate.close();
+
+    await user.press(getRow());
+    await user.press(await screen.findByRole('button', { name: 'Analyze' }));
+    await act(waitUntilIdle);
+    await user.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(getRow()).toHaveAccessibleName(new RegExp(`${expectedLabel}$`));
+  });
+
   test('a long history mounts only its first rows', async () => {
     await renderHome(...Array.from({ length: 40 }, () => ({ status: 'draft' as const })));
 

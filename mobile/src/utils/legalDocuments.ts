@@ -57,7 +57,7 @@ const PRIVACY: LegalDocument = {
     },
     {
       heading: 'On the server',
-      text: "The server does not store the measurements or the report. Like any server, it sees your connection's IP address while it answers.",
+      text: "The server does not store the measurements or the report. It sees your connection's IP address, and holds it in memory for a few minutes at most to limit repeated requests.",
     },
     {
       heading: 'Camera and photos',
