@@ -174,11 +174,7 @@ export const MEASUREMENT_DEPICTIONS: Record<MeasurementName, MeasurementDepictio
       wristTarget: addVectors(scaleVector(pose.wristTarget, 0.55), [0.1, 0, 0]),
     }),
   },
-  elbowRangeThroughSwingDeg: {
-    focus: [getWrist],
-    startPhase: 'backswing',
-    above: () => ({ wristTarget: [0.55, -0.05, 0.1], paddleBias: [0, 0.4, 0] }),
-  },
+  elbowRangeThroughSwingDeg: { focus: [getElbow] },
   elbowHeightAtContact: {
     focus: [getElbow],
     guide: SHOULDER_LEVEL,
