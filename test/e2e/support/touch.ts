@@ -16,7 +16,7 @@ export async function getBoundingBox(locator: Locator) {
 }
 
 /** Playwright's touchscreen only taps, so a drag is sent through the DevTools protocol. */
-export async function dragTouch(page: Page, start: Point, end: Point) {
+async function dragTouch(page: Page, start: Point, end: Point) {
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
   for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
