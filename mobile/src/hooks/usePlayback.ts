@@ -18,6 +18,9 @@ import type { PlaybackClock, PlaybackControls, PlaybackState } from '~/services/
 /** For a clip whose frame times are not known yet: playback may then rest at any time. */
 export const NO_FRAME_TIMES: number[] = [];
 
+/** What is drawn now reaches the screen one or two refreshes later, when the video has moved on. */
+const DISPLAY_LATENCY_MS = 25;
+
 export interface VideoPlayback extends PlaybackState {
   videoPlayer: VideoPlayer;
   controls: PlaybackControls;
@@ -67,10 +70,13 @@ export function usePlayback(
     }, [appLifecycle, controls])
   );
 
-  const nowMs = useSharedValue(0);
-  const frameCallback = useFrameCallback(() => nowMs.set(Date.now()), false);
+  const displayedAtMs = useSharedValue(0);
+  const frameCallback = useFrameCallback(
+    () => displayedAtMs.set(Date.now() + DISPLAY_LATENCY_MS),
+    false
+  );
   useEffect(() => frameCallback.setActive(state.isPlaying), [frameCallback, state.isPlaying]);
-  const positionMs = useDerivedValue(() => getClockTimeMs(clock.get(), nowMs.get()));
+  const positionMs = useDerivedValue(() => getClockTimeMs(clock.get(), displayedAtMs.get()));
 
   return { ...state, videoPlayer, controls, positionMs };
 }

@@ -49,3 +49,9 @@ test('the player bounds cover every frame and ignore unreliable joints', () => {
 test('the player bounds are the whole frame when no joint is visible', () => {
   expect(getPlayerBounds([createPoseFrame({})])).toEqual(WHOLE_FRAME);
 });
+
+test('the player bounds stay inside the frame', () => {
+  const frame = createPoseFrame({ nose: { x: 0, y: 0 }, left_toe: { x: 1, y: 1 } });
+
+  expect(getPlayerBounds([frame])).toEqual(WHOLE_FRAME);
+});

@@ -17,7 +17,7 @@ const MAX_ZOOM = 5;
 
 export const WHOLE_FRAME: Box = { x: 0, y: 0, width: 1, height: 1 };
 
-/** Bounds of the points plus a margin, or the whole frame when there is no point. */
+/** Bounds of the points plus a margin inside the frame, or the whole frame without points. */
 function getPaddedBounds(points: Point[]): Box {
   if (points.length === 0) {
     return WHOLE_FRAME;
@@ -30,12 +30,15 @@ function getPaddedBounds(points: Point[]): Box {
     bottom = Math.max(bottom, y);
   }
 
-  const [width, height] = [right - left, bottom - top];
+  const marginX = (right - left) * HORIZONTAL_MARGIN;
+  const marginY = (bottom - top) * VERTICAL_MARGIN;
+  const x = Math.max(0, left - marginX);
+  const y = Math.max(0, top - marginY);
   return {
-    x: left - width * HORIZONTAL_MARGIN,
-    y: top - height * VERTICAL_MARGIN,
-    width: width * (1 + 2 * HORIZONTAL_MARGIN),
-    height: height * (1 + 2 * VERTICAL_MARGIN),
+    x,
+    y,
+    width: Math.min(1, right + marginX) - x,
+    height: Math.min(1, bottom + marginY) - y,
   };
 }
 

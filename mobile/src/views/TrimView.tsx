@@ -6,6 +6,7 @@ import { Button } from '~/atoms/Button';
 import { Chip } from '~/atoms/Chip';
 import { Touchable } from '~/atoms/Touchable';
 import { FooterActions } from '~/components/FooterActions';
+import { Notice } from '~/components/Notice';
 import { VideoStage } from '~/components/player/VideoStage';
 import { OverviewBar } from '~/components/trim/OverviewBar';
 import { TrimHandles } from '~/components/trim/TrimHandles';
@@ -59,6 +60,13 @@ export function TrimView({ analysis, videoUri }: TrimViewProps): ReactElement {
         </View>
         <TrimHandles trim={trim} videoUri={videoUri} />
         <OverviewBar trim={trim} />
+        <View style={styles.hint}>
+          <Notice
+            icon="lightbulb-outline"
+            color="textMuted"
+            message="Keep your whole swing in. A shorter clip is read sooner."
+          />
+        </View>
       </ScrollView>
       <FooterActions>
         <Button label="Analyze" isBusy={start.isRunning} onPress={analyze} />
@@ -84,5 +92,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.md,
   },
+  hint: { paddingHorizontal: spacing.edge, paddingTop: spacing.md },
   instruction: { flex: 1 },
 });

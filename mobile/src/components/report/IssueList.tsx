@@ -120,7 +120,7 @@ export function IssueList({ issues, ...cardProps }: IssueListProps): ReactElemen
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.xs },
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, alignSelf: 'center', gap: 2 },
   textBelow: { marginTop: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.edge },
 });

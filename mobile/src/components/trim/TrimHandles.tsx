@@ -104,7 +104,13 @@ const styles = StyleSheet.create({
   touchArea: { paddingHorizontal: STRIP_INSET },
   strip: { height: STRIP_HEIGHT },
   pictures: { flex: 1, overflow: 'hidden', borderRadius: spacing.xs },
-  shade: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.scrim },
+  shade: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    opacity: 0.65,
+    backgroundColor: colors.background,
+  },
   playhead: {
     position: 'absolute',
     top: 0,

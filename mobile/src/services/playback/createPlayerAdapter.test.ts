@@ -17,12 +17,15 @@ function setUp() {
   return { player, adapter, listeners, disconnect: adapter.connect(listeners) };
 }
 
-test('a seek to a stored frame time displays exactly that frame', () => {
+test.each([
+  ['down', Math.floor],
+  ['to the nearest', Math.round],
+])('a seek to a frame time rounded %s displays exactly that frame', (_name, roundTime) => {
   const { player, adapter } = setUp();
   const frameIndices = Array.from({ length: 600 }, (_, index) => index);
 
   const displayedIndices = frameIndices.map((index) => {
-    adapter.seekToFrame(Math.floor((index * 1000) / 30));
+    adapter.seekToFrame(roundTime((index * 1000) / 30));
     return player.displayedFrameIndex;
   });
 

@@ -6,6 +6,9 @@ import { TIME_UPDATE_INTERVAL_MS } from './playbackClock';
 /** Used until the player reports its video track. */
 const DEFAULT_FRAME_RATE = 30;
 
+/** A frame time in whole milliseconds can lie this far after the frame's real timestamp. */
+const MAX_ROUNDING_MS = 0.5;
+
 export interface PlayerListeners {
   /** Also called after each seek that had to buffer. */
   onReady: () => void;
@@ -29,7 +32,7 @@ export interface PlayerAdapter {
 /** Android shows the first frame at or after a seek; iOS shows the frame that contains it. */
 function getSeekTimeMs(player: VideoPlayer, frameTimeMs: number): number {
   if (Platform.OS === 'android') {
-    return Math.floor(frameTimeMs);
+    return Math.max(0, Math.floor(frameTimeMs - MAX_ROUNDING_MS));
   }
   const frameDurationMs = 1000 / (player.videoTrack?.frameRate || DEFAULT_FRAME_RATE);
   return frameTimeMs + frameDurationMs / 4;
