@@ -210,6 +210,7 @@ test('Acceptance 11: deleting an analysis removes its row and its files', async 
   expect(await listStoredFiles(page)).toHaveLength(2);
 
   await dragHorizontally(getHistoryRow(page, 'Report ready'), -160);
+  await tapButton(page, 'Delete');
   await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).tap();
 
   await expect(getVisibleText(page, EMPTY_STATE_TEXT)).toBeVisible();

@@ -10,8 +10,4 @@ export class FakeKeyValueStorage implements KeyValueStorage {
   async setItem(key: string, value: string): Promise<void> {
     this.items.set(key, value);
   }
-
-  async removeItem(key: string): Promise<void> {
-    this.items.delete(key);
-  }
 }

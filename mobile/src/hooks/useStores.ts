@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useAppContext } from '~/contexts/AppContext';
-import type { AnalysisState, MembershipState, NetworkState, SettingsState } from '~/stores/types';
+import type { AnalysisState, MembershipState, SettingsState } from '~/stores/types';
 
 export function useAnalysisStore<Slice>(selector: (state: AnalysisState) => Slice): Slice {
   return useStore(useAppContext().stores.analysisStore, selector);
@@ -9,10 +9,6 @@ export function useAnalysisStore<Slice>(selector: (state: AnalysisState) => Slic
 
 export function useMembershipStore<Slice>(selector: (state: MembershipState) => Slice): Slice {
   return useStore(useAppContext().stores.membershipStore, selector);
-}
-
-export function useNetworkStore<Slice>(selector: (state: NetworkState) => Slice): Slice {
-  return useStore(useAppContext().stores.networkStore, selector);
 }
 
 export function useSettingsStore<Slice>(selector: (state: SettingsState) => Slice): Slice {

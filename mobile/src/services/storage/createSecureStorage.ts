@@ -1,9 +1,4 @@
-import {
-  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-  deleteItemAsync,
-  getItemAsync,
-  setItemAsync,
-} from 'expo-secure-store';
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, getItemAsync, setItemAsync } from 'expo-secure-store';
 
 import type { KeyValueStorage } from './types';
 
@@ -17,6 +12,5 @@ export function createSecureStorage(): KeyValueStorage {
   return {
     getItem: (key) => getItemAsync(key, OPTIONS),
     setItem: (key, value) => setItemAsync(key, value, OPTIONS),
-    removeItem: (key) => deleteItemAsync(key, OPTIONS),
   };
 }

@@ -6,6 +6,5 @@ export function createSettingsStorage(): KeyValueStorage {
   return {
     getItem: (key) => AsyncStorage.getItem(key),
     setItem: (key, value) => AsyncStorage.setItem(key, value),
-    removeItem: (key) => AsyncStorage.removeItem(key),
   };
 }
