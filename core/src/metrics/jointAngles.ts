@@ -1,12 +1,18 @@
 import type { Landmark } from './strokeMotion';
 import { getPosition, getTimeFromContact, sampleInterval, type StrokeView } from './strokeView';
 import type { Point3D } from '../pose/types';
-import { getAzimuthDifferenceDeg, getFlexionDeg, getImageDistance } from '../swing/geometry';
+import {
+  DEGREES_PER_RADIAN,
+  getAzimuthDifferenceDeg,
+  getFlexionDeg,
+  getImageDistance,
+} from '../swing/geometry';
 import { getChestAzimuthRad } from '../swing/netAzimuth';
 import { filterByTime, getPercentile } from '../swing/statistics';
 
-/** Stands for the maximum over an interval, without resting on one frame. */
+/** Percentiles that stand for the maximum over an interval, without resting on one frame. */
 const NEAR_MAXIMUM_FRACTION = 0.8;
+const FULL_LENGTH_FRACTION = 0.9;
 /** The knees load during this real-time interval before contact. */
 const KNEE_WINDOW_MS = 300;
 /** The model's depth bends a straight knee toward the lens by about this angle. */
@@ -51,6 +57,32 @@ export function getElbowFlexionDeg(view: StrokeView, tMs: number): number {
     getImageDistance(arm[1], arm[2])
   );
   return shorterLength >= MIN_ARM_SEGMENT_LENGTH ? getFlexionDeg(...arm) : NaN;
+}
+
+/** A limb lies across the lens at some point of a swing, which shows its full length. */
+function measureLimbLength(view: StrokeView, proximal: Landmark, distal: Landmark): number {
+  const lengths = view.motion.frames.map(({ tMs }) =>
+    getImageDistance(getPosition(view, proximal, tMs), getPosition(view, distal, tMs))
+  );
+  return getPercentile(lengths.filter(Number.isFinite), FULL_LENGTH_FRACTION);
+}
+
+/**
+ * An elbow above the shoulder bends toward the lens, and the model's depth misses it. The arm is
+ * upright there, so the reach that it loses gives the angle instead.
+ */
+export function measureElbowFlexionAtContactDeg(view: StrokeView): number {
+  const shoulder = getPosition(view, 'hitting_shoulder', view.contactMs);
+  const wrist = getPosition(view, 'hitting_wrist', view.contactMs);
+  const isArmUpright = wrist.y - shoulder.y > Math.abs(wrist.x - shoulder.x);
+  if (!isArmUpright) {
+    return getElbowFlexionDeg(view, view.contactMs);
+  }
+  const armLength =
+    measureLimbLength(view, 'hitting_shoulder', 'hitting_elbow') +
+    measureLimbLength(view, 'hitting_elbow', 'hitting_wrist');
+  const reachFraction = Math.min(1, getImageDistance(shoulder, wrist) / armLength);
+  return 2 * Math.acos(reachFraction) * DEGREES_PER_RADIAN;
 }
 
 /**

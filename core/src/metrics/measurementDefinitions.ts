@@ -111,7 +111,7 @@ export const MEASUREMENT_DEFINITIONS: Record<MeasurementName, MeasurementDefinit
     phase: 'contact',
     angles: ['side'],
     needsSquareView: false,
-    margin: 20,
+    margin: 22,
     evidenceJoints: ['hitting_elbow', 'hitting_shoulder', 'hitting_wrist'],
   },
   elbowRangeThroughSwingDeg: {

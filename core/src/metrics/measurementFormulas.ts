@@ -1,4 +1,9 @@
-import { getElbowFlexionDeg, measureKneeFlexionDeg, measureShoulderTurnDeg } from './jointAngles';
+import {
+  getElbowFlexionDeg,
+  measureElbowFlexionAtContactDeg,
+  measureKneeFlexionDeg,
+  measureShoulderTurnDeg,
+} from './jointAngles';
 import {
   getDisplacement,
   getOffset,
@@ -68,7 +73,7 @@ export const MEASUREMENT_FORMULAS: Record<MeasurementName, (view: StrokeView) =>
 
   wristRearwardOffsetAtBackswing: (view) => -getWristOffset(view, view.backswingMs).forward,
 
-  elbowFlexionAtContactDeg: (view) => getElbowFlexionDeg(view, view.contactMs),
+  elbowFlexionAtContactDeg: measureElbowFlexionAtContactDeg,
 
   elbowRangeThroughSwingDeg(view) {
     const flexionsDeg = sampleInterval(view, view.backswingMs, view.finishMs, (tMs) =>

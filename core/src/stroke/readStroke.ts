@@ -23,7 +23,7 @@ function selectMeasuredArm(track: PoseTrack, swingingHand: Hand, isTwoHanded: bo
     : swingingHand;
 }
 
-export function createMeasurementContext(
+function createMeasurementContext(
   track: PoseTrack,
   { setup, contactSelection }: StrokeRequest,
   { selected, swingingHand }: LocatedSwing

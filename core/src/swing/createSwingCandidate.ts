@@ -17,8 +17,10 @@ const MAX_CREDITED_SPEED = 8;
 const MAX_HALF_SWING_MS = 330;
 /** 240 fps played at 30 fps slows a swing by 8. */
 const MAX_TIME_SCALE = 10;
-/** The model's guess of a hidden wrist wanders as far and as slowly as a swing in slow motion. */
-const MIN_SLOW_MOTION_VISIBLE_FRACTION = 0.5;
+/** Travel that the model's depth can add to a slow gesture, in torso lengths. */
+const SLOW_DEPTH_NOISE = 0.2;
+const MIN_DRIFT_TIME_SCALE = 1.5;
+const MAX_DRIFT_VISIBLE_FRACTION = 0.5;
 
 /** From a diagonal the image shows only part of the forward travel, and the depth the rest. */
 function getTravel(search: SwingSearch, swingPath: JointPath, swing: UntimedSwing): number {
@@ -31,18 +33,16 @@ function getTravel(search: SwingSearch, swingPath: JointPath, swing: UntimedSwin
   return forwardTravel + search.liftWeight * chord.y;
 }
 
-function isSwingSized(
-  { setup }: SwingSearch,
-  swingPath: JointPath,
-  travel: number,
-  speed: number
-): boolean {
+function isSwingSized({ setup }: SwingSearch, travel: number, speed: number): boolean {
   const { minTravel, minSlowMotionTravel } = SWING_PROFILES[setup.shotTypeId];
-  if (speed >= MIN_SPEED) {
-    return travel >= minTravel;
-  }
+  const depthNoise = setup.angle === 'side' ? 0 : SLOW_DEPTH_NOISE;
+  return travel >= (speed >= MIN_SPEED ? minTravel : minSlowMotionTravel + depthNoise);
+}
+
+/** The model's guess of a hidden wrist wanders as far and as slowly as a swing in slow motion. */
+function isHiddenDrift(swingPath: JointPath, timeScale: number): boolean {
   const visibleFraction = getMean(swingPath.map(({ isVisible }) => Number(isVisible)));
-  return travel >= minSlowMotionTravel && visibleFraction >= MIN_SLOW_MOTION_VISIBLE_FRACTION;
+  return timeScale >= MIN_DRIFT_TIME_SCALE && visibleFraction < MAX_DRIFT_VISIBLE_FRACTION;
 }
 
 /** Returns the swing that a rise in the wrist's progress represents, or null if it is none. */
@@ -66,7 +66,7 @@ export function createSwingCandidate(search: SwingSearch, rise: Signal): SwingCa
   const localScale = segment.torsoLengthPx / localSegment.torsoLengthPx;
   const travel = getTravel(search, swingPath, swing) * localScale;
   const speed = travel / 2 / (halfSwingMs / 1000);
-  if (!isSwingSized(search, swingPath, travel, speed)) {
+  if (!isSwingSized(search, travel, speed) || isHiddenDrift(swingPath, timeScale)) {
     return null;
   }
 

@@ -24,7 +24,7 @@ const FULL_SWING: SwingProfile = {
   liftWeights: [1],
   liftFractionAtContact: 0.25,
   minTravel: 0.8,
-  minSlowMotionTravel: 1.4,
+  minSlowMotionTravel: 1.2,
   rotationSign: 0,
 };
 
@@ -33,7 +33,7 @@ const SOFT_SWING: SwingProfile = {
   ...FULL_SWING,
   liftFractionAtContact: 0.1,
   minTravel: 0.65,
-  minSlowMotionTravel: 0.95,
+  minSlowMotionTravel: 0.8,
 };
 
 export const SWING_PROFILES: Record<ShotTypeId, SwingProfile> = {
@@ -43,6 +43,6 @@ export const SWING_PROFILES: Record<ShotTypeId, SwingProfile> = {
   backhand_drive: { ...FULL_SWING, rotationSign: -1 },
   third_shot_drop: SOFT_SWING,
   dink: SOFT_SWING,
-  volley: { ...FULL_SWING, liftWeights: [0.3, -0.7], minTravel: 0.5, minSlowMotionTravel: 1.1 },
+  volley: { ...FULL_SWING, liftWeights: [0.3, -0.7], minTravel: 0.5, minSlowMotionTravel: 0.9 },
   overhead: { ...FULL_SWING, liftWeights: [-1], rotationSign: 1 },
 };
