@@ -3,6 +3,14 @@ import { Platform } from 'react-native';
 
 import { type MockVideo, mockVideos } from './mockVideos';
 
+/** expo-modules-core converts seconds to a CMTime with this timescale, which rounds down. */
+const IOS_TIMESCALE = 2 ** 31 - 1;
+
+function convertToMilliseconds(seconds: number): number {
+  const isRounded = Platform.OS === 'ios';
+  return 1000 * (isRounded ? Math.floor(seconds * IOS_TIMESCALE) / IOS_TIMESCALE : seconds);
+}
+
 /** iOS takes the frame that contains the time, and Android the nearest one. */
 function findFrameTime({ frameTimesMs }: MockVideo, tMs: number): number {
   if (Platform.OS === 'ios') {
@@ -45,9 +53,12 @@ export function createVideoPlayer(uri: string) {
     if (!isLoaded) {
       return [];
     }
-    const timesMs = seconds.map((time) => time * 1000);
+    const timesMs = seconds.map(convertToMilliseconds);
     // On iOS, one time at or past the duration makes the whole batch inexact.
     const isExact = Platform.OS !== 'ios' || timesMs.every((tMs) => tMs < video.durationMs);
+    if (Platform.OS === 'ios' && isExact && timesMs.some((tMs) => tMs >= video.videoTrackEndMs)) {
+      throw new Error('Cannot Open');
+    }
     return timesMs
       .map((tMs) => (isExact ? findFrameTime(video, tMs) : findKeyframeTime(video, tMs)))
       .map((tMs) => ({ tMs, ...mockVideos.decodeFrame(video, tMs, options?.maxWidth) }))

@@ -6,6 +6,8 @@ export interface MockVideo {
   /** Presentation times. */
   frameTimesMs: number[];
   durationMs: number;
+  /** Below durationMs when the audio track outlasts the video track. */
+  videoTrackEndMs: number;
   /** As stored, before the rotation is applied. */
   codedSize: Size;
   rotation: 0 | 90;
@@ -40,6 +42,7 @@ class MockVideos {
     this.videosByUri.set(uri, {
       frameTimesMs: Array.from({ length: 50 }, (_, index) => index * 40),
       durationMs: 2_000,
+      videoTrackEndMs: 2_000,
       codedSize: { width: 1920, height: 1080 },
       rotation: 0,
       content: 'video',

@@ -26,6 +26,12 @@ describe('inspectVideo', () => {
     expect(metadata).toEqual({ width: 1080, height: 1920, durationMs: 2_000 });
   });
 
+  test('accepts a file whose audio track outlasts its video track', async () => {
+    const uri = mockVideos.addVideo({ durationMs: 2_023, videoTrackEndMs: 2_000 });
+
+    expect(await inspector.inspectVideo(uri)).toMatchObject({ durationMs: 2_023 });
+  });
+
   test('releases the player and the trial frames', async () => {
     await inspector.inspectVideo(mockVideos.addVideo());
 

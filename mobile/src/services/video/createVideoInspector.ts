@@ -17,6 +17,12 @@ import { isCausedByFullDisk } from '../storage/diskSpace';
 import { retryAfterInactivity } from '../system/retryAfterInactivity';
 import type { AppLifecycle } from '../system/types';
 
+/**
+ * iOS rounds the duration itself down and then requires a frame at exactly that time, which a file
+ * lacks when its audio track outlasts its video track. For a later time it takes an earlier frame.
+ */
+const PAST_END_OFFSET_SECONDS = 0.01;
+
 function toStill({ uri }: { uri: string }): Still {
   return { uri, release: () => deleteCacheFile(uri) };
 }
@@ -52,8 +58,9 @@ async function readMetadata({ player, source }: LoadedVideoPlayer): Promise<Vide
     throw new VideoImportError('audio_only', 'The file has a duration but no video track');
   }
 
-  // A time at the duration selects the last frame, which a truncated file lacks.
-  const frames = await player.generateThumbnailsAsync([0, source.duration]).catch((error) => {
+  // A time past the duration selects a frame from the end, which a truncated file lacks.
+  const timesSeconds = [0, source.duration + PAST_END_OFFSET_SECONDS];
+  const frames = await player.generateThumbnailsAsync(timesSeconds).catch((error) => {
     // Android marks a track that exceeds the decoder's declared limits as unsupported, though it
     // often decodes, so the flag is only the explanation of a failure.
     throw track.isSupported
