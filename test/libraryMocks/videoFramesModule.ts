@@ -15,7 +15,10 @@ const videoFramesModule: VideoFramesModule = {
   async readFrameTimes(videoUri, startMs, endMs) {
     const { frameTimesMs } = mockVideos.getVideo(videoUri);
     // Decode order is not presentation order, and the list exceeds the range.
-    return frameTimesMs.filter((tMs) => tMs >= startMs - 100 && tMs <= endMs + 100).reverse();
+    const timesMs = frameTimesMs.filter((tMs) => tMs >= startMs - 100 && tMs <= endMs + 100);
+    // On iOS a sample that the range trims has the output time startMs.
+    const minTimeMs = Platform.OS === 'ios' ? startMs : -Infinity;
+    return timesMs.map((tMs) => Math.max(tMs, minTimeMs)).reverse();
   },
 
   async countIndexedFrames(videoUri) {

@@ -51,6 +51,12 @@ test('lists the real times of a variable-rate range in ascending order', async (
   expect(await video.getFrameTimes({ startMs: 100, endMs: 300 })).toEqual([100, 133.4, 210]);
 });
 
+test('lists no time for the frame that began before the range', async () => {
+  const video = await openVideo();
+
+  expect(await video.getFrameTimes({ startMs: 410, endMs: 500 })).toEqual([440, 480]);
+});
+
 test('reads exactly the requested frames across batches', async () => {
   const reader = (await openVideo()).openReader(TEN_FRAME_TIMES_MS);
 
