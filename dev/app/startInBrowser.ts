@@ -2,6 +2,7 @@ import { create as createHttpClient } from 'axios';
 
 import { createSwitchedBilling, createSwitchedNetwork, routeByWriterMode } from './connectStandIns';
 import { createDevSettingsStore } from './devSettings';
+import { ignoreInterruptedPlayback } from './ignoreInterruptedPlayback';
 import { registerDevApp } from './registerDevApp';
 import { createBrowserScreenRotation } from '../standIns/browser/createBrowserScreenRotation';
 import { createBrowserVideoInspector } from '../standIns/browser/createBrowserVideoInspector';
@@ -31,6 +32,7 @@ const systemSettings: SystemSettings = {
 
 /** Hands in a stand-in for each adapter that a browser lacks. */
 export function startInBrowser(): void {
+  ignoreInterruptedPlayback();
   const settingsStore = createDevSettingsStore(window.localStorage);
   const networkMonitor = createSwitchedNetwork(settingsStore);
   const reportHttpClient = createHttpClient();

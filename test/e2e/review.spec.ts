@@ -16,6 +16,7 @@ import {
   getSkeletonPixels,
   getStages,
   getVideoTimeMs,
+  narrowTrimWindow,
   tapSwitch,
   toClip,
 } from './support/reviewPlayer';
@@ -62,8 +63,7 @@ test('the review player steps, slows, loops, traces and zooms a landscape clip',
 }) => {
   await launchApp({ billingState: 'trial' });
   await importClip(page, toClip(SAMPLE_CLIPS.forehandDriveSide));
-  await dragHorizontally(page.getByRole('slider', { name: 'Shot start' }), 110);
-  await dragHorizontally(page.getByRole('slider', { name: 'Shot end' }), -110);
+  await narrowTrimWindow(page, 110);
   await tapButton(page, 'Analyze');
   await waitForReport(page);
   await expect(getSkeleton(page)).toBeVisible();

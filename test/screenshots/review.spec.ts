@@ -13,11 +13,11 @@ import {
 import {
   getSkeleton,
   scrollToTop,
+  narrowTrimWindow,
   tapSwitch,
   toClip,
   waitForFrames,
 } from '../e2e/support/reviewPlayer';
-import { dragHorizontally } from '../e2e/support/touch';
 
 function scrollToSection(page: Page, name: string) {
   return () => scrollToTop(page.getByRole('region', { name }));
@@ -30,8 +30,7 @@ async function waitForFilmstrip(page: Page) {
 test('a landscape clip from Trim to its report', async ({ page, launchApp, captureScreen }) => {
   await launchApp({ billingState: 'trial' });
   await importClip(page, toClip(SAMPLE_CLIPS.forehandDriveSide));
-  await dragHorizontally(page.getByRole('slider', { name: 'Shot start' }), 90);
-  await dragHorizontally(page.getByRole('slider', { name: 'Shot end' }), -90);
+  await narrowTrimWindow(page, 90);
   await waitForFilmstrip(page);
   await captureScreen('trim-landscape');
 

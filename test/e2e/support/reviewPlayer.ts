@@ -1,8 +1,11 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { getBoundingBox } from './touch';
+import { dragHorizontally, getBoundingBox } from './touch';
 import { getSampleClipPath } from '../../../dev/sampleClips/getSampleClipPath';
 import type { SampleClip } from '../../../dev/sampleClips/sampleClips';
+
+/** A fast drag ends in a fling, and Chromium discards the tap that stops a fling. */
+const FLING_DURATION_MS = 1_500;
 
 /** Leaves only the skeleton's canvas in a screenshot, on black. */
 const CANVAS_ONLY_STYLE = `
@@ -19,6 +22,13 @@ export function toClip(sampleClip: SampleClip) {
 
 export async function tapSwitch(page: Page, name: string) {
   await page.getByRole('switch', { name }).tap();
+}
+
+/** Moves both trim handles inward by offsetX pixels. */
+export async function narrowTrimWindow(page: Page, offsetX: number) {
+  await dragHorizontally(page.getByRole('slider', { name: 'Shot start' }), offsetX);
+  await dragHorizontally(page.getByRole('slider', { name: 'Shot end' }), -offsetX);
+  await page.waitForTimeout(FLING_DURATION_MS);
 }
 
 export function getStages(page: Page) {
