@@ -44,7 +44,7 @@ export function getPosition(view: StrokeView, landmark: Landmark, tMs: number): 
   return { x: x * cosine - y * sine, y: x * sine + y * cosine, z: sample.z };
 }
 
-export function getCourtVector(view: StrokeView, start: Point3D, end: Point3D): CourtVector {
+function getCourtVector(view: StrokeView, start: Point3D, end: Point3D): CourtVector {
   const vector = { x: end.x - start.x, y: end.y - start.y, z: end.z - start.z };
   const quarterTurnRad = view.hittingHand === 'right' ? Math.PI / 2 : -Math.PI / 2;
   return {
