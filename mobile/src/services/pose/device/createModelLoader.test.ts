@@ -4,13 +4,13 @@ import { createModelLoader } from './createModelLoader';
 
 jest.mock('./modelAssets', () => ({ MODEL_ASSET_IDS: { detector: 1, lite: 2, heavy: 3 } }));
 jest.mock('expo-asset', () => ({
-  Asset: {
-    fromModule: (assetId: number) => ({
-      downloadAsync: async () => ({ localUri: `file:///cache/asset-${assetId}.tflite` }),
-    }),
-  },
+  Asset: { fromModule: (assetId: number) => ({ downloadAsync: () => mockDownload(assetId) }) },
 }));
 jest.mock('react-native-fast-tflite', () => ({ loadTensorflowModel: jest.fn() }));
+
+const mockDownload = jest.fn(async (assetId: number) => ({
+  localUri: `file:///cache/asset-${assetId}.tflite`,
+}));
 
 /** Echoes its input. Like the library, it silently keeps the old input when the size is wrong. */
 function createInterpreter() {
@@ -30,6 +30,7 @@ function createInterpreter() {
 let interpreter: ReturnType<typeof createInterpreter>;
 
 beforeEach(() => {
+  jest.clearAllMocks();
   interpreter = createInterpreter();
   jest.mocked(loadTensorflowModel).mockResolvedValue(interpreter as never);
 });
@@ -38,6 +39,17 @@ test('loads a local file on the CPU, because an asset id fails in Android releas
   await createModelLoader().loadModel('heavy');
 
   expect(loadTensorflowModel).toHaveBeenLastCalledWith({ url: 'file:///cache/asset-3.tflite' }, []);
+});
+
+test('does not write a model file while another instance is reading it', async () => {
+  jest.mocked(loadTensorflowModel).mockReturnValue(new Promise(() => undefined));
+  const loader = createModelLoader();
+
+  void loader.loadModel('lite');
+  void loader.loadModel('lite');
+  await new Promise((resolve) => setTimeout(resolve));
+
+  expect(mockDownload).toHaveBeenCalledTimes(1);
 });
 
 test('returns the outputs as floats', async () => {

@@ -1,5 +1,6 @@
 import { AnalysisError } from '@sideon/core/stroke/AnalysisError';
 import { Asset } from 'expo-asset';
+import pLimit from 'p-limit';
 import { type TfliteModel, loadTensorflowModel } from 'react-native-fast-tflite';
 
 import { MODEL_ASSET_IDS } from './modelAssets';
@@ -50,11 +51,15 @@ function createModelInstance(interpreter: TfliteModel): ModelInstance {
 }
 
 export function createModelLoader(): ModelLoader {
+  // expo-asset copies a model to one cache file without a lock, so a concurrent load would
+  // truncate the file that another is reading.
+  const limit = pLimit(1);
+
   return {
     parallelInstanceCount: PARALLEL_INSTANCE_COUNT,
     async loadModel(name) {
       try {
-        return createModelInstance(await loadInterpreter(name));
+        return createModelInstance(await limit(loadInterpreter, name));
       } catch (error) {
         throw new AnalysisError('model_unavailable', `Model ${name} failed to load: ${error}`, {
           cause: error,
