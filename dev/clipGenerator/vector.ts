@@ -25,7 +25,7 @@ export function cross(a: Point3D, b: Point3D): Point3D {
   return { x: a.y * b.z - a.z * b.y, y: a.z * b.x - a.x * b.z, z: a.x * b.y - a.y * b.x };
 }
 
-export function getLength(vector: Point3D): number {
+function getLength(vector: Point3D): number {
   return dot(vector, vector) ** 0.5;
 }
 

@@ -4,7 +4,7 @@ import type { Footing, FootPlacement } from './types';
 import { getSmoothStep } from '../vector';
 
 /** Each foot is planted for one step and in the air for the next. */
-export const STEP_MS = 270;
+const STEP_MS = 270;
 /** The lead foot lands here, before the 0.3 s in which knee flexion is measured. */
 const LEAD_LANDING_MS = -330;
 const LIFT_PER_STEP_LENGTH = 0.15;
