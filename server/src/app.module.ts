@@ -4,9 +4,8 @@ import type { Config } from './config/config';
 import { ConfigModule } from './config/config.module';
 import { HealthModule } from './health/health.module';
 import { ReportsModule } from './reports/reports.module';
-import { ConnectionDrainService } from './shared/connectionDrain.service';
 
-@Module({ imports: [HealthModule, ReportsModule], providers: [ConnectionDrainService] })
+@Module({ imports: [HealthModule, ReportsModule] })
 export class AppModule {
   static register(config: Config): DynamicModule {
     return { module: AppModule, imports: [ConfigModule.register(config)] };

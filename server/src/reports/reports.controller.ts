@@ -1,5 +1,6 @@
 import { Body, Controller, HttpCode, HttpStatus, Post, Res } from '@nestjs/common';
-import type { Response } from 'express';
+import type { FastifyReply } from 'fastify';
+import type { ServerResponse } from 'node:http';
 
 import { ReportRequestDto } from './dto/input/reportRequest.dto';
 import type { ReportDto } from './dto/output/report.dto';
@@ -14,14 +15,14 @@ export class ReportsController {
   @HttpCode(HttpStatus.OK)
   writeReport(
     @Body() request: ReportRequestDto,
-    @Res({ passthrough: true }) response: Response
+    @Res({ passthrough: true }) reply: FastifyReply
   ): Promise<ReportDto> {
-    return this.reportsService.writeReport(request, createDisconnectSignal(response));
+    return this.reportsService.writeReport(request, createDisconnectSignal(reply.raw));
   }
 }
 
 /** Aborts when the client disconnects before its response, which frees the model for others. */
-function createDisconnectSignal(response: Response): AbortSignal {
+function createDisconnectSignal(response: ServerResponse): AbortSignal {
   const abortController = new AbortController();
   response.once('close', () => {
     if (!response.writableEnded) {

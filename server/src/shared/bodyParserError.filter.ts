@@ -1,18 +1,20 @@
 import { Catch, HttpException, HttpStatus, type ArgumentsHost } from '@nestjs/common';
 import { BaseExceptionFilter } from '@nestjs/core';
-import { isHttpError } from 'http-errors';
+import { z } from 'zod';
+
+const clientErrorSchema = z.object({
+  statusCode: z.number().lt(HttpStatus.INTERNAL_SERVER_ERROR),
+  message: z.string(),
+});
 
 /**
- * Nest logs every error that is not an HttpException, and body-parser's errors quote the request.
- * This filter answers them without logging.
+ * Nest logs every error that is not an HttpException, such as the body parser's for an interrupted
+ * upload. This filter answers a client's error without logging.
  */
 @Catch()
 export class BodyParserErrorFilter extends BaseExceptionFilter {
   override catch(exception: unknown, host: ArgumentsHost): void {
-    if (isHttpError(exception) && exception.status < HttpStatus.INTERNAL_SERVER_ERROR) {
-      super.catch(new HttpException(exception.message, exception.status), host);
-    } else {
-      super.catch(exception, host);
-    }
+    const { success, data: error } = clientErrorSchema.safeParse(exception);
+    super.catch(success ? new HttpException(error.message, error.statusCode) : exception, host);
   }
 }
