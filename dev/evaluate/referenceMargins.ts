@@ -17,7 +17,6 @@ export const REFERENCE_MARGINS: Record<MeasurementName, number> = {
   wristSideReachAtContact: 0.1,
   wristRearwardOffsetAtBackswing: 0.08,
   elbowFlexionAtContactDeg: 12,
-  elbowRangeThroughSwingDeg: 12,
   elbowHeightAtContact: 0.08,
   trunkLeanForwardAtContactDeg: 5,
   trunkLeanSideAtContactDeg: 5,

@@ -50,7 +50,7 @@ export function measureKneeFlexionDeg(view: StrokeView): number {
   return Math.max(...flexionsDeg.filter(Number.isFinite));
 }
 
-export function getElbowFlexionDeg(view: StrokeView, tMs: number): number {
+function getElbowFlexionDeg(view: StrokeView, tMs: number): number {
   const arm = getLimb(view, ['hitting_shoulder', 'hitting_elbow', 'hitting_wrist'], tMs);
   const shorterLength = Math.min(
     getImageDistance(arm[0], arm[1]),

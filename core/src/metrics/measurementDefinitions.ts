@@ -114,14 +114,6 @@ export const MEASUREMENT_DEFINITIONS: Record<MeasurementName, MeasurementDefinit
     margin: 22,
     evidenceJoints: ['hitting_elbow', 'hitting_shoulder', 'hitting_wrist'],
   },
-  elbowRangeThroughSwingDeg: {
-    metric: 'extension',
-    phase: 'finish',
-    angles: ['side'],
-    needsSquareView: false,
-    margin: 15,
-    evidenceJoints: ['hitting_elbow', 'hitting_shoulder', 'hitting_wrist'],
-  },
   elbowHeightAtContact: {
     metric: 'extension',
     phase: 'contact',

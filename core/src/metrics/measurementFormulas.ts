@@ -1,5 +1,4 @@
 import {
-  getElbowFlexionDeg,
   measureElbowFlexionAtContactDeg,
   measureKneeFlexionDeg,
   measureShoulderTurnDeg,
@@ -14,7 +13,7 @@ import {
 } from './strokeView';
 import type { MeasurementName } from './types';
 import { DEGREES_PER_RADIAN } from '../swing/geometry';
-import { getMedian, getPercentile } from '../swing/statistics';
+import { getMedian } from '../swing/statistics';
 
 /** Real-time half-width of the ready phase, and of the interval in which the head should be still. */
 const HALF_WINDOW_MS = 150;
@@ -74,13 +73,6 @@ export const MEASUREMENT_FORMULAS: Record<MeasurementName, (view: StrokeView) =>
   wristRearwardOffsetAtBackswing: (view) => -getWristOffset(view, view.backswingMs).forward,
 
   elbowFlexionAtContactDeg: measureElbowFlexionAtContactDeg,
-
-  elbowRangeThroughSwingDeg(view) {
-    const flexionsDeg = sampleInterval(view, view.backswingMs, view.finishMs, (tMs) =>
-      getElbowFlexionDeg(view, tMs)
-    );
-    return getPercentile(flexionsDeg, 0.9) - getPercentile(flexionsDeg, 0.1);
-  },
 
   elbowHeightAtContact(view) {
     const elbow = getOffset(view, 'hitting_shoulder', 'hitting_elbow', view.contactMs);

@@ -14,7 +14,6 @@ export const MEASUREMENT_NAMES = [
   'wristSideReachAtContact',
   'wristRearwardOffsetAtBackswing',
   'elbowFlexionAtContactDeg',
-  'elbowRangeThroughSwingDeg',
   'elbowHeightAtContact',
   'trunkLeanForwardAtContactDeg',
   'trunkLeanSideAtContactDeg',

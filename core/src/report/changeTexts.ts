@@ -51,10 +51,6 @@ export const CHANGE_TEXTS: Record<MeasurementName, { increase: string; decrease:
     increase: 'Your arm is more bent as you hit.',
     decrease: 'Your arm is straighter as you hit.',
   },
-  elbowRangeThroughSwingDeg: {
-    increase: 'Your elbow opens and closes more during the swing.',
-    decrease: 'Your elbow is quieter during the swing.',
-  },
   elbowHeightAtContact: {
     increase: 'Your elbow is higher as you hit.',
     decrease: 'Your elbow is lower as you hit.',

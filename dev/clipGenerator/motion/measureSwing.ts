@@ -93,7 +93,6 @@ function computeMeasurements(
   const ankleCenter = getMidpoint(contact.left_ankle, contact.right_ankle);
   const shoulderLine = subtractPoints(backswing.left_shoulder, backswing.right_shoulder);
   const wrist = getWristOffset(contact, hand);
-  const elbowFlexions = sampleRange(backswingMs, finishMs, (s) => getElbowFlexion(s, hand));
   const readyHeights = sampleRange(READY_MS.start, READY_MS.end, (s) => getWristOffset(s, hand).y);
   const offHandHeights = sampleRange(-800, -300, (s) => getWristOffset(s, getOppositeHand(hand)).y);
   const reaches = sampleRange(0, finishMs, (s) => getWristOffset(s, hand).z - getTrunk(s).z);
@@ -113,8 +112,6 @@ function computeMeasurements(
     wristSideReachAtContact: Math.abs(wrist.x) / torsoLength,
     wristRearwardOffsetAtBackswing: -getWristOffset(backswing, hand).z / torsoLength,
     elbowFlexionAtContactDeg: getElbowFlexion(contact, hand),
-    elbowRangeThroughSwingDeg:
-      getPercentile(elbowFlexions, 0.9) - getPercentile(elbowFlexions, 0.1),
     elbowHeightAtContact:
       (contact[`${hand}_elbow`].y -
         Math.max(contact[`${hand}_shoulder`].y, contact[`${hand}_wrist`].y)) /

@@ -34,7 +34,6 @@ const MEASURES: Record<MeasurementName, Measure> = {
   wristSideReachAtContact: (skeleton) => Math.abs(getWristOffset(skeleton)),
   wristRearwardOffsetAtBackswing: (skeleton) => -getWristOffset(skeleton),
   elbowFlexionAtContactDeg: getElbowFlexion,
-  elbowRangeThroughSwingDeg: getElbowFlexion,
   elbowHeightAtContact: ({ hittingArm }) => hittingArm.root.y - hittingArm.middle.y,
   trunkLeanForwardAtContactDeg: ({ neck, pelvis }) => neck.x - pelvis.x,
   trunkLeanSideAtContactDeg: ({ neck, pelvis }) => Math.abs(neck.x - pelvis.x),

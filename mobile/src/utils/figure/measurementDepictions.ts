@@ -174,7 +174,6 @@ export const MEASUREMENT_DEPICTIONS: Record<MeasurementName, MeasurementDepictio
       wristTarget: addVectors(scaleVector(pose.wristTarget, 0.55), [0.1, 0, 0]),
     }),
   },
-  elbowRangeThroughSwingDeg: { focus: [getElbow] },
   elbowHeightAtContact: {
     focus: [getElbow],
     guide: SHOULDER_LEVEL,
