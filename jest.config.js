@@ -10,7 +10,7 @@ function createAppProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/mobile/**/*.test.ts?(x)'],
     moduleNameMapper,
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setupApp.ts'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/app/setupApp.ts'],
   };
 }
 

@@ -9,7 +9,7 @@ module.exports = {
   workspaces: {
     '.': {
       // Knip does not follow the imports of these helpers from the tests in mobile/.
-      entry: ['test/*.{ts,tsx}', 'test/{fakes,libraryMocks,pose}/*.{ts,tsx}'],
+      entry: ['test/{app,fakes,libraryMocks,pose}/*.{ts,tsx}'],
     },
     core: {
       paths,

@@ -7,7 +7,7 @@ import type { SetupMismatch } from '@sideon/core/stroke/types';
 
 import type { AnalyzeOutcome } from './analyzeVideo';
 
-import { FAILURE_CONTENTS } from '~/utils/failureContents';
+import { FAILURE_CONTENTS } from '~/utils/text/failureContents';
 
 interface PublicPoseFrame {
   frameIndex: number;

@@ -7,8 +7,8 @@ import { DevOptionGroup } from './DevOptionGroup';
 import { type DevSettings, WRITER_MODES } from './devSettings';
 import { FAKE_BILLING_STATES } from '../standIns/FakeBilling';
 
-import { Screen } from '~/components/Screen';
-import { ScreenHeader } from '~/components/ScreenHeader';
+import { Screen } from '~/components/layout/Screen';
+import { ScreenHeader } from '~/components/layout/ScreenHeader';
 import { colors } from '~/theme/colors';
 import { radii } from '~/theme/layout';
 

@@ -4,7 +4,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { format, resolveConfig } from 'prettier';
 
-import { StoreDriver } from '../../test/StoreDriver';
+import { StoreDriver } from '../../test/app/StoreDriver';
 import { FakePhone } from '../../test/fakes/FakePhone';
 import { readDatabaseContent } from '../../test/fixtures/readDatabaseContent';
 

@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { SnackbarProvider } from '~/components/SnackbarProvider';
+import { SnackbarProvider } from '~/components/feedback/SnackbarProvider';
 import { AppContext } from '~/contexts/AppContext';
 import { useLaunch } from '~/hooks/useLaunch';
 import { AppNavigator } from '~/navigation/AppNavigator';

@@ -7,7 +7,7 @@ import { type ReviewPlayback, useReviewPlayback } from './useReviewPlayback';
 import { useStartAnalysis } from './useStartAnalysis';
 
 import type { AnalysisResult } from '~/services/analysis/types';
-import { getRequestInputs } from '~/utils/analysisInputs';
+import { getRequestInputs } from '~/utils/getRequestInputs';
 
 interface Correction {
   /** The frame that it rests on is the chosen contact frame. */

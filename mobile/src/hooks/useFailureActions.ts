@@ -7,7 +7,7 @@ import { useAnalysisStore } from './useStores';
 
 import type { RouteParameters } from '~/navigation/types';
 import type { Analysis, AnalysisInputs } from '~/services/analysis/types';
-import type { FailureAction } from '~/utils/failureContents';
+import type { FailureAction } from '~/utils/text/failureContents';
 
 interface FailureActions {
   handlers: Record<FailureAction, () => void>;

@@ -7,7 +7,7 @@ import { type AsyncValue, useAsyncValue } from './useAsyncValue';
 import { useMembershipStore } from './useStores';
 
 import type { Offer } from '~/services/billing/types';
-import { STORE_OUTCOME_MESSAGES } from '~/utils/membershipText';
+import { STORE_OUTCOME_MESSAGES } from '~/utils/text/membershipText';
 
 type StoreOutcome = keyof typeof STORE_OUTCOME_MESSAGES;
 

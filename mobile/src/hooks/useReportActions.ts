@@ -7,7 +7,7 @@ import { useOpenOverHome } from './useOpenOverHome';
 import { useStartAnalysis } from './useStartAnalysis';
 
 import type { RouteParameters } from '~/navigation/types';
-import { getRequestInputs } from '~/utils/analysisInputs';
+import { getRequestInputs } from '~/utils/getRequestInputs';
 
 interface ReportActions {
   rerun: (changes: Partial<StrokeSetup>) => void;

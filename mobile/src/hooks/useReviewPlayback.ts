@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { AnalysisReview } from './useAnalysisReview';
 import { usePlayback, type VideoPlayback } from './usePlayback';
 
-import { getSteppedTime } from '~/utils/frameTimes';
+import { getSteppedTime } from '~/utils/timeline/frameTimes';
 
 export interface ReviewPlayback extends VideoPlayback {
   /** Time of the frame that is frameCount frames from the displayed one. */

@@ -5,7 +5,7 @@ import { useAnalysisStore, useMembershipStore, useSettingsStore } from './useSto
 
 import { useShowSnackbar } from '~/contexts/SnackbarContext';
 import type { Entitlement } from '~/services/billing/types';
-import { STORE_OUTCOME_MESSAGES } from '~/utils/membershipText';
+import { STORE_OUTCOME_MESSAGES } from '~/utils/text/membershipText';
 
 interface SettingsActions {
   entitlement: Entitlement | null;

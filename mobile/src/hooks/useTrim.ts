@@ -5,7 +5,12 @@ import { type SharedValue, useReducedMotion, useSharedValue } from 'react-native
 import { NO_FRAME_TIMES, usePlayback, type VideoPlayback } from './usePlayback';
 
 import type { Analysis } from '~/services/analysis/types';
-import { getViewport, moveTrimPart, type TrimPart, updateViewport } from '~/utils/trimWindow';
+import {
+  getViewport,
+  moveTrimPart,
+  type TrimPart,
+  updateViewport,
+} from '~/utils/timeline/trimWindow';
 
 /** Distance that one screen-reader adjustment moves each part. */
 const ADJUSTMENT_STEPS_MS: Record<TrimPart, number> = { start: 500, end: 500, window: 2_000 };

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '~/atoms/AppText';
 import type { IconName } from '~/atoms/Icon';
-import { AnalysisScope } from '~/components/AnalysisScope';
-import { MenuList } from '~/components/MenuList';
-import { Screen } from '~/components/Screen';
-import { ScreenHeader } from '~/components/ScreenHeader';
-import { Section } from '~/components/Section';
+import { AnalysisScope } from '~/components/analysis/AnalysisScope';
 import { SwingSequence } from '~/components/figure/SwingSequence';
+import { Screen } from '~/components/layout/Screen';
+import { ScreenHeader } from '~/components/layout/ScreenHeader';
+import { Section } from '~/components/layout/Section';
+import { MenuList } from '~/components/list/MenuList';
 import type { ScreenProps } from '~/navigation/types';
-import { LEGAL_DOCUMENTS, type LegalDocumentId } from '~/utils/legalDocuments';
+import { LEGAL_DOCUMENTS, type LegalDocumentId } from '~/utils/text/legalDocuments';
 
 const DOCUMENT_LINKS: { documentId: LegalDocumentId; icon: IconName }[] = [
   { documentId: 'privacy', icon: 'shield-lock-outline' },

@@ -2,14 +2,14 @@ import { getFault } from '@sideon/core/catalog/catalog';
 import { AnalysisError } from '@sideon/core/stroke/AnalysisError';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { launchApp } from '~test/launchApp';
+import { launchApp } from '~test/app/launchApp';
 import {
   getVideoPlayers,
   openNewAnalysis,
   openNewestAnalysis,
   pressControl,
   settleScreen,
-} from '~test/reviewHelpers';
+} from '~test/app/screenActions';
 
 const FAULT = getFault('forehand_drive_long_backswing');
 const WITH_FAULT = { faultIds: [FAULT.id] };

@@ -3,10 +3,10 @@ import { getShotType } from '@sideon/core/catalog/catalog';
 import { type ReactElement, useState } from 'react';
 
 import { IconButton } from '~/atoms/IconButton';
-import { DeleteAnalysisDialog } from '~/components/DeleteAnalysisDialog';
-import { Screen } from '~/components/Screen';
-import { ScreenHeader } from '~/components/ScreenHeader';
-import { WithAnalysis } from '~/components/WithAnalysis';
+import { WithAnalysis } from '~/components/analysis/WithAnalysis';
+import { DeleteAnalysisDialog } from '~/components/dialog/DeleteAnalysisDialog';
+import { Screen } from '~/components/layout/Screen';
+import { ScreenHeader } from '~/components/layout/ScreenHeader';
 import { useAnalysisReview } from '~/hooks/useAnalysisReview';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useAnalysisStore } from '~/hooks/useStores';

@@ -1,9 +1,9 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
+import { createPhone, waitUntilIdle } from '~test/app/launchApp';
+import { renderApp } from '~test/app/renderApp';
 import type { FakePhone } from '~test/fakes/FakePhone';
-import { createPhone, waitUntilIdle } from '~test/launchApp';
-import { renderApp } from '~test/renderApp';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('~/utils/logError');

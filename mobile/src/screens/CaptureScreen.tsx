@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '~/atoms/Button';
-import { LoadingState } from '~/components/LoadingState';
-import { Screen } from '~/components/Screen';
-import { ScreenHeader } from '~/components/ScreenHeader';
+import { LoadingState } from '~/components/feedback/LoadingState';
+import { Screen } from '~/components/layout/Screen';
+import { ScreenHeader } from '~/components/layout/ScreenHeader';
 import { useCameraPermission } from '~/hooks/useCameraPermission';
 import { useOpenAppSettings } from '~/hooks/useOpenAppSettings';
 import type { ScreenProps } from '~/navigation/types';

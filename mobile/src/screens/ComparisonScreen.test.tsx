@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { type AnalysisOptions, launchApp } from '~test/launchApp';
+import { type AnalysisOptions, launchApp } from '~test/app/launchApp';
 import {
   dragGesture,
   getVideoPlayers,
   openNewestAnalysis,
   pressControl,
   settleScreen,
-} from '~test/reviewHelpers';
+} from '~test/app/screenActions';
 
 const LONG_BACKSWING = { faultIds: ['forehand_drive_long_backswing'] };
 

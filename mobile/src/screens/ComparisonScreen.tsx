@@ -2,16 +2,16 @@ import { getShotType } from '@sideon/core/catalog/catalog';
 import type { ReactElement } from 'react';
 
 import { Button } from '~/atoms/Button';
-import { MessageState } from '~/components/MessageState';
-import { Screen } from '~/components/Screen';
-import { ScreenHeader } from '~/components/ScreenHeader';
-import { ScrollContent } from '~/components/ScrollContent';
-import { WithAnalysis } from '~/components/WithAnalysis';
+import { WithAnalysis } from '~/components/analysis/WithAnalysis';
+import { MessageState } from '~/components/feedback/MessageState';
+import { Screen } from '~/components/layout/Screen';
+import { ScreenHeader } from '~/components/layout/ScreenHeader';
+import { ScrollContent } from '~/components/layout/ScrollContent';
 import { useAnalysisReview } from '~/hooks/useAnalysisReview';
 import { useComparableAnalyses } from '~/hooks/useComparableAnalyses';
 import type { ScreenProps } from '~/navigation/types';
 import type { Analysis } from '~/services/analysis/types';
-import { ANGLE_PHRASES } from '~/utils/angleText';
+import { ANGLE_PHRASES } from '~/utils/text/angleText';
 import { ComparisonView } from '~/views/ComparisonView';
 import { ReviewFallbackView } from '~/views/ReviewFallbackView';
 

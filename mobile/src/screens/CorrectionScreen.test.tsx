@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { launchApp } from '~test/app/launchApp';
+import { openNewestAnalysis, pressControl, settleScreen } from '~test/app/screenActions';
 import type { FakePhone } from '~test/fakes/FakePhone';
-import { launchApp } from '~test/launchApp';
-import { openNewestAnalysis, pressControl, settleScreen } from '~test/reviewHelpers';
 
 async function openCorrection() {
   const app = await launchApp();

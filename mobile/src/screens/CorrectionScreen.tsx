@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '~/components/Screen';
-import { ScreenHeader } from '~/components/ScreenHeader';
-import { WithAnalysis } from '~/components/WithAnalysis';
+import { WithAnalysis } from '~/components/analysis/WithAnalysis';
+import { Screen } from '~/components/layout/Screen';
+import { ScreenHeader } from '~/components/layout/ScreenHeader';
 import { useAnalysisReview } from '~/hooks/useAnalysisReview';
 import type { ScreenProps } from '~/navigation/types';
 import type { Analysis } from '~/services/analysis/types';

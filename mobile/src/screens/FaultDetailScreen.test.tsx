@@ -1,7 +1,7 @@
 import { getFault } from '@sideon/core/catalog/catalog';
 
-import { type AnalysisOptions, launchApp } from '~test/launchApp';
-import { renderApp } from '~test/renderApp';
+import { type AnalysisOptions, launchApp } from '~test/app/launchApp';
+import { renderApp } from '~test/app/renderApp';
 
 const FAULT = getFault('dink_low_knee_flexion');
 const DINK = { shotTypeId: 'dink' } as const;

@@ -4,9 +4,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '~/atoms/Button';
 import { SectionLabel } from '~/atoms/SectionLabel';
-import { AnalysisRow } from '~/components/AnalysisRow';
-import { Screen } from '~/components/Screen';
-import { ScreenHeader } from '~/components/ScreenHeader';
+import { AnalysisRow } from '~/components/analysis/AnalysisRow';
+import { Screen } from '~/components/layout/Screen';
+import { ScreenHeader } from '~/components/layout/ScreenHeader';
 import { FaultDescription } from '~/components/library/FaultDescription';
 import { useFaultDetail } from '~/hooks/useFaultDetail';
 import type { ScreenProps } from '~/navigation/types';

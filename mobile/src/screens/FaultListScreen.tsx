@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { AppText } from '~/atoms/AppText';
-import { Screen } from '~/components/Screen';
-import { ScreenHeader } from '~/components/ScreenHeader';
+import { Screen } from '~/components/layout/Screen';
+import { ScreenHeader } from '~/components/layout/ScreenHeader';
 import { FaultRow } from '~/components/library/FaultRow';
 import { useHittingHand } from '~/hooks/useHittingHand';
 import type { ScreenProps } from '~/navigation/types';

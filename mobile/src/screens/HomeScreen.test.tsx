@@ -2,8 +2,8 @@ import { getFault } from '@sideon/core/catalog/catalog';
 import { AnalysisError } from '@sideon/core/stroke/AnalysisError';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { type AnalysisOptions, createPhone, launchApp, waitUntilIdle } from '~test/launchApp';
-import { renderApp } from '~test/renderApp';
+import { type AnalysisOptions, createPhone, launchApp, waitUntilIdle } from '~test/app/launchApp';
+import { renderApp } from '~test/app/renderApp';
 
 const EMPTY_TEXT = 'No shots yet — film one from the side.';
 const DINK_FAULT = getFault('dink_low_knee_flexion');

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import { IconButton } from '~/atoms/IconButton';
-import { Screen } from '~/components/Screen';
-import { WordmarkHeader } from '~/components/WordmarkHeader';
 import { type HomeTab, HomeTabBar } from '~/components/home/HomeTabBar';
+import { Screen } from '~/components/layout/Screen';
+import { WordmarkHeader } from '~/components/layout/WordmarkHeader';
 import { useAndroidBack } from '~/hooks/useAndroidBack';
 import type { ScreenProps } from '~/navigation/types';
 import { HistoryView } from '~/views/HistoryView';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '~/atoms/AppText';
-import { Screen } from '~/components/Screen';
-import { ScreenHeader } from '~/components/ScreenHeader';
-import { Section } from '~/components/Section';
+import { Screen } from '~/components/layout/Screen';
+import { ScreenHeader } from '~/components/layout/ScreenHeader';
+import { Section } from '~/components/layout/Section';
 import type { ScreenProps } from '~/navigation/types';
-import { LEGAL_DOCUMENTS } from '~/utils/legalDocuments';
+import { LEGAL_DOCUMENTS } from '~/utils/text/legalDocuments';
 
 export function LegalDocumentScreen({
   navigation,

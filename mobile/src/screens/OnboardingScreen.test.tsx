@@ -1,8 +1,8 @@
 import { fireEvent } from '@testing-library/react-native';
 import { Dimensions, ScrollView } from 'react-native';
 
-import { launchApp } from '~test/launchApp';
-import { renderApp } from '~test/renderApp';
+import { launchApp } from '~test/app/launchApp';
+import { renderApp } from '~test/app/renderApp';
 
 function renderOnboarding() {
   return renderApp({ hasCompletedOnboarding: false });

@@ -2,8 +2,8 @@ import { type ReactElement, useRef } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Button } from '~/atoms/Button';
-import { Screen } from '~/components/Screen';
-import { WordmarkHeader } from '~/components/WordmarkHeader';
+import { Screen } from '~/components/layout/Screen';
+import { WordmarkHeader } from '~/components/layout/WordmarkHeader';
 import { FilmingIllustration } from '~/components/onboarding/FilmingIllustration';
 import { OnboardingPanel } from '~/components/onboarding/OnboardingPanel';
 import { PageDots } from '~/components/onboarding/PageDots';

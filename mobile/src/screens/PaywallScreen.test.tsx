@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { FakeBillingState } from '~dev/standIns/FakeBilling';
+import { createPhone, waitUntilIdle } from '~test/app/launchApp';
+import { renderApp } from '~test/app/renderApp';
 import type { FakePhone } from '~test/fakes/FakePhone';
-import { createPhone, waitUntilIdle } from '~test/launchApp';
-import { renderApp } from '~test/renderApp';
 
 async function renderPaywall(billingState: FakeBillingState, prepare?: (phone: FakePhone) => void) {
   const phone = await createPhone();

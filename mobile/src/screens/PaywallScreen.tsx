@@ -4,18 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '~/atoms/AppText';
 import { Button } from '~/atoms/Button';
 import { IconButton } from '~/atoms/IconButton';
-import { Checklist } from '~/components/Checklist';
-import { Notice } from '~/components/Notice';
-import { Screen } from '~/components/Screen';
-import { WordmarkHeader } from '~/components/WordmarkHeader';
+import { Notice } from '~/components/feedback/Notice';
 import { SwingSequence } from '~/components/figure/SwingSequence';
+import { Screen } from '~/components/layout/Screen';
+import { WordmarkHeader } from '~/components/layout/WordmarkHeader';
+import { Checklist } from '~/components/list/Checklist';
 import { PlanCard } from '~/components/membership/PlanCard';
 import { useIsCompactHeight } from '~/hooks/useIsCompactHeight';
 import { usePaywall } from '~/hooks/usePaywall';
 import type { ScreenProps } from '~/navigation/types';
 import { spacing } from '~/theme/layout';
-import { LEGAL_DOCUMENTS } from '~/utils/legalDocuments';
-import { describeRenewal, STORE_OUTCOME_MESSAGES } from '~/utils/membershipText';
+import { LEGAL_DOCUMENTS } from '~/utils/text/legalDocuments';
+import { describeRenewal, STORE_OUTCOME_MESSAGES } from '~/utils/text/membershipText';
 
 const BENEFITS = [
   'Analyze every shot you film',

@@ -7,8 +7,8 @@ import {
 import { screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
-import { FAILURE_CONTENTS } from '~/utils/failureContents';
-import { adjustSlider, openNewAnalysis, pressControl, settleScreen } from '~test/reviewHelpers';
+import { FAILURE_CONTENTS } from '~/utils/text/failureContents';
+import { adjustSlider, openNewAnalysis, pressControl, settleScreen } from '~test/app/screenActions';
 
 jest.mock('expo-keep-awake');
 

@@ -2,9 +2,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import { getShotType } from '@sideon/core/catalog/catalog';
 import { type ReactElement, useCallback } from 'react';
 
-import { Screen } from '~/components/Screen';
-import { ScreenHeader } from '~/components/ScreenHeader';
-import { WithAnalysis } from '~/components/WithAnalysis';
+import { WithAnalysis } from '~/components/analysis/WithAnalysis';
+import { Screen } from '~/components/layout/Screen';
+import { ScreenHeader } from '~/components/layout/ScreenHeader';
 import { useOpenOverHome } from '~/hooks/useOpenOverHome';
 import { useStoredUri } from '~/hooks/useStoredUri';
 import type { ScreenProps } from '~/navigation/types';

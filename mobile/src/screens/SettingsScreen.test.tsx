@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { FakeBillingState } from '~dev/standIns/FakeBilling';
-import { launchApp, waitUntilIdle } from '~test/launchApp';
-import { renderApp } from '~test/renderApp';
+import { launchApp, waitUntilIdle } from '~test/app/launchApp';
+import { renderApp } from '~test/app/renderApp';
 
 async function renderSettings(billingState: FakeBillingState = 'paid') {
   const app = await launchApp();

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '~/atoms/AppText';
-import { ConfirmDialog } from '~/components/ConfirmDialog';
-import { MenuList } from '~/components/MenuList';
-import { Screen } from '~/components/Screen';
-import { ScreenHeader } from '~/components/ScreenHeader';
-import { Section } from '~/components/Section';
+import { ConfirmDialog } from '~/components/dialog/ConfirmDialog';
+import { Screen } from '~/components/layout/Screen';
+import { ScreenHeader } from '~/components/layout/ScreenHeader';
+import { Section } from '~/components/layout/Section';
+import { MenuList } from '~/components/list/MenuList';
 import { MembershipCard } from '~/components/membership/MembershipCard';
 import { useSettings } from '~/hooks/useSettings';
 import type { ScreenProps } from '~/navigation/types';

@@ -1,9 +1,9 @@
 import { act } from '@testing-library/react-native';
 
 import { VideoImportError } from '~/services/video/VideoImportError';
+import { launchApp, waitUntilIdle } from '~test/app/launchApp';
+import { renderApp } from '~test/app/renderApp';
 import type { FakePhone } from '~test/fakes/FakePhone';
-import { launchApp, waitUntilIdle } from '~test/launchApp';
-import { renderApp } from '~test/renderApp';
 
 async function renderShotPicker(phone?: FakePhone) {
   const app = await renderApp({ phone });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { launchApp } from '~test/launchApp';
+import { launchApp } from '~test/app/launchApp';
 import {
   adjustSlider,
   dragGesture,
@@ -10,7 +10,7 @@ import {
   openNewestAnalysis,
   pressControl,
   settleScreen,
-} from '~test/reviewHelpers';
+} from '~test/app/screenActions';
 
 /** Distance from the edge of the touch area to the filmstrip. */
 const STRIP_INSET = 36;

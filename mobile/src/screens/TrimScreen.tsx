@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { LoadingState } from '~/components/LoadingState';
-import { Screen } from '~/components/Screen';
-import { ScreenHeader } from '~/components/ScreenHeader';
-import { WithAnalysis } from '~/components/WithAnalysis';
+import { WithAnalysis } from '~/components/analysis/WithAnalysis';
+import { LoadingState } from '~/components/feedback/LoadingState';
+import { Screen } from '~/components/layout/Screen';
+import { ScreenHeader } from '~/components/layout/ScreenHeader';
 import { useStoredUri } from '~/hooks/useStoredUri';
 import type { ScreenProps } from '~/navigation/types';
 import type { Analysis } from '~/services/analysis/types';

@@ -1,11 +1,11 @@
-import { expectConsistentState } from '~test/expectConsistentState';
+import { expectConsistentState } from '~test/app/expectConsistentState';
 import {
   createPhone,
   FOREHAND_SETUP,
   HeadlessApp,
   launchApp,
   waitUntilIdle,
-} from '~test/launchApp';
+} from '~test/app/launchApp';
 
 /** Starts on a phone with one finished analysis. */
 type Operation = (app: HeadlessApp, analysisId: string) => Promise<unknown>;

@@ -1,5 +1,5 @@
-import { HeadlessApp, launchApp } from '~test/launchApp';
-import { listStoredData } from '~test/storageInspection';
+import { HeadlessApp, launchApp } from '~test/app/launchApp';
+import { listStoredData } from '~test/app/listStoredData';
 
 let app: HeadlessApp;
 

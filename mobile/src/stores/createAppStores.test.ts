@@ -3,8 +3,8 @@ import { AnalysisError } from '@sideon/core/stroke/AnalysisError';
 import { createAppStores } from './createAppStores';
 import type { AppStores } from './types';
 
+import { createPhone, FOREHAND_SETUP, waitUntilIdle } from '~test/app/launchApp';
 import type { FakePhone } from '~test/fakes/FakePhone';
-import { createPhone, FOREHAND_SETUP, waitUntilIdle } from '~test/launchApp';
 
 // These tests keep the real runStrokeAnalysis, which runs as far as creating its GL context.
 describe('an extraction while the app is inactive', () => {

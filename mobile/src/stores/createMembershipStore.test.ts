@@ -3,7 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { MembershipState } from './types';
 
 import type { FakeBillingState } from '~dev/standIns/FakeBilling';
-import { createPhone, type HeadlessApp, launchApp, waitUntilIdle } from '~test/launchApp';
+import { createPhone, type HeadlessApp, launchApp, waitUntilIdle } from '~test/app/launchApp';
 
 const SEVEN_DAYS_MS = 7 * millisecondsInDay;
 

@@ -1,4 +1,4 @@
-import { createPhone, launchApp, waitUntilIdle } from '~test/launchApp';
+import { createPhone, launchApp, waitUntilIdle } from '~test/app/launchApp';
 
 it('reads the state at launch', async () => {
   const phone = await createPhone();

@@ -3,10 +3,10 @@ import * as fc from 'fast-check';
 
 import { RETRY_INTERVAL_MS } from '~/services/analysis/ReportQueue';
 import type { AnalysisInputs } from '~/services/analysis/types';
-import { expectConsistentState } from '~test/expectConsistentState';
+import { expectConsistentState } from '~test/app/expectConsistentState';
+import { FOREHAND_SETUP, type HeadlessApp, launchApp, waitUntilIdle } from '~test/app/launchApp';
 import type { FakePhone } from '~test/fakes/FakePhone';
 import type { ServerReply } from '~test/fakes/FakeReportServer';
-import { FOREHAND_SETUP, type HeadlessApp, launchApp, waitUntilIdle } from '~test/launchApp';
 
 const SEED = 20_270_111;
 const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 100);

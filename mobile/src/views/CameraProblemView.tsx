@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '~/atoms/Button';
 import type { IconName } from '~/atoms/Icon';
-import { ImportErrorDialog } from '~/components/ImportErrorDialog';
-import { MessageState } from '~/components/MessageState';
-import { Screen } from '~/components/Screen';
-import { ScreenHeader } from '~/components/ScreenHeader';
+import { ImportErrorDialog } from '~/components/dialog/ImportErrorDialog';
+import { MessageState } from '~/components/feedback/MessageState';
+import { Screen } from '~/components/layout/Screen';
+import { ScreenHeader } from '~/components/layout/ScreenHeader';
 import { useVideoImport } from '~/hooks/useVideoImport';
 import type { CaptureFailure } from '~/services/camera/createCaptureStore';
 

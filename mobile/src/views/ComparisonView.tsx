@@ -3,15 +3,15 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ReviewFallbackView } from './ReviewFallbackView';
 
-import { ChoiceChips } from '~/components/ChoiceChips';
-import { WithAnalysis } from '~/components/WithAnalysis';
+import { WithAnalysis } from '~/components/analysis/WithAnalysis';
 import { ChangeList } from '~/components/comparison/ChangeList';
 import { ComparisonPlayer } from '~/components/comparison/ComparisonPlayer';
+import { ChoiceChips } from '~/components/input/ChoiceChips';
 import { Callout } from '~/components/report/Callout';
 import { type AnalysisReview, useAnalysisReview } from '~/hooks/useAnalysisReview';
 import type { Analysis, ReportSummary } from '~/services/analysis/types';
 import { spacing } from '~/theme/layout';
-import { formatDayAndTime } from '~/utils/formatDate';
+import { formatDayAndTime } from '~/utils/text/formatDate';
 
 /** The chips are not virtualized, so a long history offers only its newest reports. */
 const MAX_CHOICE_COUNT = 30;

@@ -1,6 +1,6 @@
 import * as catalog from '@sideon/core/catalog/catalog';
 
-import { renderApp } from '~test/renderApp';
+import { renderApp } from '~test/app/renderApp';
 
 test('a render error offers a way back to Home', async () => {
   jest.spyOn(console, 'error').mockImplementation();

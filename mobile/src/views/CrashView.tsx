@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 
 import { Button } from '~/atoms/Button';
-import { MessageState } from '~/components/MessageState';
-import { Screen } from '~/components/Screen';
-import { WordmarkHeader } from '~/components/WordmarkHeader';
+import { MessageState } from '~/components/feedback/MessageState';
+import { Screen } from '~/components/layout/Screen';
+import { WordmarkHeader } from '~/components/layout/WordmarkHeader';
 
 /** Resetting the boundary mounts a new navigator, which starts at Home. */
 export function CrashView({ resetErrorBoundary }: FallbackProps): ReactElement {

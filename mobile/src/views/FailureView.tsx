@@ -2,14 +2,14 @@ import type { AnalysisErrorCode } from '@sideon/core/stroke/AnalysisError';
 import type { ReactElement } from 'react';
 
 import { Button } from '~/atoms/Button';
-import { FooterActions } from '~/components/FooterActions';
-import { MessageState } from '~/components/MessageState';
-import { PlacementDiagram } from '~/components/PlacementDiagram';
-import { ScrollContent } from '~/components/ScrollContent';
+import { MessageState } from '~/components/feedback/MessageState';
+import { FooterActions } from '~/components/layout/FooterActions';
+import { ScrollContent } from '~/components/layout/ScrollContent';
+import { PlacementDiagram } from '~/components/setup/PlacementDiagram';
 import { useFailureActions } from '~/hooks/useFailureActions';
 import type { Analysis } from '~/services/analysis/types';
-import { getMismatchPrompt } from '~/utils/analysisInputs';
-import { FAILURE_CONTENTS, type FailureAction } from '~/utils/failureContents';
+import { FAILURE_CONTENTS, type FailureAction } from '~/utils/text/failureContents';
+import { getMismatchPrompt } from '~/utils/text/mismatchPrompt';
 
 const ACTION_LABELS: Record<FailureAction, string> = {
   retry: 'Try again',

@@ -2,7 +2,7 @@ import { getFaultsForShot } from '@sideon/core/catalog/catalog';
 import { act } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { renderApp } from '~test/renderApp';
+import { renderApp } from '~test/app/renderApp';
 
 async function renderLibrary() {
   const app = await renderApp();

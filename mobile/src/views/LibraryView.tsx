@@ -13,7 +13,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '~/atoms/Button';
-import { MessageState } from '~/components/MessageState';
+import { MessageState } from '~/components/feedback/MessageState';
 import { FaultRow } from '~/components/library/FaultRow';
 import { SearchField } from '~/components/library/SearchField';
 import { ShotCards } from '~/components/library/ShotCards';

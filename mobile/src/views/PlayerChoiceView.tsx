@@ -6,7 +6,7 @@ import { AppText } from '~/atoms/AppText';
 import { Button } from '~/atoms/Button';
 import { Chip } from '~/atoms/Chip';
 import { Touchable } from '~/atoms/Touchable';
-import { FooterActions } from '~/components/FooterActions';
+import { FooterActions } from '~/components/layout/FooterActions';
 import { VideoStage } from '~/components/player/VideoStage';
 import { useFailureActions } from '~/hooks/useFailureActions';
 import { NO_FRAME_TIMES, usePlayback } from '~/hooks/usePlayback';
@@ -14,7 +14,7 @@ import { useStageHeight } from '~/hooks/useStageHeight';
 import type { Analysis } from '~/services/analysis/types';
 import { colors } from '~/theme/colors';
 import { radii, spacing } from '~/theme/layout';
-import { getBoxCenter, getBoxLayout, getEnclosingBox } from '~/utils/videoGeometry';
+import { getBoxCenter, getBoxLayout, getEnclosingBox } from '~/utils/overlay/videoGeometry';
 
 interface PlayerChoiceViewProps {
   analysis: Analysis;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '~/atoms/Button';
-import { FooterActions } from '~/components/FooterActions';
-import { MessageState } from '~/components/MessageState';
-import { ScrollContent } from '~/components/ScrollContent';
+import { MessageState } from '~/components/feedback/MessageState';
+import { FooterActions } from '~/components/layout/FooterActions';
+import { ScrollContent } from '~/components/layout/ScrollContent';
 
 interface QueuedViewProps {
   onOpenFindings: () => void;

@@ -15,8 +15,8 @@ import type { AnalysisReview } from '~/hooks/useAnalysisReview';
 import { useComparableAnalyses } from '~/hooks/useComparableAnalyses';
 import { useReportActions } from '~/hooks/useReportActions';
 import { spacing } from '~/theme/layout';
-import { getMismatchPrompt } from '~/utils/analysisInputs';
 import type { FaultEvidence } from '~/utils/findings';
+import { getMismatchPrompt } from '~/utils/text/mismatchPrompt';
 
 interface ReportViewProps {
   review: AnalysisReview;

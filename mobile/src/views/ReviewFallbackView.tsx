@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button } from '~/atoms/Button';
-import { LoadingState } from '~/components/LoadingState';
-import { MessageState } from '~/components/MessageState';
-import { ScrollContent } from '~/components/ScrollContent';
+import { LoadingState } from '~/components/feedback/LoadingState';
+import { MessageState } from '~/components/feedback/MessageState';
+import { ScrollContent } from '~/components/layout/ScrollContent';
 import type { ReviewLoad } from '~/hooks/useAnalysisReview';
 
 /** Shown in place of a result that is loading, could not be loaded or does not exist. */

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '~/atoms/AppText';
 import { Button } from '~/atoms/Button';
-import { FooterActions } from '~/components/FooterActions';
-import { ScrollContent } from '~/components/ScrollContent';
+import { FooterActions } from '~/components/layout/FooterActions';
+import { ScrollContent } from '~/components/layout/ScrollContent';
 import { ExtractionPreview } from '~/components/processing/ExtractionPreview';
 import { RunSteps } from '~/components/processing/RunSteps';
 import { InlineAction } from '~/components/report/InlineAction';

@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
-import { PlacementDiagram } from '../PlacementDiagram';
-
 import { AppText } from '~/atoms/AppText';
 import { Button } from '~/atoms/Button';
 import { Icon, type IconName } from '~/atoms/Icon';
 import { SectionLabel } from '~/atoms/SectionLabel';
+import { PlacementDiagram } from '~/components/setup/PlacementDiagram';
 import { colors } from '~/theme/colors';
 import { radii, spacing } from '~/theme/layout';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '~/atoms/AppText';
 import { colors } from '~/theme/colors';
 import { radii, spacing } from '~/theme/layout';
-import { formatClockTime } from '~/utils/formatDuration';
+import { formatClockTime } from '~/utils/text/formatDuration';
 
 /** Shorter than a second, so that timer drift never skips a digit. */
 const REFRESH_INTERVAL_MS = 250;

@@ -13,10 +13,10 @@ import type { VideoPlayback } from '~/hooks/usePlayback';
 import { useReviewPlayback } from '~/hooks/useReviewPlayback';
 import { useStageHeight } from '~/hooks/useStageHeight';
 import { spacing } from '~/theme/layout';
-import { formatDay } from '~/utils/formatDate';
-import { linkControls } from '~/utils/linkControls';
-import { describeContactOffset, getAlignedRange, getSwingRange } from '~/utils/swingTimes';
-import { getFramesInRange, getPlayerBounds } from '~/utils/videoGeometry';
+import { getFramesInRange, getPlayerBounds } from '~/utils/overlay/videoGeometry';
+import { formatDay } from '~/utils/text/formatDate';
+import { linkControls } from '~/utils/timeline/linkControls';
+import { describeContactOffset, getAlignedRange, getSwingRange } from '~/utils/timeline/swingTimes';
 
 /** Two panes side by side suit a standing player, whatever the clips' own shape. */
 const PANE_PAIR_SIZE = { width: 1, height: 1 };

@@ -5,7 +5,7 @@ import { SwipeListView } from 'react-native-swipe-list-view';
 import { AppText } from '~/atoms/AppText';
 import { Icon } from '~/atoms/Icon';
 import { Touchable } from '~/atoms/Touchable';
-import { AnalysisRow } from '~/components/AnalysisRow';
+import { AnalysisRow } from '~/components/analysis/AnalysisRow';
 import type { Analysis } from '~/services/analysis/types';
 import { colors } from '~/theme/colors';
 import { listContentStyle, radii, spacing } from '~/theme/layout';

@@ -6,9 +6,9 @@ import { FaultFigures } from './FaultFigures';
 
 import { AppText } from '~/atoms/AppText';
 import { Chip } from '~/atoms/Chip';
-import { ChipRow } from '~/components/ChipRow';
-import { Section } from '~/components/Section';
-import { ANGLE_PHRASES } from '~/utils/angleText';
+import { ChipRow } from '~/components/layout/ChipRow';
+import { Section } from '~/components/layout/Section';
+import { ANGLE_PHRASES } from '~/utils/text/angleText';
 
 interface FaultDescriptionProps {
   fault: Fault;

@@ -2,8 +2,8 @@ import type { Fault, Hand } from '@sideon/core/catalog/types';
 import type { ReactElement } from 'react';
 
 import { AppText } from '~/atoms/AppText';
-import { ListRow, ROW_PICTURE_SIZE } from '~/components/ListRow';
 import { LineFigure } from '~/components/figure/LineFigure';
+import { ListRow, ROW_PICTURE_SIZE } from '~/components/list/ListRow';
 import { createFaultScenes, createPlainScene } from '~/utils/figure/createScenes';
 
 interface FaultRowProps {

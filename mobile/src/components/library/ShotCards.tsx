@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '~/atoms/AppText';
 import { Card } from '~/atoms/Card';
 import { Touchable } from '~/atoms/Touchable';
-import { Grid } from '~/components/Grid';
 import { ShotFigure } from '~/components/figure/ShotFigure';
+import { Grid } from '~/components/layout/Grid';
 import { spacing } from '~/theme/layout';
 
 interface ShotCardsProps {

@@ -7,7 +7,7 @@ import { Card } from '~/atoms/Card';
 import { Icon } from '~/atoms/Icon';
 import type { Entitlement } from '~/services/billing/types';
 import { spacing } from '~/theme/layout';
-import { describeMembership } from '~/utils/membershipText';
+import { describeMembership } from '~/utils/text/membershipText';
 
 interface MembershipCardProps {
   entitlement: Entitlement | null;

@@ -8,7 +8,7 @@ import type { AsyncValue } from '~/hooks/useAsyncValue';
 import type { Offer } from '~/services/billing/types';
 import { colors } from '~/theme/colors';
 import { spacing } from '~/theme/layout';
-import { describePrice } from '~/utils/membershipText';
+import { describePrice } from '~/utils/text/membershipText';
 
 const STATUS_TEXT = {
   loading: 'Getting the price from the store',

@@ -2,8 +2,8 @@ import type { StrokeSetup } from '@sideon/core/stroke/types';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CourtMap } from '~/components/CourtMap';
 import { ShotFigure } from '~/components/figure/ShotFigure';
+import { CourtMap } from '~/components/setup/CourtMap';
 import { useIsCompactHeight } from '~/hooks/useIsCompactHeight';
 import { colors } from '~/theme/colors';
 import { GLOW_SHADOW, radii, spacing } from '~/theme/layout';

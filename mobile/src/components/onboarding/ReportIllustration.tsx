@@ -1,8 +1,8 @@
 import { getFault } from '@sideon/core/catalog/catalog';
 import type { ReactElement } from 'react';
 
-import { Checklist } from '~/components/Checklist';
 import { FaultFigures } from '~/components/library/FaultFigures';
+import { Checklist } from '~/components/list/Checklist';
 
 const EXAMPLE_FAULT_ID = 'dink_low_knee_flexion';
 

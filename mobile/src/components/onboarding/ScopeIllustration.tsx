@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AnalysisScope } from '~/components/AnalysisScope';
+import { AnalysisScope } from '~/components/analysis/AnalysisScope';
 import { SwingSequence } from '~/components/figure/SwingSequence';
 import { useIsCompactHeight } from '~/hooks/useIsCompactHeight';
 

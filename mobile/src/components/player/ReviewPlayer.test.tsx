@@ -13,7 +13,7 @@ import {
   LAYOUT_SIZE,
   openNewAnalysis,
   pressControl,
-} from '~test/reviewHelpers';
+} from '~test/app/screenActions';
 
 const { ReviewPlayer } = reviewPlayerModule;
 const onRender = jest.fn();

@@ -16,8 +16,8 @@ import { useReviewPlayback } from '~/hooks/useReviewPlayback';
 import { useStageHeight } from '~/hooks/useStageHeight';
 import { spacing } from '~/theme/layout';
 import type { FaultEvidence } from '~/utils/findings';
-import { describeContactOffset, getSwingRange, getTrackRange } from '~/utils/swingTimes';
-import { getFramesInRange, getPlayerBounds, WHOLE_FRAME } from '~/utils/videoGeometry';
+import { getFramesInRange, getPlayerBounds, WHOLE_FRAME } from '~/utils/overlay/videoGeometry';
+import { describeContactOffset, getSwingRange, getTrackRange } from '~/utils/timeline/swingTimes';
 
 export interface ReviewPlayerHandle {
   showEvidence: (evidence: FaultEvidence) => void;

@@ -16,7 +16,7 @@ import { useLayoutSize } from '~/hooks/useLayoutSize';
 import type { ReviewPlayback } from '~/hooks/useReviewPlayback';
 import { colors } from '~/theme/colors';
 import { GLOW_SHADOW, MIN_TOUCH_SIZE, radii, spacing } from '~/theme/layout';
-import { createDragGesture } from '~/utils/createDragGesture';
+import { createDragGesture } from '~/utils/timeline/createDragGesture';
 
 const THUMB_SIZE = 22;
 const TRACK_HEIGHT = 6;

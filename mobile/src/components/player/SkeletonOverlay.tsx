@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { clamp, type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
 import { colors } from '~/theme/colors';
-import { findFrameIndex } from '~/utils/frameTimes';
 import {
   DOTTED_JOINT_INDICES,
   getBoneSegments,
@@ -16,8 +15,9 @@ import {
   getVisiblePoints,
   groupBones,
   packJointCoordinates,
-} from '~/utils/skeleton';
-import { getPlayerBounds } from '~/utils/videoGeometry';
+} from '~/utils/overlay/skeleton';
+import { getPlayerBounds } from '~/utils/overlay/videoGeometry';
+import { findFrameIndex } from '~/utils/timeline/frameTimes';
 
 /** Bones are this fraction of the player's displayed height, so that they never cover the body. */
 const BONE_WIDTH_RATIO = 0.0095;

@@ -11,7 +11,7 @@ import { useStoredUri } from '~/hooks/useStoredUri';
 import type { Analysis } from '~/services/analysis/types';
 import { colors } from '~/theme/colors';
 import { spacing } from '~/theme/layout';
-import { getVideoRect, WHOLE_FRAME } from '~/utils/videoGeometry';
+import { getVideoRect, WHOLE_FRAME } from '~/utils/overlay/videoGeometry';
 
 interface VideoStageProps {
   analysis: Analysis;

@@ -6,7 +6,7 @@ import { VideoStage } from '~/components/player/VideoStage';
 import { NO_FRAME_TIMES, usePlayback } from '~/hooks/usePlayback';
 import { usePreviewFrames } from '~/hooks/usePreviewFrames';
 import type { Analysis } from '~/services/analysis/types';
-import { getPlayerBounds } from '~/utils/videoGeometry';
+import { getPlayerBounds } from '~/utils/overlay/videoGeometry';
 
 interface ExtractionPreviewProps {
   analysis: Analysis;

@@ -10,7 +10,7 @@ import type { Analysis } from '~/services/analysis/types';
 import type { RunProgress } from '~/stores/types';
 import { colors } from '~/theme/colors';
 import { spacing } from '~/theme/layout';
-import { formatTimeLeft } from '~/utils/formatDuration';
+import { formatTimeLeft } from '~/utils/text/formatDuration';
 
 const BAR_HEIGHT = 8;
 

@@ -5,7 +5,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { Icon } from '~/atoms/Icon';
 import { colors } from '~/theme/colors';
 import { radii } from '~/theme/layout';
-import { getBoxLayout, getVideoRect, WHOLE_FRAME } from '~/utils/videoGeometry';
+import { getBoxLayout, getVideoRect, WHOLE_FRAME } from '~/utils/overlay/videoGeometry';
 
 const STILL_SIZE = { width: 76, height: 100 };
 

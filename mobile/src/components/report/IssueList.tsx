@@ -11,7 +11,7 @@ import type { AnalysisReview } from '~/hooks/useAnalysisReview';
 import { useStills } from '~/hooks/useStills';
 import { spacing } from '~/theme/layout';
 import type { FaultEvidence, IssueFinding } from '~/utils/findings';
-import { getPlayerBounds } from '~/utils/videoGeometry';
+import { getPlayerBounds } from '~/utils/overlay/videoGeometry';
 
 /** The player fills only part of the frame, so a still needs more pixels than it displays. */
 const STILL_SIDE_LENGTH = 960;

@@ -10,9 +10,9 @@ import { useLayoutSize } from '~/hooks/useLayoutSize';
 import type { Trim } from '~/hooks/useTrim';
 import { colors } from '~/theme/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '~/theme/layout';
-import { createDragGesture } from '~/utils/createDragGesture';
-import { formatClockTime } from '~/utils/formatDuration';
-import { centerRange } from '~/utils/trimWindow';
+import { formatClockTime } from '~/utils/text/formatDuration';
+import { createDragGesture } from '~/utils/timeline/createDragGesture';
+import { centerRange } from '~/utils/timeline/trimWindow';
 
 /** The whole recording. A tap or a drag centres the window there. */
 export function OverviewBar({ trim }: { trim: Trim }): ReactElement {

@@ -11,9 +11,9 @@ import { useLayoutSize } from '~/hooks/useLayoutSize';
 import type { Trim } from '~/hooks/useTrim';
 import { colors } from '~/theme/colors';
 import { GLOW_SHADOW, radii, spacing } from '~/theme/layout';
-import { createDragGesture } from '~/utils/createDragGesture';
-import { formatSeconds } from '~/utils/formatDuration';
-import { getTouchedPart, moveTrimPart } from '~/utils/trimWindow';
+import { formatSeconds } from '~/utils/text/formatDuration';
+import { createDragGesture } from '~/utils/timeline/createDragGesture';
+import { getTouchedPart, moveTrimPart } from '~/utils/timeline/trimWindow';
 
 const STRIP_HEIGHT = 64;
 const HANDLE_WIDTH = 16;

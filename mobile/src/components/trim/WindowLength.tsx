@@ -5,7 +5,7 @@ import { type SharedValue, useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '~/atoms/AppText';
-import { formatSeconds } from '~/utils/formatDuration';
+import { formatSeconds } from '~/utils/text/formatDuration';
 
 /** The label's resolution. */
 const STEP_MS = 100;

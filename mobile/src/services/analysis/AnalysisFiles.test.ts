@@ -1,6 +1,6 @@
 import { VideoImportError } from '~/services/video/VideoImportError';
-import { FOREHAND_SETUP, type HeadlessApp, launchApp, waitUntilIdle } from '~test/launchApp';
-import { listStoredData } from '~test/storageInspection';
+import { FOREHAND_SETUP, type HeadlessApp, launchApp, waitUntilIdle } from '~test/app/launchApp';
+import { listStoredData } from '~test/app/listStoredData';
 
 let app: HeadlessApp;
 

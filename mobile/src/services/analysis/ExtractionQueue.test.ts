@@ -1,7 +1,7 @@
 import { AnalysisError } from '@sideon/core/stroke/AnalysisError';
 
-import { type HeadlessApp, launchApp, waitUntilIdle } from '~test/launchApp';
-import { listStoredData } from '~test/storageInspection';
+import { type HeadlessApp, launchApp, waitUntilIdle } from '~test/app/launchApp';
+import { listStoredData } from '~test/app/listStoredData';
 
 let app: HeadlessApp;
 

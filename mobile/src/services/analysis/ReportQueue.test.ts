@@ -2,8 +2,8 @@ import { MEASUREMENT_NAMES } from '@sideon/core/metrics/types';
 
 import { RETRY_INTERVAL_MS } from './ReportQueue';
 
-import { HeadlessApp, launchApp, waitUntilIdle } from '~test/launchApp';
-import { listStoredData } from '~test/storageInspection';
+import { HeadlessApp, launchApp, waitUntilIdle } from '~test/app/launchApp';
+import { listStoredData } from '~test/app/listStoredData';
 
 let app: HeadlessApp;
 

@@ -4,9 +4,9 @@ import path from 'node:path';
 
 import { MIGRATIONS } from './migrations';
 
+import { createPhone, type HeadlessApp, launchApp, waitUntilIdle } from '~test/app/launchApp';
 import { SqlJsDatabase } from '~test/fakes/SqlJsDatabase';
 import { readDatabaseContent } from '~test/fixtures/readDatabaseContent';
-import { createPhone, type HeadlessApp, launchApp, waitUntilIdle } from '~test/launchApp';
 
 const SCHEMA_VERSIONS = MIGRATIONS.map((_migration, index) => index + 1);
 

@@ -2,8 +2,8 @@ import { insertResult, selectResult, selectTrack } from './resultTable';
 
 import { createStrokeRequest } from '~/services/analysis/analysisInputs';
 import type { ExtractedResult } from '~/services/analysis/types';
+import { launchApp } from '~test/app/launchApp';
 import type { SqlJsDatabase } from '~test/fakes/SqlJsDatabase';
-import { launchApp } from '~test/launchApp';
 
 let database: SqlJsDatabase;
 let analysisId: string;

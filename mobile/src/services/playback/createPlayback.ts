@@ -5,7 +5,7 @@ import type { PlayerAdapter } from './createPlayerAdapter';
 import { getClockTimeMs, TIME_UPDATE_INTERVAL_MS } from './playbackClock';
 import type { PlaybackClock, PlaybackControls, PlaybackState } from './types';
 
-import { snapToFrame } from '~/utils/frameTimes';
+import { snapToFrame } from '~/utils/timeline/frameTimes';
 
 /** A reported time this close to a seek's target means that the picture has not advanced yet. */
 const SEEK_TOLERANCE_MS = 20;

@@ -4,8 +4,8 @@ import type { Report, ReportRequest } from '@sideon/core/report/types';
 import { WriterUnreachableError } from './WriterUnreachableError';
 import { createReportWriter } from './createReportWriter';
 
+import { createPhone, launchApp } from '~test/app/launchApp';
 import type { FakeReportServer, ServerReply } from '~test/fakes/FakeReportServer';
-import { createPhone, launchApp } from '~test/launchApp';
 
 const PORTAL_PAGE = {
   body: '<html><body>Sign in to Club Wi-Fi</body></html>',

@@ -3,12 +3,11 @@ import type { Hand, ShotTypeId } from '@sideon/core/catalog/types';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Grid } from './Grid';
-import { ShotFigure } from './figure/ShotFigure';
-
 import { AppText } from '~/atoms/AppText';
 import { Card } from '~/atoms/Card';
 import { Touchable } from '~/atoms/Touchable';
+import { ShotFigure } from '~/components/figure/ShotFigure';
+import { Grid } from '~/components/layout/Grid';
 import { spacing } from '~/theme/layout';
 
 const FIGURE_SIZE = 62;

@@ -9,7 +9,7 @@ import {
   packJointCoordinates,
 } from './skeleton';
 
-import { createPoseFrame } from '~test/createPoseFrame';
+import { createPoseFrame } from '~test/pose/createPoseFrame';
 
 const VIDEO_RECT = { x: -100, y: 20, width: 400, height: 200 };
 

@@ -6,7 +6,7 @@ import { CourtMap } from './CourtMap';
 
 import { AppText } from '~/atoms/AppText';
 import { spacing } from '~/theme/layout';
-import { describePlacement } from '~/utils/placement';
+import { describePlacement } from '~/utils/figure/placement';
 
 export function PlacementDiagram({ setup }: { setup: StrokeSetup }): ReactElement {
   return (

@@ -1,7 +1,7 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 
-import type { FakePhone } from './fakes/FakePhone';
 import { launchApp, startProcess, waitUntilIdle } from './launchApp';
+import type { FakePhone } from '../fakes/FakePhone';
 
 import { createApp } from '~/App';
 

@@ -2,7 +2,7 @@ import type { Hand, ShotTypeId } from '@sideon/core/catalog/types';
 import type { StrokeSetup } from '@sideon/core/stroke/types';
 import { getOppositeHand } from '@sideon/core/swing/jointRoles';
 
-import type { Point } from './figure/types';
+import type { Point } from './types';
 
 /** Four to five steps. */
 const PHONE_DISTANCE_FEET = 11;

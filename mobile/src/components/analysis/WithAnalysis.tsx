@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from './Screen';
-
+import { Screen } from '~/components/layout/Screen';
 import { useAnalysis } from '~/hooks/useAnalysis';
 import type { Analysis } from '~/services/analysis/types';
 

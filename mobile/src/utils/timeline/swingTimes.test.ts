@@ -1,6 +1,6 @@
 import { getAlignedRange } from './swingTimes';
 
-import { createPoseFrame } from '~test/createPoseFrame';
+import { createPoseFrame } from '~test/pose/createPoseFrame';
 
 function createTrackedSwing(startMs: number, contactMs: number, endMs: number) {
   return {

@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import type { FakeVideoPlayer } from './fakes/FakeVideoPlayer';
 import { type AnalysisOptions, type HeadlessApp, launchApp } from './launchApp';
 import { renderApp } from './renderApp';
+import type { FakeVideoPlayer } from '../fakes/FakeVideoPlayer';
 
 /** Every view that measures itself is told that it has this size. */
 export const LAYOUT_SIZE = { width: 300, height: 300 };

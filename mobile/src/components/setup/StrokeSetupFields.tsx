@@ -6,13 +6,13 @@ import type { StrokeSetup } from '@sideon/core/stroke/types';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice } from './Notice';
-import { SegmentedControl } from './SegmentedControl';
 import { ShotTypeGrid } from './ShotTypeGrid';
 
 import { AppText } from '~/atoms/AppText';
+import { Notice } from '~/components/feedback/Notice';
+import { SegmentedControl } from '~/components/input/SegmentedControl';
 import { spacing } from '~/theme/layout';
-import { describeAngleCoverage } from '~/utils/angleText';
+import { describeAngleCoverage } from '~/utils/text/angleText';
 
 const HAND_OPTIONS = [
   { value: 'left', label: 'Left' },

@@ -5,9 +5,9 @@ import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 
 import { colors } from '~/theme/colors';
 import { fontFamilies } from '~/theme/typography';
+import { describePlacement, getPlacement } from '~/utils/figure/placement';
 import { createArrowPath } from '~/utils/figure/svgPaths';
 import type { Point } from '~/utils/figure/types';
-import { describePlacement, getPlacement } from '~/utils/placement';
 
 /** Drawing units. The court is 44 by 20 feet, with a kitchen line 7 feet from the net. */
 const UNITS_PER_FOOT = 7;

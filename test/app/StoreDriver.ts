@@ -2,7 +2,7 @@ import type { StrokeSetup } from '@sideon/core/stroke/types';
 import { randomUUID } from 'node:crypto';
 import type { StoreApi } from 'zustand';
 
-import type { FakePhone } from './fakes/FakePhone';
+import type { FakePhone } from '../fakes/FakePhone';
 
 import type { Analysis, AnalysisInputs, AnalysisStatus } from '~/services/analysis/types';
 import { createAnalysisStore } from '~/stores/createAnalysisStore';

@@ -1,6 +1,6 @@
 import { getPlayerBounds, getVideoRect, WHOLE_FRAME } from './videoGeometry';
 
-import { createPoseFrame } from '~test/createPoseFrame';
+import { createPoseFrame } from '~test/pose/createPoseFrame';
 
 const VIEW = { width: 400, height: 400 };
 const LANDSCAPE = { width: 1600, height: 800 };

@@ -1,7 +1,7 @@
 import type { Report } from '@sideon/core/report/types';
 import type { StrokeSetup } from '@sideon/core/stroke/types';
 
-import { FakePhone } from './fakes/FakePhone';
+import { FakePhone } from '../fakes/FakePhone';
 
 import type { AppServices } from '~/services/AppServices';
 import type { Analysis, AnalysisStatus } from '~/services/analysis/types';

@@ -18,5 +18,5 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 
 jest.mock('expo-video', () => ({
   VideoView: 'VideoView',
-  useVideoPlayer: require('./fakes/FakeVideoPlayer').useFakeVideoPlayer,
+  useVideoPlayer: require('../fakes/FakeVideoPlayer').useFakeVideoPlayer,
 }));

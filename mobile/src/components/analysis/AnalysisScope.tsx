@@ -2,10 +2,9 @@ import { METRIC_LABELS } from '@sideon/core/catalog/labels';
 import { METRICS } from '@sideon/core/catalog/types';
 import type { ReactElement } from 'react';
 
-import { ChipRow } from './ChipRow';
-import { Section } from './Section';
-
 import { Chip } from '~/atoms/Chip';
+import { ChipRow } from '~/components/layout/ChipRow';
+import { Section } from '~/components/layout/Section';
 
 const UNREAD_SUBJECTS = ['Paddle face', 'Spin', 'Where the ball lands'];
 

@@ -2,16 +2,15 @@ import { getShotType } from '@sideon/core/catalog/catalog';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { ListRow, ROW_PICTURE_SIZE } from './ListRow';
-import { ShotFigure } from './figure/ShotFigure';
-
 import { AppText } from '~/atoms/AppText';
 import { Icon, type IconName } from '~/atoms/Icon';
+import { ShotFigure } from '~/components/figure/ShotFigure';
+import { ListRow, ROW_PICTURE_SIZE } from '~/components/list/ListRow';
 import { useStoredUri } from '~/hooks/useStoredUri';
 import type { Analysis, AnalysisStatus } from '~/services/analysis/types';
 import type { ColorName } from '~/theme/colors';
 import { spacing } from '~/theme/layout';
-import { formatDayAndTime } from '~/utils/formatDate';
+import { formatDayAndTime } from '~/utils/text/formatDate';
 
 const STATUS_BADGES: Record<AnalysisStatus, { label: string; icon: IconName; color: ColorName }> = {
   draft: { label: 'Ready to trim', icon: 'content-cut', color: 'textMuted' },

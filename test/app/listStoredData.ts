@@ -1,4 +1,4 @@
-import type { FakePhone } from './fakes/FakePhone';
+import type { FakePhone } from '../fakes/FakePhone';
 
 const TABLES = ['analyses', 'results', 'pose_frames', 'metric_readings', 'reports'];
 
