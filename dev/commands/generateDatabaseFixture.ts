@@ -50,7 +50,7 @@ async function addAnalyses(driver: StoreDriver): Promise<void> {
 /** Writes a database of the current schema and its expected content. It overwrites no fixture. */
 async function generateDatabaseFixture(): Promise<void> {
   const driver = new StoreDriver(await FakePhone.create());
-  await driver.state.load();
+  await driver.state.loadAnalyses();
   await addAnalyses(driver);
 
   const jsonPath = `${FIXTURE_PATH}.json`;

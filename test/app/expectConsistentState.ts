@@ -5,10 +5,10 @@ export async function expectConsistentState(app: HeadlessApp): Promise<void> {
   const { analyses } = app.state;
   const { database, files } = app.phone;
 
-  const stuckStatuses = app
+  const unfinishedStatuses = app
     .getStatuses()
     .filter((status) => !['draft', 'done', 'failed'].includes(status));
-  expect(stuckStatuses).toEqual([]);
+  expect(unfinishedStatuses).toEqual([]);
   expect(app.state.progressById).toEqual({});
 
   const referencedPaths = analyses.flatMap(({ videoPath, thumbnailPath }) => [

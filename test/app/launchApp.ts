@@ -102,8 +102,8 @@ export class HeadlessApp {
 export async function launchApp(phone?: FakePhone): Promise<HeadlessApp> {
   const app = new HeadlessApp(phone ?? (await createPhone()));
   await Promise.all([
-    app.state.load(),
-    app.stores.settingsStore.getState().load(),
+    app.state.loadAnalyses(),
+    app.stores.settingsStore.getState().loadSettings(),
     app.stores.membershipStore.getState().refreshEntitlement(),
   ]);
   await waitUntilIdle();

@@ -10,27 +10,27 @@ import type { FakeVideoPlayer } from '../fakes/FakeVideoPlayer';
 export const LAYOUT_SIZE = { width: 300, height: 300 };
 
 /** Long enough for a screen transition and for the UI thread's pending updates. */
-const SETTLE_TIME_MS = 1_000;
+const TRANSITION_TIMEOUT_MS = 1_000;
 
 /** Lets timers and promises run, then gives the views their layout, which Jest never does. */
-export async function settleScreen(): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(SETTLE_TIME_MS));
+export async function waitForScreen(): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(TRANSITION_TIMEOUT_MS));
   screen.UNSAFE_root.findAll(
     ({ type, props }) => typeof type === 'string' && props.onLayout?.name === 'handleLayout'
   ).forEach((view) => fireEvent(view, 'layout', { nativeEvent: { layout: LAYOUT_SIZE } }));
-  await act(() => jest.advanceTimersByTimeAsync(SETTLE_TIME_MS));
+  await act(() => jest.advanceTimersByTimeAsync(TRANSITION_TIMEOUT_MS));
 }
 
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   fireEvent.press(screen.getByRole(role, { name }));
-  await settleScreen();
+  await waitForScreen();
 }
 
 /** Restarts the app on the given one's phone and opens the newest analysis from Home. */
 export async function openNewestAnalysis({ phone }: HeadlessApp): Promise<void> {
   await renderApp({ phone });
   fireEvent.press(screen.getAllByRole('button', { name: /, Today, / })[0]);
-  await settleScreen();
+  await waitForScreen();
 }
 
 export async function openNewAnalysis(options?: AnalysisOptions): Promise<HeadlessApp['phone']> {
@@ -40,7 +40,7 @@ export async function openNewAnalysis(options?: AnalysisOptions): Promise<Headle
   return app.phone;
 }
 
-export async function dragGesture(testId: string, startX: number, endX: number): Promise<void> {
+export async function fireDragGesture(testId: string, startX: number, endX: number): Promise<void> {
   const end = { x: endX, translationX: endX - startX };
   act(() =>
     fireGestureHandler(getByGestureTestId(testId), [
@@ -50,14 +50,14 @@ export async function dragGesture(testId: string, startX: number, endX: number):
       { state: State.END, ...end },
     ])
   );
-  await settleScreen();
+  await waitForScreen();
 }
 
 export async function adjustSlider(name: string, actionName: 'increment' | 'decrement') {
   fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
-  await settleScreen();
+  await waitForScreen();
 }
 
 /** The video players of the top screen, from left to right. */

@@ -25,19 +25,19 @@ export class FakeProcess {
   }
 
   guardFunction<Callee extends (...parameters: never[]) => unknown>(callee: Callee): Callee {
-    const guarded = (...parameters: unknown[]): unknown => {
+    const callUnlessKilled = (...parameters: unknown[]): unknown => {
       this.remainingCallCount -= 1;
       this.isKilled ||= this.remainingCallCount < 0;
       if (this.isKilled) {
-        return waitForever();
+        return createPendingPromise();
       }
       const guardedParameters = parameters.map((parameter) => this.guardListener(parameter));
       const result: unknown = Reflect.apply(callee, undefined, guardedParameters);
       return result instanceof Promise
-        ? result.finally(() => (this.isKilled ? waitForever() : undefined))
+        ? result.finally(() => (this.isKilled ? createPendingPromise() : undefined))
         : result;
     };
-    return guarded as unknown as Callee;
+    return callUnlessKilled as unknown as Callee;
   }
 
   private guardListener(parameter: unknown): unknown {
@@ -47,6 +47,6 @@ export class FakeProcess {
   }
 }
 
-function waitForever(): Promise<never> {
+function createPendingPromise(): Promise<never> {
   return new Promise(() => {});
 }

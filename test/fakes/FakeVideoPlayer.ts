@@ -79,7 +79,7 @@ export class FakeVideoPlayer {
   }
 
   /** Advances Jest's fake timers and, while playing, the video with its time updates. */
-  advance(durationMs: number) {
+  advancePlayback(durationMs: number) {
     const stepMs = 100;
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += stepMs) {
       this.mediaTimeMs += this.playing ? stepMs * this.rate : 0;

@@ -18,7 +18,7 @@ export interface AnalysisReview {
   hasEarlierReport: boolean;
 }
 
-export interface ReviewLoad extends Pick<AsyncValue<unknown>, 'status' | 'retry'> {
+export interface ReviewLoad extends Pick<AsyncValue<unknown>, 'status' | 'retryLoad'> {
   /** Null until status is 'ready', and when no run has produced a result. */
   review: AnalysisReview | null;
 }
@@ -43,7 +43,7 @@ export function useAnalysisReview(analysis: Analysis, isReportPreferred = false)
     return { analysis, result, track, videoUri, hasEarlierReport };
   }, [analysis, isReportPreferred, loadResults, loadTrack, videoStorage]);
 
-  const load = useAsyncValue(loadReview);
-  const review = load.status === 'ready' ? load.value : null;
-  return { status: load.status, retry: load.retry, review };
+  const reviewLoad = useAsyncValue(loadReview);
+  const review = reviewLoad.status === 'ready' ? reviewLoad.value : null;
+  return { status: reviewLoad.status, retryLoad: reviewLoad.retryLoad, review };
 }

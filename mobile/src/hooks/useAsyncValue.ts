@@ -4,31 +4,37 @@ import { logError } from '~/utils/logError';
 
 type LoadState<Value> = { status: 'loading' | 'failed' } | { status: 'ready'; value: Value };
 
-export type AsyncValue<Value> = LoadState<Value> & { retry: () => void };
+export type AsyncValue<Value> = LoadState<Value> & { retryLoad: () => void };
 
-/** Calls load whenever its identity changes, and keeps the previous value until it settles. */
-export function useAsyncValue<Value>(load: () => Promise<Value>): AsyncValue<Value> {
+/** Calls loadValue whenever its identity changes, and keeps the previous value until it settles. */
+export function useAsyncValue<Value>(loadValue: () => Promise<Value>): AsyncValue<Value> {
   const [state, setState] = useState<LoadState<Value>>({ status: 'loading' });
   const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
     let isCurrent = true;
-    load().then(
-      (value) => isCurrent && setState({ status: 'ready', value }),
+    loadValue().then(
+      (value) => {
+        if (isCurrent) {
+          setState({ status: 'ready', value });
+        }
+      },
       (error: unknown) => {
         logError('Loading a stored value failed.', error);
-        return isCurrent && setState({ status: 'failed' });
+        if (isCurrent) {
+          setState({ status: 'failed' });
+        }
       }
     );
     return () => {
       isCurrent = false;
     };
-  }, [load, retryCount]);
+  }, [loadValue, retryCount]);
 
-  function retry(): void {
+  function retryLoad(): void {
     setState({ status: 'loading' });
     setRetryCount(retryCount + 1);
   }
 
-  return { ...state, retry };
+  return { ...state, retryLoad };
 }

@@ -17,7 +17,7 @@ interface Correction {
   isContactMoved: boolean;
   hasEdits: boolean;
   isSubmitting: boolean;
-  submit: () => void;
+  submitCorrection: () => void;
 }
 
 function getContactSelection(
@@ -38,7 +38,7 @@ export function useCorrection(review: AnalysisReview, videoUri: string): Correct
   const [setup, setSetup] = useState(result.request.setup);
   const isContactMoved = playback.pausedAtMs !== result.stroke.swing.contactMs;
 
-  function submit(): void {
+  function submitCorrection(): void {
     const contactSelection = getContactSelection(result, playback.pausedAtMs);
     start.run(getRequestInputs({ ...result.request, setup, contactSelection }));
   }
@@ -50,6 +50,6 @@ export function useCorrection(review: AnalysisReview, videoUri: string): Correct
     isContactMoved,
     hasEdits: isContactMoved || !shallow(setup, result.request.setup),
     isSubmitting: start.isRunning,
-    submit,
+    submitCorrection,
   };
 }

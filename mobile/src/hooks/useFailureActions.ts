@@ -11,7 +11,7 @@ import type { FailureAction } from '~/utils/text/failureContents';
 
 interface FailureActions {
   handlers: Record<FailureAction, () => void>;
-  restartWith: (changes: Partial<AnalysisInputs>) => void;
+  restartAnalysis: (changes: Partial<AnalysisInputs>) => void;
   isRestarting: boolean;
   /** True when the run that failed was a re-run of an analysis that has a report. */
   hasEarlierReport: boolean;
@@ -34,7 +34,7 @@ export function useFailureActions(analysis: Analysis): FailureActions {
       film: () => navigation.navigate('ShotPicker', { setup }),
       findings: () => openOverHome('AnalysisDetail'),
     },
-    restartWith: start.run,
+    restartAnalysis: start.run,
     isRestarting: start.isRunning,
     hasEarlierReport,
   };

@@ -9,7 +9,7 @@ import type { AnalysisState } from '~/stores/types';
 interface History {
   loadStatus: AnalysisState['loadStatus'];
   analyses: Analysis[];
-  reload: () => void;
+  reloadAnalyses: () => void;
   isConfirmingDeletion: boolean;
   requestDeletion: (analysisId: string) => void;
   confirmDeletion: () => void;
@@ -19,7 +19,7 @@ interface History {
 export function useHistory(): History {
   const loadStatus = useAnalysisStore((state) => state.loadStatus);
   const analyses = useAnalysisStore((state) => state.analyses);
-  const load = useAnalysisStore((state) => state.load);
+  const loadAnalyses = useAnalysisStore((state) => state.loadAnalyses);
   const deleteAnalysis = useAnalysisStore((state) => state.deleteAnalysis);
   const [deletionId, setDeletionId] = useState<string | null>(null);
 
@@ -33,8 +33,8 @@ export function useHistory(): History {
   return {
     loadStatus,
     analyses,
-    reload: () => {
-      void load();
+    reloadAnalyses: () => {
+      void loadAnalyses();
     },
     isConfirmingDeletion: deletionId !== null,
     requestDeletion: setDeletionId,

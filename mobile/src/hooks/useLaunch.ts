@@ -9,8 +9,8 @@ import { fontAssets } from '~/theme/fontAssets';
 export function useLaunch(): boolean {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const areSettingsLoaded = useSettingsStore((state) => state.isLoaded);
-  const loadSettings = useSettingsStore((state) => state.load);
-  const loadAnalyses = useAnalysisStore((state) => state.load);
+  const loadSettings = useSettingsStore((state) => state.loadSettings);
+  const loadAnalyses = useAnalysisStore((state) => state.loadAnalyses);
   const refreshEntitlement = useMembershipStore((state) => state.refreshEntitlement);
 
   useEffect(() => {

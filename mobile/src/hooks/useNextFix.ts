@@ -20,7 +20,7 @@ export interface NextFix {
   drillSummary: string;
 }
 
-function toNextFix({ analysisId, request, stroke, report }: AnalysisResult): NextFix | null {
+function createNextFix({ analysisId, request, stroke, report }: AnalysisResult): NextFix | null {
   if (report === null) {
     return null;
   }
@@ -50,7 +50,7 @@ export function useNextFix(): NextFix | null {
       return null;
     }
     const { completed } = await loadResults(latestSummary.analysisId);
-    return completed && toNextFix(completed);
+    return completed && createNextFix(completed);
   }, [latestSummary, loadResults]);
   const nextFix = useAsyncValue(loadNextFix);
 

@@ -41,7 +41,7 @@ export function usePaywall(): Paywall {
 
   const purchase = useAsyncAction(async () => {
     setOutcome(null);
-    const purchaseOutcome = await membership.purchase();
+    const purchaseOutcome = await membership.purchaseMembership();
     if (purchaseOutcome === 'cancelled') {
       if (navigation.isFocused()) {
         navigation.goBack();
@@ -53,7 +53,7 @@ export function usePaywall(): Paywall {
 
   const restore = useAsyncAction(async () => {
     setOutcome(null);
-    const restoreOutcome = await membership.restore();
+    const restoreOutcome = await membership.restorePurchases();
     if (restoreOutcome !== 'restored') {
       showOutcome(restoreOutcome);
     }

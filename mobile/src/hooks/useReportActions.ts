@@ -10,8 +10,8 @@ import type { RouteParameters } from '~/navigation/types';
 import { getRequestInputs } from '~/utils/getRequestInputs';
 
 interface ReportActions {
-  rerun: (changes: Partial<StrokeSetup>) => void;
-  filmAgain: () => void;
+  rerunAnalysis: (changes: Partial<StrokeSetup>) => void;
+  openShotPicker: () => void;
   openComparison: () => void;
   openCorrection: () => void;
   openFault: (faultId: string) => void;
@@ -25,8 +25,8 @@ export function useReportActions({ analysis, result }: AnalysisReview): ReportAc
   const openOverHome = useOpenOverHome(analysisId);
 
   return {
-    rerun: (changes) => start.run({ ...getRequestInputs(result.request), ...changes }),
-    filmAgain: () => navigation.navigate('ShotPicker', { setup: result.request.setup }),
+    rerunAnalysis: (changes) => start.run({ ...getRequestInputs(result.request), ...changes }),
+    openShotPicker: () => navigation.navigate('ShotPicker', { setup: result.request.setup }),
     openComparison: () => navigation.navigate('Comparison', { analysisId }),
     openCorrection: () => navigation.navigate('Correction', { analysisId }),
     openFault: (faultId) => navigation.navigate('FaultDetail', { faultId }),

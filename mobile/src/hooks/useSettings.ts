@@ -28,7 +28,7 @@ export function useSettings(): SettingsActions {
     "We couldn't open the store. You can manage your membership in the store's own app."
   );
   const restore = useAsyncAction(
-    async () => showSnackbar(STORE_OUTCOME_MESSAGES[await membership.restore()]),
+    async () => showSnackbar(STORE_OUTCOME_MESSAGES[await membership.restorePurchases()]),
     STORE_OUTCOME_MESSAGES.unreachable
   );
   const clearAllData = useAsyncAction(async () => {

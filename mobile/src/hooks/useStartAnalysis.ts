@@ -22,7 +22,7 @@ export function useStartAnalysis(analysisId: string): AsyncAction<[InputChanges]
   const { membershipStore } = useAppContext().stores;
   const startAnalysis = useAnalysisStore((state) => state.startAnalysis);
   const openOverHome = useOpenOverHome(analysisId);
-  const gatedChanges = useRef<InputChanges | null>(null);
+  const pendingChangesRef = useRef<InputChanges | null>(null);
 
   const action = useAsyncAction(async (changes: InputChanges) => {
     const outcome = await startAnalysis(analysisId, changes);
@@ -30,7 +30,7 @@ export function useStartAnalysis(analysisId: string): AsyncAction<[InputChanges]
       return;
     }
     if (outcome === 'membership_required') {
-      gatedChanges.current = changes;
+      pendingChangesRef.current = changes;
       navigation.navigate('Paywall');
     } else if (route.name !== 'Processing') {
       openOverHome('Processing');
@@ -41,8 +41,8 @@ export function useStartAnalysis(analysisId: string): AsyncAction<[InputChanges]
   useEffect(
     () =>
       navigation.addListener('focus', () => {
-        const changes = gatedChanges.current;
-        gatedChanges.current = null;
+        const changes = pendingChangesRef.current;
+        pendingChangesRef.current = null;
         if (changes && membershipStore.getState().entitlement?.active) {
           run(changes);
         }

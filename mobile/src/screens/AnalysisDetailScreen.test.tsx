@@ -8,7 +8,7 @@ import {
   openNewAnalysis,
   openNewestAnalysis,
   pressControl,
-  settleScreen,
+  waitForScreen,
 } from '~test/app/screenActions';
 
 const FAULT = getFault('forehand_drive_long_backswing');
@@ -164,7 +164,7 @@ describe('with no signal', () => {
     await pressControl('Go to finish');
 
     phone.network.setOnline(true);
-    await settleScreen();
+    await waitForScreen();
 
     expect(screen.queryByText('Waiting for a connection')).not.toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Go to finish' })).toBeSelected();
@@ -189,7 +189,7 @@ describe('actions', () => {
     expect(phone.files.storedFiles.size).toBeGreaterThan(0);
 
     fireEvent.press(screen.getByText('Delete'));
-    await settleScreen();
+    await waitForScreen();
 
     expect(screen.getByText(/^No shots yet/)).toBeOnTheScreen();
     expect(phone.files.storedFiles.size).toBe(0);
@@ -198,7 +198,7 @@ describe('actions', () => {
   test('Re-run needs a membership', async () => {
     const phone = await openNewAnalysis();
     phone.billing.setState('expired');
-    await settleScreen();
+    await waitForScreen();
 
     await pressControl('Re-run');
 

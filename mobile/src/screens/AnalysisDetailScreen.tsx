@@ -26,8 +26,8 @@ function AnalysisDetail({ analysis, navigation }: AnalysisDetailProps): ReactEle
   const [isReportPreferred, setIsReportPreferred] = useState(false);
   const [isFullScreen, setIsFullScreen] = useState(false);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const load = useAnalysisReview(analysis, isReportPreferred);
-  const { review } = load;
+  const reviewLoad = useAnalysisReview(analysis, isReportPreferred);
+  const { review } = reviewLoad;
   const { shotTypeId } = review?.result.request.setup ?? analysis;
 
   // Android's back button leaves full screen first.
@@ -60,7 +60,7 @@ function AnalysisDetail({ analysis, navigation }: AnalysisDetailProps): ReactEle
           onReportPreferredChange={setIsReportPreferred}
         />
       ) : (
-        <ReviewFallbackView load={load} />
+        <ReviewFallbackView reviewLoad={reviewLoad} />
       )}
       <DeleteAnalysisDialog
         isVisible={isConfirmingDelete}

@@ -2,11 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { type AnalysisOptions, launchApp } from '~test/app/launchApp';
 import {
-  dragGesture,
+  fireDragGesture,
   getVideoPlayers,
   openNewestAnalysis,
   pressControl,
-  settleScreen,
+  waitForScreen,
 } from '~test/app/screenActions';
 
 const LONG_BACKSWING = { faultIds: ['forehand_drive_long_backswing'] };
@@ -60,7 +60,7 @@ describe('the clips stay aligned at contact', () => {
   beforeEach(() => openComparison({ video: { durationMs: 5_000 } }, {}));
 
   test('after a drag', async () => {
-    await dragGesture('scrubber', 150, 60);
+    await fireDragGesture('scrubber', 150, 60);
 
     expect(getFrameOffset()).toBe(30);
   });
@@ -68,10 +68,10 @@ describe('the clips stay aligned at contact', () => {
   test('after a pause, although one player has stalled', async () => {
     fireEvent.press(screen.getByRole('button', { name: 'Play' }));
     getVideoPlayers()[0].emit('playingChange', { isPlaying: false });
-    getVideoPlayers()[1].advance(200);
+    getVideoPlayers()[1].advancePlayback(200);
 
     fireEvent.press(screen.getByRole('button', { name: 'Pause' }));
-    await settleScreen();
+    await waitForScreen();
 
     expect(getFrameOffset()).toBe(30);
   });

@@ -22,8 +22,8 @@ interface ComparisonContentProps extends Pick<Props, 'navigation'> {
 }
 
 function ComparisonContent({ analysis, navigation }: ComparisonContentProps): ReactElement {
-  const load = useAnalysisReview(analysis);
-  const { review } = load;
+  const reviewLoad = useAnalysisReview(analysis);
+  const { review } = reviewLoad;
   const { summaries, previous } = useComparableAnalyses(
     analysis,
     review?.result.request.setup ?? analysis
@@ -32,7 +32,7 @@ function ComparisonContent({ analysis, navigation }: ComparisonContentProps): Re
   const defaultSummary = previous ?? summaries.at(-1);
 
   if (review === null) {
-    return <ReviewFallbackView load={load} />;
+    return <ReviewFallbackView reviewLoad={reviewLoad} />;
   }
   if (defaultSummary) {
     return <ComparisonView review={review} summaries={summaries} defaultSummary={defaultSummary} />;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchApp } from '~test/app/launchApp';
-import { openNewestAnalysis, pressControl, settleScreen } from '~test/app/screenActions';
+import { openNewestAnalysis, pressControl, waitForScreen } from '~test/app/screenActions';
 import type { FakePhone } from '~test/fakes/FakePhone';
 
 async function openCorrection() {
@@ -75,7 +75,7 @@ test('changing the hand leaves the choice of contact to the analysis', async () 
 test('edits survive the paywall and are applied after the purchase', async () => {
   const { phone } = await openCorrection();
   phone.billing.setState('none');
-  await settleScreen();
+  await waitForScreen();
   await pressControl('Left', 'radio');
   await pressControl('Update the report');
 

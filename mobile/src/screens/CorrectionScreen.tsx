@@ -11,11 +11,11 @@ import { FailureView } from '~/views/FailureView';
 import { ReviewFallbackView } from '~/views/ReviewFallbackView';
 
 function CorrectionContent({ analysis }: { analysis: Analysis }): ReactElement {
-  const load = useAnalysisReview(analysis);
-  const { review } = load;
+  const reviewLoad = useAnalysisReview(analysis);
+  const { review } = reviewLoad;
 
   if (review === null) {
-    return <ReviewFallbackView load={load} />;
+    return <ReviewFallbackView reviewLoad={reviewLoad} />;
   }
   if (review.videoUri === null) {
     return <FailureView analysis={analysis} errorCode="video_missing" />;

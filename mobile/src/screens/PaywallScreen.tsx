@@ -41,7 +41,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
       )}
       <View>
         {offer.status === 'failed' ? (
-          <Button label="Try again" icon="refresh" onPress={offer.retry} />
+          <Button label="Try again" icon="refresh" onPress={offer.retryLoad} />
         ) : (
           <Button
             label={hasTrial ? 'Start free trial' : 'Subscribe'}

@@ -8,7 +8,12 @@ import { screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
 import { FAILURE_CONTENTS } from '~/utils/text/failureContents';
-import { adjustSlider, openNewAnalysis, pressControl, settleScreen } from '~test/app/screenActions';
+import {
+  adjustSlider,
+  openNewAnalysis,
+  pressControl,
+  waitForScreen,
+} from '~test/app/screenActions';
 
 jest.mock('expo-keep-awake');
 
@@ -89,7 +94,7 @@ test('a run finishes after the player has left, without opening its report', asy
   await pressControl('Back');
 
   phone.analyzer.gate.open();
-  await settleScreen();
+  await waitForScreen();
 
   expect(screen.getByRole('button', { name: /Report ready/ })).toBeOnTheScreen();
 });
@@ -110,7 +115,7 @@ test('a queued run opens its report when the connection returns', async () => {
   expect(screen.getByRole('heading', { name: 'Waiting for a connection' })).toBeOnTheScreen();
 
   phone.network.setOnline(true);
-  await settleScreen();
+  await waitForScreen();
 
   expect(screen.getByRole('heading', { name: 'Fix steps' })).toBeOnTheScreen();
 });

@@ -3,13 +3,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { launchApp } from '~test/app/launchApp';
 import {
   adjustSlider,
-  dragGesture,
+  fireDragGesture,
   getVideoPlayers,
   LAYOUT_SIZE,
   openNewAnalysis,
   openNewestAnalysis,
   pressControl,
-  settleScreen,
+  waitForScreen,
 } from '~test/app/screenActions';
 
 /** Distance from the edge of the touch area to the filmstrip. */
@@ -32,7 +32,7 @@ test('the preview loops inside the window', async () => {
   await adjustSlider('Shot start', 'increment');
   const [player] = getVideoPlayers();
 
-  player.advance(6_000);
+  player.advancePlayback(6_000);
 
   expect(player.playing).toBe(true);
   expect(player.seekTimesMs.at(-1)).toBeCloseTo(500, -2);
@@ -42,7 +42,7 @@ test('the preview loops inside the window', async () => {
 test('dragging a handle sets the window that is analyzed', async () => {
   const phone = await openDraft();
 
-  await dragGesture('trim-handles', STRIP_INSET, STRIP_INSET + LAYOUT_SIZE.width / 3);
+  await fireDragGesture('trim-handles', STRIP_INSET, STRIP_INSET + LAYOUT_SIZE.width / 3);
   await pressControl('Analyze');
 
   expect(phone.analyzer.jobs[0].request.window).toEqual({ startMs: 2_000, endMs: 6_000 });
@@ -51,7 +51,7 @@ test('dragging a handle sets the window that is analyzed', async () => {
 test('a handle dragged past the other one leaves one second', async () => {
   await openDraft();
 
-  await dragGesture('trim-handles', STRIP_INSET, 2 * LAYOUT_SIZE.width);
+  await fireDragGesture('trim-handles', STRIP_INSET, 2 * LAYOUT_SIZE.width);
 
   expect(screen.getByText('1.0 s')).toBeOnTheScreen();
 });
@@ -60,7 +60,7 @@ test('a handle dragged far outward stops at twenty seconds', async () => {
   await openDraft(180_000);
   const endHandleX = STRIP_INSET + (LAYOUT_SIZE.width * 2) / 3;
 
-  await dragGesture('trim-handles', endHandleX, 2 * LAYOUT_SIZE.width);
+  await fireDragGesture('trim-handles', endHandleX, 2 * LAYOUT_SIZE.width);
 
   expect(screen.getByText('20.0 s max')).toBeOnTheScreen();
 });
@@ -68,7 +68,7 @@ test('a handle dragged far outward stops at twenty seconds', async () => {
 test('the overview bar moves the window anywhere in a three-minute recording', async () => {
   await openDraft(180_000);
 
-  await dragGesture('overview-bar', 0, LAYOUT_SIZE.width * 0.9);
+  await fireDragGesture('overview-bar', 0, LAYOUT_SIZE.width * 0.9);
 
   expect(
     screen.getByRole('adjustable', { name: 'Position in the whole recording' })
@@ -99,7 +99,7 @@ test('a double tap on Analyze starts one run', async () => {
 
   fireEvent.press(analyzeButton);
   fireEvent.press(analyzeButton);
-  await settleScreen();
+  await waitForScreen();
 
   expect(phone.analyzer.jobs).toHaveLength(1);
 });
@@ -128,7 +128,7 @@ test('closing the paywall returns to Trim and starts nothing', async () => {
 
 test('every filmstrip still is released', async () => {
   const phone = await openDraft(180_000);
-  await dragGesture('overview-bar', 0, LAYOUT_SIZE.width);
+  await fireDragGesture('overview-bar', 0, LAYOUT_SIZE.width);
 
   await pressControl('Back');
 

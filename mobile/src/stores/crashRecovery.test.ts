@@ -75,7 +75,7 @@ it('starts after a kill at any step of the first launch', async () => {
   for (let callCount = 0, isKilled = true; isKilled; callCount += 1) {
     const app = new HeadlessApp(await createPhone());
     app.phone.process.killAfterCalls(callCount);
-    void app.state.load();
+    void app.state.loadAnalyses();
     await waitUntilIdle();
     isKilled = app.phone.process.isKilled;
 

@@ -26,19 +26,19 @@ describe('with a history longer than one page', () => {
       }
     });
 
-    await app.state.load();
+    await app.state.loadAnalyses();
 
     expect(readyCounts).toEqual([10, 25]);
   });
 
   it('lists every analysis newest first', async () => {
-    await app.state.load();
+    await app.state.loadAnalyses();
 
     expect(app.state.analyses.map(({ id }) => id)).toEqual(newestFirstIds);
   });
 
   it('clears the older analyses too when asked during the load', async () => {
-    await Promise.all([app.state.load(), app.state.deleteAllAnalyses()]);
+    await Promise.all([app.state.loadAnalyses(), app.state.deleteAllAnalyses()]);
 
     expect(listStoredData(app.phone)).toEqual([]);
   });
@@ -66,7 +66,7 @@ describe('when the database cannot be opened', () => {
   it('loads on a retry', async () => {
     await app.phone.database.execAsync('PRAGMA user_version = 1');
 
-    await app.state.load();
+    await app.state.loadAnalyses();
 
     expect(app.getStatuses()).toEqual(['done']);
   });

@@ -31,7 +31,7 @@ export function createAnalysisStore(dependencies: AnalysisDependencies): StoreAp
   const extractionQueue = new ExtractionQueue(repository, dependencies, publishProgress);
   const reportWriter = createReportWriter(dependencies.reportHttpClient);
   const reportQueue = new ReportQueue(repository, reportWriter, dependencies);
-  let launch: Promise<void> | null = null;
+  let launchPromise: Promise<void> | null = null;
 
   function publishRecords(): void {
     const analyses = repository.getRecords();
@@ -63,26 +63,26 @@ export function createAnalysisStore(dependencies: AnalysisDependencies): StoreAp
       .catch((error: unknown) => logError('Purging orphaned files failed.', error));
   }
 
-  async function load(): Promise<void> {
-    launch ??= runLaunch();
+  async function loadAnalyses(): Promise<void> {
+    launchPromise ??= runLaunch();
     try {
-      await launch;
+      await launchPromise;
     } catch (error) {
       logError('Loading the analyses failed.', error);
-      launch = null;
+      launchPromise = null;
       store.setState({ loadStatus: 'failed' });
     }
   }
 
   /** Delays an action until every record is loaded, since it would otherwise miss the older ones. */
-  function afterLaunch<Arguments extends unknown[], Result>(
+  function deferUntilLaunched<Arguments extends unknown[], Result>(
     action: (...parameters: Arguments) => Promise<Result>
   ): (...parameters: Arguments) => Promise<Result> {
     return async (...parameters) => {
-      if (launch === null) {
+      if (launchPromise === null) {
         throw new Error(`The analyses are not loaded: loadStatus ${store.getState().loadStatus}.`);
       }
-      await launch;
+      await launchPromise;
       return action(...parameters);
     };
   }
@@ -92,28 +92,28 @@ export function createAnalysisStore(dependencies: AnalysisDependencies): StoreAp
     analyses: [],
     reportSummaries: [],
     progressById: {},
-    load,
-    createDraft: afterLaunch((source, setup) => files.createDraft(source, setup)),
-    startAnalysis: afterLaunch(async (analysisId, changes = {}) => {
+    loadAnalyses,
+    createDraft: deferUntilLaunched((source, setup) => files.createDraft(source, setup)),
+    startAnalysis: deferUntilLaunched(async (analysisId, changes = {}) => {
       if (!(await dependencies.checkIsMember())) {
         return 'membership_required';
       }
       await repository.applyEvent(analysisId, { type: 'runStarted', changes });
       return 'started';
     }),
-    cancelAnalysis: afterLaunch((analysisId) =>
+    cancelAnalysis: deferUntilLaunched((analysisId) =>
       repository.applyEvent(analysisId, { type: 'runCancelled' })
     ),
-    deleteAnalysis: afterLaunch((analysisId) => files.deleteAnalysis(analysisId)),
-    deleteAllAnalyses: afterLaunch(() => files.deleteAllAnalyses()),
-    loadResults: afterLaunch((analysisId) => repository.loadResults(analysisId)),
-    loadTrack: afterLaunch((resultId) => repository.loadTrack(resultId)),
+    deleteAnalysis: deferUntilLaunched((analysisId) => files.deleteAnalysis(analysisId)),
+    deleteAllAnalyses: deferUntilLaunched(() => files.deleteAllAnalyses()),
+    loadResults: deferUntilLaunched((analysisId) => repository.loadResults(analysisId)),
+    loadTrack: deferUntilLaunched((resultId) => repository.loadTrack(resultId)),
   }));
 
   repository.subscribe(publishRecords);
   dependencies.backgroundScheduler.setTaskHandler(async () => {
-    await load();
-    await reportQueue.drain();
+    await loadAnalyses();
+    await reportQueue.drainQueue();
   });
   return store;
 }

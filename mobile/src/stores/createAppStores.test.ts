@@ -23,8 +23,8 @@ describe('an extraction while the app is inactive', () => {
       frameDecoder: { openVideo: jest.fn().mockResolvedValue({ close: closeVideo }) },
       glContextProvider: { createContext, destroyContext: jest.fn() },
     }).analysisStore;
-    const { load, createDraft, startAnalysis } = store.getState();
-    await load();
+    const { loadAnalyses, createDraft, startAnalysis } = store.getState();
+    await loadAnalyses();
     analysisId = (await createDraft(phone.files.addSourceVideo(), FOREHAND_SETUP)).id;
     phone.appLifecycle.setActive(false);
     await startAnalysis(analysisId);

@@ -153,7 +153,7 @@ describe('purchase', () => {
   ])('with the store state %s gives %s', async (billingState, expectedOutcome, isActive) => {
     await launchWithBilling(billingState);
 
-    expect(await getMembership().purchase()).toBe(expectedOutcome);
+    expect(await getMembership().purchaseMembership()).toBe(expectedOutcome);
     expect(getMembership().entitlement?.active ?? false).toBe(isActive);
   });
 
@@ -161,7 +161,7 @@ describe('purchase', () => {
     await launchWithBilling('none');
     jest.spyOn(app.phone.billing, 'getEntitlement').mockRejectedValue(new Error('Unreachable.'));
 
-    await getMembership().purchase();
+    await getMembership().purchaseMembership();
 
     expect(await tapAnalyze()).toBe('started');
   });
@@ -175,7 +175,7 @@ describe('purchase', () => {
     app.phone.appLifecycle.setActive(true);
     await waitUntilIdle();
 
-    const purchase = getMembership().purchase();
+    const purchase = getMembership().purchaseMembership();
     await jest.advanceTimersByTimeAsync(1_000);
     await purchase;
 
@@ -184,7 +184,7 @@ describe('purchase', () => {
 
   it('takes effect when a pending payment is approved later', async () => {
     await launchWithBilling('pending');
-    await getMembership().purchase();
+    await getMembership().purchaseMembership();
 
     app.phone.billing.setState('paid');
     await waitUntilIdle();
@@ -193,7 +193,7 @@ describe('purchase', () => {
   });
 });
 
-describe('restore', () => {
+describe('restorePurchases', () => {
   it.each<[FakeBillingState, string]>([
     ['paid', 'restored'],
     ['none', 'nothing_to_restore'],
@@ -202,14 +202,14 @@ describe('restore', () => {
   ])('with the store state %s gives %s', async (billingState, expectedOutcome) => {
     await launchWithBilling(billingState);
 
-    expect(await getMembership().restore()).toBe(expectedOutcome);
+    expect(await getMembership().restorePurchases()).toBe(expectedOutcome);
   });
 
   it("does not accept the store's own offline answer", async () => {
     await launchWithBilling('paid');
     await restartOfflineAfter(SEVEN_DAYS_MS + 1);
 
-    expect(await getMembership().restore()).toBe('unreachable');
+    expect(await getMembership().restorePurchases()).toBe('unreachable');
   });
 });
 

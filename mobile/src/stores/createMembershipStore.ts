@@ -25,22 +25,24 @@ export function createMembershipStore(
     await publishEntitlement();
   }
 
-  function refreshIfTrue(condition: boolean): void {
-    if (condition) {
-      void refreshEntitlement();
-    }
-  }
-
   const store = createStore<MembershipState>(() => ({
     entitlement: null,
     refreshEntitlement,
     loadOffer: () => membership.loadOffer(),
-    purchase: () => membership.purchase().finally(publishEntitlement),
-    restore: () => membership.restore().finally(publishEntitlement),
+    purchaseMembership: () => membership.purchaseMembership().finally(publishEntitlement),
+    restorePurchases: () => membership.restorePurchases().finally(publishEntitlement),
     openSubscriptionManagement: () => services.billing.openSubscriptionManagement(),
   }));
   services.billing.subscribeToUpdates(refreshEntitlement);
-  services.appLifecycle.subscribe(refreshIfTrue);
-  networkStore.subscribe((state, previous) => refreshIfTrue(state.isOnline && !previous.isOnline));
+  services.appLifecycle.subscribe((isActive) => {
+    if (isActive) {
+      void refreshEntitlement();
+    }
+  });
+  networkStore.subscribe((state, previousState) => {
+    if (state.isOnline && !previousState.isOnline) {
+      void refreshEntitlement();
+    }
+  });
   return store;
 }

@@ -13,7 +13,7 @@ beforeEach(() => {
 
 async function loadState(): Promise<SettingsState> {
   const store = createSettingsStore(storage);
-  await store.getState().load();
+  await store.getState().loadSettings();
   return store.getState();
 }
 

@@ -51,7 +51,8 @@ export function createSettingsStore(storage: KeyValueStorage): StoreApi<Settings
     return {
       isLoaded: false,
       settings: DEFAULT_SETTINGS,
-      load: async () => set({ settings: await limit(readSettings, storage), isLoaded: true }),
+      loadSettings: async () =>
+        set({ settings: await limit(readSettings, storage), isLoaded: true }),
       updateSettings,
       resetSettings: () =>
         updateSettings({

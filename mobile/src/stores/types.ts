@@ -28,7 +28,7 @@ export interface AnalysisState {
    * the newest analyses are listed; the older ones follow. It never rejects, and retries after
    * 'failed'.
    */
-  load: () => Promise<void>;
+  loadAnalyses: () => Promise<void>;
   /** Consumes the source file. Rejects with a VideoImportError. */
   createDraft: (source: SourceVideo, setup: StrokeSetup) => Promise<Analysis>;
   /** Analyze, Re-run and corrections. Resolves once the status is 'extracting'. */
@@ -50,8 +50,8 @@ export interface MembershipState {
   refreshEntitlement: () => Promise<void>;
   /** Rejects when the store cannot be reached. */
   loadOffer: () => Promise<Offer>;
-  purchase: () => Promise<PurchaseOutcome | 'unreachable'>;
-  restore: () => Promise<'restored' | 'nothing_to_restore' | 'unreachable'>;
+  purchaseMembership: () => Promise<PurchaseOutcome | 'unreachable'>;
+  restorePurchases: () => Promise<'restored' | 'nothing_to_restore' | 'unreachable'>;
   openSubscriptionManagement: () => Promise<void>;
 }
 
@@ -66,7 +66,7 @@ export interface Settings {
 export interface SettingsState {
   isLoaded: boolean;
   settings: Settings;
-  load: () => Promise<void>;
+  loadSettings: () => Promise<void>;
   updateSettings: (changes: Partial<Settings>) => Promise<void>;
   /** Restores the defaults, except hasCompletedOnboarding. */
   resetSettings: () => Promise<void>;

@@ -22,10 +22,10 @@ interface ReviewPairProps {
 }
 
 function ReviewPair({ review, otherAnalysis }: ReviewPairProps): ReactElement {
-  const load = useAnalysisReview(otherAnalysis, true);
-  const other = load.review;
+  const reviewLoad = useAnalysisReview(otherAnalysis, true);
+  const other = reviewLoad.review;
   if (other === null) {
-    return <ReviewFallbackView load={load} />;
+    return <ReviewFallbackView reviewLoad={reviewLoad} />;
   }
   const isOtherEarlier = otherAnalysis.createdAt <= review.analysis.createdAt;
   const [earlier, later] = isOtherEarlier ? [other, review] : [review, other];

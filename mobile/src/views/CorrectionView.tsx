@@ -99,7 +99,7 @@ export function CorrectionView({ review, videoUri }: CorrectionViewProps): React
           label="Update the report"
           isDisabled={!correction.hasEdits}
           isBusy={correction.isSubmitting}
-          onPress={correction.submit}
+          onPress={correction.submitCorrection}
         />
       </FooterActions>
       <ConfirmDialog

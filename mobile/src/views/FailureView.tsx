@@ -24,7 +24,7 @@ interface FailureViewProps {
 }
 
 export function FailureView({ analysis, errorCode }: FailureViewProps): ReactElement {
-  const { handlers, restartWith, isRestarting, hasEarlierReport } = useFailureActions(analysis);
+  const { handlers, restartAnalysis, isRestarting, hasEarlierReport } = useFailureActions(analysis);
   const content = FAILURE_CONTENTS[errorCode];
   const setupMismatch = errorCode === 'setup_mismatch' && analysis.errorDetails?.setupMismatch;
   const mismatch = setupMismatch ? getMismatchPrompt(setupMismatch) : null;
@@ -41,7 +41,7 @@ export function FailureView({ analysis, errorCode }: FailureViewProps): ReactEle
           <Button
             label={mismatch.actionLabel}
             isBusy={isRestarting}
-            onPress={() => restartWith(mismatch.changes)}
+            onPress={() => restartAnalysis(mismatch.changes)}
           />
         )}
         {content.actions.map((action, index) => (

@@ -36,7 +36,7 @@ export function HistoryView({
     return <LoadingState label="Loading your shots" />;
   }
   if (history.loadStatus === 'failed') {
-    return <HistoryError onRetry={history.reload} />;
+    return <HistoryError onRetry={history.reloadAnalyses} />;
   }
 
   const listHeader = (

@@ -29,12 +29,12 @@ export function PlayerChoiceView({
   videoUri,
 }: PlayerChoiceViewProps): ReactElement {
   const playback = usePlayback(videoUri, NO_FRAME_TIMES, tMs);
-  const { handlers, restartWith } = useFailureActions(analysis);
+  const { handlers, restartAnalysis } = useFailureActions(analysis);
   const stageHeight = useStageHeight(analysis.videoSize);
   const boxesFromLeft = [...boxes].sort((first, second) => first.x - second.x);
 
   function choosePlayer(box: Box): void {
-    restartWith({ playerPoint: { ...getBoxCenter(box), tMs } });
+    restartAnalysis({ playerPoint: { ...getBoxCenter(box), tMs } });
   }
 
   return (

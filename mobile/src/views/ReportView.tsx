@@ -86,7 +86,7 @@ export function ReportView({
             <InlineAction
               label={mismatch.actionLabel}
               icon="refresh"
-              onPress={() => actions.rerun(mismatch.changes)}
+              onPress={() => actions.rerunAnalysis(mismatch.changes)}
             />
           </Callout>
         )}
@@ -125,12 +125,16 @@ export function ReportView({
                 label="Re-run"
                 description="Analyze this clip again"
                 icon="refresh"
-                onPress={() => actions.rerun({})}
+                onPress={() => actions.rerunAnalysis({})}
               />
             </>
           )}
         </ReportSection>
-        <Button label="Film it again" icon="record-circle-outline" onPress={actions.filmAgain} />
+        <Button
+          label="Film it again"
+          icon="record-circle-outline"
+          onPress={actions.openShotPicker}
+        />
       </View>
     </ScrollView>
   );

@@ -8,21 +8,21 @@ import { ScrollContent } from '~/components/layout/ScrollContent';
 import type { ReviewLoad } from '~/hooks/useAnalysisReview';
 
 /** Shown in place of a result that is loading, could not be loaded or does not exist. */
-export function ReviewFallbackView({ load }: { load: ReviewLoad }): ReactElement {
+export function ReviewFallbackView({ reviewLoad }: { reviewLoad: ReviewLoad }): ReactElement {
   const navigation = useNavigation();
 
-  if (load.status === 'loading') {
+  if (reviewLoad.status === 'loading') {
     return <LoadingState label="Opening your shot" />;
   }
   return (
     <ScrollContent>
-      {load.status === 'failed' ? (
+      {reviewLoad.status === 'failed' ? (
         <MessageState
           icon="alert-circle-outline"
           color="danger"
           title="We couldn't open this shot"
           message="Nothing is lost. Please try again.">
-          <Button label="Try again" onPress={load.retry} />
+          <Button label="Try again" onPress={reviewLoad.retryLoad} />
         </MessageState>
       ) : (
         <MessageState

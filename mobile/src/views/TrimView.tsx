@@ -31,7 +31,7 @@ export function TrimView({ analysis, videoUri }: TrimViewProps): ReactElement {
   const isLandscape = analysis.videoSize.width > analysis.videoSize.height;
   const { committedWindow, playback } = trim;
 
-  function analyze(): void {
+  function analyzeWindow(): void {
     start.run({ trimStartMs: committedWindow.startMs, trimEndMs: committedWindow.endMs });
   }
 
@@ -69,7 +69,7 @@ export function TrimView({ analysis, videoUri }: TrimViewProps): ReactElement {
         </View>
       </ScrollView>
       <FooterActions>
-        <Button label="Analyze" isBusy={start.isRunning} onPress={analyze} />
+        <Button label="Analyze" isBusy={start.isRunning} onPress={analyzeWindow} />
       </FooterActions>
     </>
   );

@@ -8,7 +8,7 @@ import * as reviewPlayerModule from './ReviewPlayer';
 import { colors } from '~/theme/colors';
 import {
   adjustSlider,
-  dragGesture,
+  fireDragGesture,
   getVideoPlayers,
   LAYOUT_SIZE,
   openNewAnalysis,
@@ -45,7 +45,7 @@ test('the skeleton moves during playback without a React render', async () => {
   onRender.mockClear();
 
   for (let stepIndex = 0; stepIndex < 10; stepIndex += 1) {
-    act(() => player.advance(100));
+    act(() => player.advancePlayback(100));
     poses.add(getHittingArmPoints());
   }
 
@@ -72,7 +72,7 @@ test('a drag across the clip renders once, when it ends', async () => {
 test('the skeleton follows the scrubber', async () => {
   const pointsAtContact = getHittingArmPoints();
 
-  await dragGesture('scrubber', LAYOUT_SIZE.width / 2, 0);
+  await fireDragGesture('scrubber', LAYOUT_SIZE.width / 2, 0);
 
   expect(getVideoPlayers()[0].displayedFrameIndex).toBe(0);
   expect(getHittingArmPoints()).not.toBe(pointsAtContact);
@@ -111,7 +111,7 @@ test('a looping swing outlasts the clip', async () => {
   await pressControl('Loop the swing', 'switch');
   fireEvent.press(screen.getByRole('button', { name: 'Play' }));
 
-  act(() => getVideoPlayers()[0].advance(10_000));
+  act(() => getVideoPlayers()[0].advancePlayback(10_000));
 
   expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
 });

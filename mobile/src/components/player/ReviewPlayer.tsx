@@ -58,7 +58,7 @@ export function ReviewPlayer({
     },
   }));
 
-  function play(shouldLoop: boolean): void {
+  function startPlayback(shouldLoop: boolean): void {
     const range = shouldLoop ? getSwingRange({ swing, track }) : getTrackRange(track);
     playback.controls.play(range, shouldLoop);
   }
@@ -66,7 +66,7 @@ export function ReviewPlayer({
   function toggleLooping(isOn: boolean): void {
     setIsLooping(isOn);
     if (playback.isPlaying) {
-      play(isOn);
+      startPlayback(isOn);
     }
   }
 
@@ -152,7 +152,7 @@ export function ReviewPlayer({
         valueText={describeContactOffset(playback.pausedAtMs - swing.contactMs)}
       />
       <PhaseButtons swing={swing} playback={playback} />
-      <TransportControls playback={playback} onPlay={() => play(isLooping)}>
+      <TransportControls playback={playback} onPlay={() => startPlayback(isLooping)}>
         <RoundToggle
           label="Loop the swing"
           icon="repeat"

@@ -12,7 +12,7 @@ import type { Point } from '~/utils/figure/types';
 /** Drawing units. The court is 44 by 20 feet, with a kitchen line 7 feet from the net. */
 const UNITS_PER_FOOT = 7;
 const BASELINE_X = -154;
-const VIEW = { right: 56, height: 212, farMargin: 84, leftMargin: 6, aspectRatio: 1.4 };
+const VIEW_BOX = { right: 56, height: 212, farMargin: 84, leftMargin: 6, aspectRatio: 1.4 };
 const COURT_OUTLINE = `M0 -70H${BASELINE_X}V70H0`;
 const COURT_LINES = `M-49 -70V70M${BASELINE_X} 0H-49`;
 const FAR_KITCHEN = 'M0 -70H49V70H0';
@@ -21,22 +21,22 @@ const FIELD_OF_VIEW = `M0 0L118 ${-FIELD_OF_VIEW_HALF_WIDTH}V${FIELD_OF_VIEW_HAL
 const PHONE_LABEL_HALF_WIDTH = 22;
 const SHOT_ARROW_LENGTH = 72;
 
-function toDrawingUnits({ x, y }: Point): Point {
+function convertToDrawingUnits({ x, y }: Point): Point {
   return { x: x * UNITS_PER_FOOT, y: y * UNITS_PER_FOOT };
 }
 
 /** The court from above, with the player, the direction of the shot and the phone's view. */
 export function CourtMap({ setup }: { setup: StrokeSetup }): ReactElement {
   const placement = getPlacement(setup);
-  const player = toDrawingUnits(placement.player);
-  const phone = toDrawingUnits(placement.phone);
+  const player = convertToDrawingUnits(placement.player);
+  const phone = convertToDrawingUnits(placement.phone);
   const cameraBearingDeg = (Math.atan2(player.y - phone.y, player.x - phone.x) * 180) / Math.PI;
   const isBallSideBelow = player.y > 0;
-  const top = isBallSideBelow ? -VIEW.farMargin : VIEW.farMargin - VIEW.height;
+  const top = isBallSideBelow ? -VIEW_BOX.farMargin : VIEW_BOX.farMargin - VIEW_BOX.height;
   const left =
     Math.min(BASELINE_X, player.x - FIELD_OF_VIEW_HALF_WIDTH, phone.x - PHONE_LABEL_HALF_WIDTH) -
-    VIEW.leftMargin;
-  const viewBox = `${left} ${top} ${VIEW.right - left} ${VIEW.height}`;
+    VIEW_BOX.leftMargin;
+  const viewBox = `${left} ${top} ${VIEW_BOX.right - left} ${VIEW_BOX.height}`;
   const shotArrow = {
     from: { x: player.x + 18, y: player.y },
     to: { x: player.x + SHOT_ARROW_LENGTH, y: player.y },
@@ -103,5 +103,5 @@ function MapLabel({ text, x, y, color }: Point & { text: string; color: string }
 }
 
 const styles = StyleSheet.create({
-  map: { width: '100%', aspectRatio: VIEW.aspectRatio },
+  map: { width: '100%', aspectRatio: VIEW_BOX.aspectRatio },
 });

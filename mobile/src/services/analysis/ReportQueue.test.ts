@@ -26,7 +26,7 @@ function addAnalysisInFlight(): Promise<string> {
   return app.addAnalysis({ status: 'writing' });
 }
 
-async function goOnline(): Promise<void> {
+async function restoreConnection(): Promise<void> {
   app.phone.network.setOnline(true);
   await waitUntilIdle();
 }
@@ -60,7 +60,7 @@ describe('a drain starts', () => {
   it('when the connection returns', async () => {
     await addQueuedAnalyses(1);
 
-    await goOnline();
+    await restoreConnection();
 
     expect(app.getStatuses()).toEqual(['done']);
   });
@@ -113,7 +113,7 @@ describe('a drain starts', () => {
     await addQueuedAnalyses(1);
     app.phone.billing.setState('expired');
 
-    await goOnline();
+    await restoreConnection();
 
     expect(app.getStatuses()).toEqual(['done']);
   });
@@ -123,7 +123,7 @@ describe('a drain', () => {
   it('sends 50 analyses oldest first', async () => {
     const trimLengthsMs = await addQueuedAnalyses(50);
 
-    await goOnline();
+    await restoreConnection();
 
     const bodies = app.phone.server.getRequestBodies();
     expect(bodies.map((body) => body.trimLengthMs)).toEqual(trimLengthsMs);
@@ -134,7 +134,7 @@ describe('a drain', () => {
     await addQueuedAnalyses(3);
     app.phone.server.nextReplies = ['report', { status: 400 }];
 
-    await goOnline();
+    await restoreConnection();
 
     expect(app.getStatuses()).toEqual(['done', 'failed', 'done']);
   });
@@ -143,7 +143,7 @@ describe('a drain', () => {
     await addQueuedAnalyses(2);
     app.phone.server.nextReplies = ['connection_error'];
 
-    await goOnline();
+    await restoreConnection();
 
     expect(app.getStatuses()).toEqual(['queued', 'queued']);
   });
@@ -184,7 +184,7 @@ describe('a drain', () => {
   it('leaves no timer once the queue is empty', async () => {
     await addQueuedAnalyses(1);
 
-    await goOnline();
+    await restoreConnection();
 
     expect(jest.getTimerCount()).toBe(0);
   });

@@ -41,19 +41,22 @@ export class ReportQueue {
 
   /** Call once, after all records are loaded. */
   start(): void {
-    const drainIfTrue = (condition: boolean): void => {
-      if (condition) {
-        void this.drain();
+    this.services.appLifecycle.subscribe((isActive) => {
+      if (isActive) {
+        void this.drainQueue();
       }
-    };
-    this.services.appLifecycle.subscribe(drainIfTrue);
-    this.services.networkMonitor.subscribe(drainIfTrue);
+    });
+    this.services.networkMonitor.subscribe((isOnline) => {
+      if (isOnline) {
+        void this.drainQueue();
+      }
+    });
     this.repository.subscribe(() => this.handleRecordsChange());
     this.handleRecordsChange();
   }
 
   /** Resolves when no report is awaited or the writer cannot be reached. It never rejects. */
-  drain(): Promise<void> {
+  drainQueue(): Promise<void> {
     this.scheduledDrain ??= this.limit(async () => {
       this.scheduledDrain = null;
       await this.requestAllReports();
@@ -70,7 +73,7 @@ export class ReportQueue {
       this.activeRequest.controller.abort();
     }
     if (currentIds.some((resultId) => !previousIds.has(resultId))) {
-      void this.drain();
+      void this.drainQueue();
     } else if (currentIds.length === 0) {
       clearTimeout(this.retryTimer);
     }
@@ -131,7 +134,7 @@ export class ReportQueue {
   private updateRetryTimer(): void {
     clearTimeout(this.retryTimer);
     if (this.awaitingResultIds.size > 0) {
-      this.retryTimer = setTimeout(() => this.drain(), RETRY_INTERVAL_MS);
+      this.retryTimer = setTimeout(() => this.drainQueue(), RETRY_INTERVAL_MS);
     }
   }
 

@@ -39,7 +39,7 @@ export class MembershipService {
       pTimeout(this.services.billing.getEntitlement(), ENTITLEMENT_TIMEOUT_MS)
     );
     if (entitlement !== null) {
-      await this.saveAnswer(entitlement, queryNumber);
+      await this.saveIfNewest(entitlement, queryNumber);
     }
     return entitlement !== null;
   }
@@ -52,20 +52,20 @@ export class MembershipService {
     return offer;
   }
 
-  async purchase(): Promise<PurchaseOutcome | 'unreachable'> {
+  async purchaseMembership(): Promise<PurchaseOutcome | 'unreachable'> {
     const outcome = await this.queryStore('purchase', () => this.services.billing.purchase());
     if (outcome === 'purchased' && !(await this.refreshEntitlement())) {
-      await this.saveAnswer(PURCHASED_ENTITLEMENT, this.getNextQueryNumber());
+      await this.saveIfNewest(PURCHASED_ENTITLEMENT, this.getNextQueryNumber());
     }
     return outcome ?? 'unreachable';
   }
 
-  async restore(): Promise<'restored' | 'nothing_to_restore' | 'unreachable'> {
+  async restorePurchases(): Promise<'restored' | 'nothing_to_restore' | 'unreachable'> {
     const entitlement = await this.queryStore('restore', () => this.services.billing.restore());
     if (entitlement === null) {
       return 'unreachable';
     }
-    await this.saveAnswer(entitlement, this.getNextQueryNumber());
+    await this.saveIfNewest(entitlement, this.getNextQueryNumber());
     return entitlement.active ? 'restored' : 'nothing_to_restore';
   }
 
@@ -75,7 +75,7 @@ export class MembershipService {
   }
 
   /** Queries overlap, and a slow answer from before a purchase must not replace one from after. */
-  private async saveAnswer(entitlement: Entitlement, queryNumber: number): Promise<void> {
+  private async saveIfNewest(entitlement: Entitlement, queryNumber: number): Promise<void> {
     if (queryNumber > this.savedQueryNumber) {
       this.savedQueryNumber = queryNumber;
       await this.cache.saveEntitlement(entitlement);
@@ -83,10 +83,10 @@ export class MembershipService {
   }
 
   /** Resolves with null when the phone is offline or the query rejects. */
-  private async queryStore<Answer>(
+  private async queryStore<Result>(
     methodName: string,
-    query: () => Promise<Answer>
-  ): Promise<Answer | null> {
+    query: () => Promise<Result>
+  ): Promise<Result | null> {
     if (!(await checkIsOnline(this.services.networkMonitor))) {
       return null;
     }

@@ -8,7 +8,7 @@ import { FakeVideoPlayer } from '~test/fakes/FakeVideoPlayer';
 const FRAME_TIMES_MS = Array.from({ length: 300 }, (_, index) => Math.floor((index * 1000) / 30));
 const RANGE = { startMs: 1_000, endMs: 2_000 };
 
-function setUp(status = 'readyToPlay') {
+function createTestPlayback(status = 'readyToPlay') {
   const player = new FakeVideoPlayer('file:///video.mp4');
   player.status = status;
   const { controls, store, connect } = createPlayback({
@@ -23,7 +23,7 @@ function setUp(status = 'readyToPlay') {
 beforeEach(() => jest.useFakeTimers());
 
 test('the initial frame is shown once the video has loaded', () => {
-  const { player } = setUp('loading');
+  const { player } = createTestPlayback('loading');
   expect(player.seekTimesMs).toEqual([]);
 
   player.setStatus('readyToPlay');
@@ -32,7 +32,7 @@ test('the initial frame is shown once the video has loaded', () => {
 });
 
 test('a play request made while loading starts once the video has loaded', () => {
-  const { player, controls } = setUp('loading');
+  const { player, controls } = createTestPlayback('loading');
   controls.play(RANGE, false);
 
   player.setStatus('readyToPlay');
@@ -41,7 +41,7 @@ test('a play request made while loading starts once the video has loaded', () =>
 });
 
 test('a load error is published', () => {
-  const { player, store } = setUp('loading');
+  const { player, store } = createTestPlayback('loading');
 
   player.setStatus('error');
 
@@ -49,7 +49,7 @@ test('a load error is published', () => {
 });
 
 test('the clock advances between time updates at the playback rate', () => {
-  const { controls } = setUp();
+  const { controls } = createTestPlayback();
   controls.setRate(0.5);
   controls.play(RANGE, false);
 
@@ -59,7 +59,7 @@ test('the clock advances between time updates at the playback rate', () => {
 });
 
 test('the clock stops while the video buffers', () => {
-  const { player, controls } = setUp();
+  const { player, controls } = createTestPlayback();
   controls.play(RANGE, false);
 
   player.emit('playingChange', { isPlaying: false });
@@ -69,7 +69,7 @@ test('the clock stops while the video buffers', () => {
 });
 
 test('a pause puts the video and the clock on the same frame', () => {
-  const { player, controls } = setUp();
+  const { player, controls } = createTestPlayback();
   controls.play(RANGE, false);
   jest.advanceTimersByTime(75);
 
@@ -80,17 +80,17 @@ test('a pause puts the video and the clock on the same frame', () => {
 });
 
 test('playback stops on the last frame of the range', () => {
-  const { player, controls, store } = setUp();
+  const { player, controls, store } = createTestPlayback();
   controls.play(RANGE, false);
 
-  player.advance(1_000);
+  player.advancePlayback(1_000);
 
   expect(store.getState()).toMatchObject({ isPlaying: false, pausedAtMs: 2_000 });
   expect(player).toMatchObject({ playing: false, displayedFrameIndex: 60 });
 });
 
 test('playing from the end of the range restarts it', () => {
-  const { player, controls } = setUp();
+  const { player, controls } = createTestPlayback();
   controls.seek(RANGE.endMs);
 
   controls.play(RANGE, false);
@@ -99,10 +99,10 @@ test('playing from the end of the range restarts it', () => {
 });
 
 test('a loop returns to the start of the range and keeps playing', () => {
-  const { player, controls } = setUp();
+  const { player, controls } = createTestPlayback();
   controls.play(RANGE, true);
 
-  player.advance(700);
+  player.advancePlayback(700);
 
   expect(player.playing).toBe(true);
   expect(controls.getTimeMs()).toBeGreaterThan(RANGE.startMs);
@@ -110,7 +110,7 @@ test('a loop returns to the start of the range and keeps playing', () => {
 });
 
 test('a loop restarts a player that stopped at the end of the file', () => {
-  const { player, controls } = setUp();
+  const { player, controls } = createTestPlayback();
   controls.play(RANGE, true);
 
   player.pause();
@@ -120,7 +120,7 @@ test('a loop restarts a player that stopped at the end of the file', () => {
 });
 
 test('a time update from before a seek does not move the clock', () => {
-  const { player, controls } = setUp();
+  const { player, controls } = createTestPlayback();
   controls.seek(RANGE.endMs);
   controls.play(RANGE, true);
 
@@ -130,7 +130,7 @@ test('a time update from before a seek does not move the clock', () => {
 });
 
 test('a drag seeks once for each frame that it reaches', () => {
-  const { player, controls } = setUp();
+  const { player, controls } = createTestPlayback();
   player.seekTimesMs.length = 0;
 
   [3_000, 3_004, 3_009, 3_030].forEach(controls.scrub);
@@ -139,7 +139,7 @@ test('a drag seeks once for each frame that it reaches', () => {
 });
 
 test('a drag ends on its frame even when scrubbing mode dropped the seek', () => {
-  const { player, controls } = setUp();
+  const { player, controls } = createTestPlayback();
   controls.scrub(3_000);
   controls.seek(5_000);
 
@@ -150,7 +150,7 @@ test('a drag ends on its frame even when scrubbing mode dropped the seek', () =>
 });
 
 test('the video plays after a drag', () => {
-  const { player, controls } = setUp();
+  const { player, controls } = createTestPlayback();
   controls.scrub(1_200);
   controls.seek(1_200);
 
@@ -160,7 +160,7 @@ test('the video plays after a drag', () => {
 });
 
 test('the player is not touched after the disconnection', () => {
-  const { player, controls, disconnect } = setUp();
+  const { player, controls, disconnect } = createTestPlayback();
   controls.play(RANGE, true);
   disconnect();
   player.seekTimesMs.length = 0;

@@ -4,7 +4,7 @@ import { createPlayerAdapter } from './createPlayerAdapter';
 
 import { FakeVideoPlayer } from '~test/fakes/FakeVideoPlayer';
 
-function setUp() {
+function createTestAdapter() {
   const player = new FakeVideoPlayer('file:///video.mp4');
   const adapter = createPlayerAdapter(player as unknown as VideoPlayer);
   const listeners = {
@@ -21,7 +21,7 @@ test.each([
   ['down', Math.floor],
   ['to the nearest', Math.round],
 ])('a seek to a frame time rounded %s displays exactly that frame', (_name, roundTime) => {
-  const { player, adapter } = setUp();
+  const { player, adapter } = createTestAdapter();
   const frameIndices = Array.from({ length: 600 }, (_, index) => index);
 
   const displayedIndices = frameIndices.map((index) => {
@@ -33,7 +33,7 @@ test.each([
 });
 
 test('changing the rate leaves a paused video paused', () => {
-  const { player, adapter } = setUp();
+  const { player, adapter } = createTestAdapter();
 
   adapter.setRate(0.25, false);
 
@@ -41,7 +41,7 @@ test('changing the rate leaves a paused video paused', () => {
 });
 
 test('time updates are requested only while playing', () => {
-  const { player, adapter } = setUp();
+  const { player, adapter } = createTestAdapter();
 
   adapter.play();
   expect(player.timeUpdateEventInterval).toBe(0.1);
@@ -51,15 +51,18 @@ test('time updates are requested only while playing', () => {
 });
 
 test('the video is muted and leaves other audio playing', () => {
-  expect(setUp().player).toMatchObject({ muted: true, audioMixingMode: 'mixWithOthers' });
+  expect(createTestAdapter().player).toMatchObject({
+    muted: true,
+    audioMixingMode: 'mixWithOthers',
+  });
 });
 
 test('a player that was ready before the connection is reported as ready', () => {
-  expect(setUp().listeners.onReady).toHaveBeenCalledTimes(1);
+  expect(createTestAdapter().listeners.onReady).toHaveBeenCalledTimes(1);
 });
 
 test('no event arrives after the disconnection', () => {
-  const { player, listeners, disconnect } = setUp();
+  const { player, listeners, disconnect } = createTestAdapter();
 
   disconnect();
   player.setStatus('error');
