@@ -112,7 +112,9 @@ test('a report that is queued, refused and written', async ({ page, launchApp, c
   await tapButton(page, 'Try again');
   await waitForText(page, 'Joints found');
   await captureScreen('processing-writing');
+  await tapButton(page, 'Cancel');
   await selectDevOption(page, 'Report writer', 'backend');
+  await tapButton(page, 'Try again');
   await waitForReport(page);
 
   await tapButton(page, 'Delete');
