@@ -6,7 +6,7 @@ import { FakeBilling } from '../standIns/FakeBilling';
 import { FakeNetworkMonitor } from '../standIns/FakeNetworkMonitor';
 
 /** The dev menu sets the billing state, and a purchase in the app updates the dev menu. */
-export function createSwitchedBilling(settingsStore: StoreApi<DevSettings>): FakeBilling {
+export function createConfigurableBilling(settingsStore: StoreApi<DevSettings>): FakeBilling {
   const billing = new FakeBilling(settingsStore.getState().billingState);
   billing.subscribeToUpdates(() => settingsStore.setState({ billingState: billing.getState() }));
   settingsStore.subscribe(({ billingState }) => {
@@ -17,7 +17,9 @@ export function createSwitchedBilling(settingsStore: StoreApi<DevSettings>): Fak
   return billing;
 }
 
-export function createSwitchedNetwork(settingsStore: StoreApi<DevSettings>): FakeNetworkMonitor {
+export function createConfigurableNetwork(
+  settingsStore: StoreApi<DevSettings>
+): FakeNetworkMonitor {
   const network = new FakeNetworkMonitor(settingsStore.getState().isOnline);
   settingsStore.subscribe(({ isOnline }) => {
     if (isOnline !== network.getOnline()) {

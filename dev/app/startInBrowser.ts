@@ -1,6 +1,10 @@
 import { create as createHttpClient } from 'axios';
 
-import { createSwitchedBilling, createSwitchedNetwork, routeByWriterMode } from './connectStandIns';
+import {
+  createConfigurableBilling,
+  createConfigurableNetwork,
+  routeByWriterMode,
+} from './connectStandIns';
 import { createDevSettingsStore } from './devSettings';
 import { ignoreInterruptedPlayback } from './ignoreInterruptedPlayback';
 import { registerDevApp } from './registerDevApp';
@@ -34,7 +38,7 @@ const systemSettings: SystemSettings = {
 export function startInBrowser(): void {
   ignoreInterruptedPlayback();
   const settingsStore = createDevSettingsStore(window.localStorage);
-  const networkMonitor = createSwitchedNetwork(settingsStore);
+  const networkMonitor = createConfigurableNetwork(settingsStore);
   const reportHttpClient = createHttpClient();
   networkMonitor.blockRequestsWhileOffline(reportHttpClient);
   routeByWriterMode(reportHttpClient, settingsStore, window.location.hostname);
@@ -42,7 +46,7 @@ export function startInBrowser(): void {
   const services = {
     appLifecycle: createAppLifecycle(),
     backgroundScheduler,
-    billing: createSwitchedBilling(settingsStore),
+    billing: createConfigurableBilling(settingsStore),
     cameraPermissions: createCameraPermissions(),
     frameDecoder: createBrowserFrameDecoder(),
     glContextProvider: createGlContextProvider(),

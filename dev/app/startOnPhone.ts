@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import Storage from 'expo-sqlite/kv-store';
 
-import { createSwitchedBilling, getBackendUrl, routeByWriterMode } from './connectStandIns';
+import { createConfigurableBilling, getBackendUrl, routeByWriterMode } from './connectStandIns';
 import { createDevSettingsStore } from './devSettings';
 import { registerDevApp } from './registerDevApp';
 
@@ -17,7 +17,7 @@ export function startOnPhone(): void {
   });
   const services = createDeviceServices({
     backendUrl: getBackendUrl(hostname),
-    billing: createSwitchedBilling(settingsStore),
+    billing: createConfigurableBilling(settingsStore),
   });
   routeByWriterMode(services.reportHttpClient, settingsStore, hostname);
   registerDevApp(services, settingsStore);

@@ -14,7 +14,7 @@ import { getHipCenter } from './motion/skeleton';
 import type { Skeleton } from './motion/types';
 import { projectPoint, toCameraAxes } from './scene/camera';
 import type { Camera, Scene } from './scene/types';
-import { add } from './vector';
+import { addVectors } from './vector';
 
 const VISIBLE_CONFIDENCE = 0.99;
 /** Side in metres of a square crop that contains a person with a raised arm. */
@@ -77,7 +77,7 @@ function projectJoints(
 ): TrackedJoint[] {
   const hipCenter = getHipCenter(skeleton);
   return JOINT_NAMES.map((name) => {
-    const position = add(skeleton[name], {
+    const position = addVectors(skeleton[name], {
       x: random.getGaussian(noiseMeters),
       y: random.getGaussian(noiseMeters),
       z: random.getGaussian(noiseMeters),

@@ -4,46 +4,49 @@ import { subtractPoints } from '@sideon/core/swing/geometry';
 
 export const UP: Point3D = { x: 0, y: 1, z: 0 };
 
-export function add(a: Point3D, b: Point3D): Point3D {
+export function addVectors(a: Point3D, b: Point3D): Point3D {
   return { x: a.x + b.x, y: a.y + b.y, z: a.z + b.z };
 }
 
-export function scale(vector: Point3D, factor: number): Point3D {
+export function scaleVector(vector: Point3D, factor: number): Point3D {
   return { x: vector.x * factor, y: vector.y * factor, z: vector.z * factor };
 }
 
 /** Returns origin plus each vector multiplied by its factor. */
 export function addScaled(origin: Point3D, ...terms: [Point3D, number][]): Point3D {
-  return terms.reduce((sum, [vector, factor]) => add(sum, scale(vector, factor)), origin);
+  return terms.reduce(
+    (sum, [vector, factor]) => addVectors(sum, scaleVector(vector, factor)),
+    origin
+  );
 }
 
-export function dot(a: Point3D, b: Point3D): number {
+export function getDotProduct(a: Point3D, b: Point3D): number {
   return a.x * b.x + a.y * b.y + a.z * b.z;
 }
 
-export function cross(a: Point3D, b: Point3D): Point3D {
+export function getCrossProduct(a: Point3D, b: Point3D): Point3D {
   return { x: a.y * b.z - a.z * b.y, y: a.z * b.x - a.x * b.z, z: a.x * b.y - a.y * b.x };
 }
 
 function getLength(vector: Point3D): number {
-  return dot(vector, vector) ** 0.5;
+  return getDotProduct(vector, vector) ** 0.5;
 }
 
 export function getDistance(a: Point3D, b: Point3D): number {
   return getLength(subtractPoints(a, b));
 }
 
-export function normalize(vector: Point3D): Point3D {
-  return scale(vector, 1 / getLength(vector));
+export function normalizeVector(vector: Point3D): Point3D {
+  return scaleVector(vector, 1 / getLength(vector));
 }
 
 export function getDirection(from: Point3D, to: Point3D): Point3D {
-  return normalize(subtractPoints(to, from));
+  return normalizeVector(subtractPoints(to, from));
 }
 
 /** Returns the unit vector nearest to `vector` that is perpendicular to the unit vector `axis`. */
-export function orthogonalize(vector: Point3D, axis: Point3D): Point3D {
-  return normalize(addScaled(vector, [axis, -dot(vector, axis)]));
+export function orthogonalizeVector(vector: Point3D, axis: Point3D): Point3D {
+  return normalizeVector(addScaled(vector, [axis, -getDotProduct(vector, axis)]));
 }
 
 /** A positive angle turns +z toward -x: a person who faces the net turns to their right. */

@@ -8,7 +8,14 @@ import { z } from 'zod';
 import { createSkeleton } from '../clipGenerator/motion/skeleton';
 import { getFaceJoints } from '../clipGenerator/motion/solveSkeleton';
 import type { Motion, Skeleton } from '../clipGenerator/motion/types';
-import { add, addScaled, cross, getDirection, orthogonalize, UP } from '../clipGenerator/vector';
+import {
+  addVectors,
+  addScaled,
+  getCrossProduct,
+  getDirection,
+  orthogonalizeVector,
+  UP,
+} from '../clipGenerator/vector';
 
 /** Height in metres of the toe joint of a foot that stands on the floor. */
 const TOE_HEIGHT = 0.035;
@@ -66,8 +73,11 @@ export function readMocapRecording(filePath: string): MocapRecording {
 /** The source has no face and no heels, so they are placed from the neighbouring joints. */
 function toSkeleton(joints: SourceJoints): Skeleton {
   const headUp = getDirection(joints.head, joints.head_top);
-  const chestFacing = cross(getDirection(joints.right_shoulder, joints.left_shoulder), UP);
-  const headFacing = orthogonalize(add(chestFacing, { x: 0, y: 0, z: 1.2 }), headUp);
+  const chestFacing = getCrossProduct(
+    getDirection(joints.right_shoulder, joints.left_shoulder),
+    UP
+  );
+  const headFacing = orthogonalizeVector(addVectors(chestFacing, { x: 0, y: 0, z: 1.2 }), headUp);
   const completeJoints: Partial<SourceJoints> = {
     ...joints,
     ...getFaceJoints(joints.head, headUp, headFacing),

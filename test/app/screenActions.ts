@@ -15,6 +15,7 @@ const TRANSITION_TIMEOUT_MS = 1_000;
 /** Lets timers and promises run, then gives the views their layout, which Jest never does. */
 export async function waitForScreen(): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(TRANSITION_TIMEOUT_MS));
+  // handleLayout is useLayoutSize's handler. Lists and the navigator keep their default layout.
   screen.UNSAFE_root.findAll(
     ({ type, props }) => typeof type === 'string' && props.onLayout?.name === 'handleLayout'
   ).forEach((view) => fireEvent(view, 'layout', { nativeEvent: { layout: LAYOUT_SIZE } }));

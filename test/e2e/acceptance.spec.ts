@@ -12,8 +12,9 @@ import {
   getVisibleText,
   importClip,
   tapButton,
+  getClipInput,
 } from './support/newAnalysis';
-import { getSkeletonPixels, getVideoTimeMs, toClip, waitForFrames } from './support/reviewPlayer';
+import { getSkeletonPixels, getVideoTimeMs, waitForFrames } from './support/reviewPlayer';
 import { listStoredFiles } from './support/storedFiles';
 import { dragHorizontally } from './support/touch';
 import { createPoseTrack } from '../../dev/clipGenerator/createPoseTrack';
@@ -96,7 +97,7 @@ test('Acceptance 4: Analyze opens the Paywall, and a trial purchase starts proce
   launchApp,
 }) => {
   await launchApp({ billingState: 'none' });
-  await importClip(page, toClip(SAMPLE_CLIPS.forehandDriveSide));
+  await importClip(page, getClipInput(SAMPLE_CLIPS.forehandDriveSide));
   const endHandle = page.getByRole('slider', { name: 'Shot end' });
   await dragHorizontally(endHandle, -100);
   const endSeconds = parseFloat((await endHandle.getAttribute('aria-valuetext'))!);
@@ -117,7 +118,7 @@ test('Acceptance 5: a 10 s forehand drive gives a full report and an overlay tha
   launchApp,
 }) => {
   await launchApp({ billingState: 'trial' });
-  await analyzeClip(page, toClip(SAMPLE_CLIPS.forehandDriveSide));
+  await analyzeClip(page, getClipInput(SAMPLE_CLIPS.forehandDriveSide));
 
   const scrubber = page.getByRole('slider', { name: 'Video position' });
   const scrubbedTimesMs = new Set();
@@ -145,7 +146,7 @@ test('Acceptance 6: a serve from behind hides the shoulder turn and never mentio
   launchApp,
 }) => {
   await launchApp({ billingState: 'trial' });
-  await analyzeClip(page, toClip(SAMPLE_CLIPS.serveBehind));
+  await analyzeClip(page, getClipInput(SAMPLE_CLIPS.serveBehind));
 
   await expect(getSection(page, 'Camera hid')).toContainText('Shoulder turn');
   for (const name of ['Working', 'Issues', 'Fix steps', 'Drill']) {
@@ -155,7 +156,7 @@ test('Acceptance 6: a serve from behind hides the shoulder turn and never mentio
 
 test('Acceptance 7: a report has no score and no grade', async ({ page, launchApp }) => {
   await launchApp({ billingState: 'trial' });
-  await analyzeClip(page, toClip(SAMPLE_CLIPS.dinkSideBefore));
+  await analyzeClip(page, getClipInput(SAMPLE_CLIPS.dinkSideBefore));
 
   for (const name of REPORT_SECTIONS) {
     await expect(getSection(page, name)).not.toContainText(
@@ -170,7 +171,7 @@ test('Acceptance 8: an offline analysis is queued and finishes when the network 
 }) => {
   await launchApp({ billingState: 'paid' });
   await selectDevOption(page, 'Network', 'offline');
-  await importClip(page, toClip(SAMPLE_CLIPS.dinkSideBefore));
+  await importClip(page, getClipInput(SAMPLE_CLIPS.dinkSideBefore));
   await tapButton(page, 'Analyze');
   await expect(page.getByRole('heading', { name: 'Waiting for a connection' })).toBeVisible({
     timeout: ANALYSIS_TIMEOUT_MS,
@@ -188,7 +189,7 @@ test('Acceptance 9: an empty court fails with the no_person message', async ({
   launchApp,
 }) => {
   await launchApp({ billingState: 'trial' });
-  await importClip(page, toClip(SAMPLE_CLIPS.emptyCourt));
+  await importClip(page, getClipInput(SAMPLE_CLIPS.emptyCourt));
 
   await tapButton(page, 'Analyze');
 
@@ -205,7 +206,7 @@ test('Acceptance 11: deleting an analysis removes its row and its files', async 
   launchApp,
 }) => {
   await launchApp({ billingState: 'trial' });
-  await analyzeClip(page, toClip(SAMPLE_CLIPS.dinkSideAfter));
+  await analyzeClip(page, getClipInput(SAMPLE_CLIPS.dinkSideAfter));
   await tapButton(page, 'Back');
   expect(await listStoredFiles(page)).toHaveLength(2);
 

@@ -9,6 +9,7 @@ import {
   getVisibleText,
   importClip,
   tapButton,
+  getClipInput,
   waitForReport,
 } from './support/newAnalysis';
 import {
@@ -18,7 +19,6 @@ import {
   getVideoTimeMs,
   narrowTrimWindow,
   tapSwitch,
-  toClip,
 } from './support/reviewPlayer';
 import { dragHorizontally, getBoundingBox } from './support/touch';
 import { SAMPLE_CLIPS } from '../../dev/sampleClips/sampleClips';
@@ -44,7 +44,7 @@ test('Show me seeks to the fault, highlights its joints and labels it', async ({
   launchApp,
 }) => {
   await launchApp({ billingState: 'trial' });
-  await analyzeClip(page, toClip(SAMPLE_CLIPS.dinkSideBefore));
+  await analyzeClip(page, getClipInput(SAMPLE_CLIPS.dinkSideBefore));
   await expect(getSkeleton(page)).toBeVisible();
   const contactMs = await getVideoTimeMs(page);
   const still = page.getByRole('button', { name: `Frame of ${LONG_BACKSWING.name}` });
@@ -62,7 +62,7 @@ test('the review player steps, slows, loops, traces and zooms a landscape clip',
   launchApp,
 }) => {
   await launchApp({ billingState: 'trial' });
-  await importClip(page, toClip(SAMPLE_CLIPS.forehandDriveSide));
+  await importClip(page, getClipInput(SAMPLE_CLIPS.forehandDriveSide));
   await narrowTrimWindow(page, 110);
   await tapButton(page, 'Analyze');
   await waitForReport(page);
@@ -108,7 +108,7 @@ test('a moved contact frame becomes the contact of the rewritten report', async 
   launchApp,
 }) => {
   await launchApp({ billingState: 'trial' });
-  await analyzeClip(page, toClip(SAMPLE_CLIPS.dinkSideAfter));
+  await analyzeClip(page, getClipInput(SAMPLE_CLIPS.dinkSideAfter));
   await tapButton(page, 'Correct it');
   await expect(getVisibleText(page, 'The frame your report uses')).toBeVisible();
   await expect(getSkeleton(page)).toBeVisible();
@@ -129,7 +129,7 @@ test('with no signal the findings come from the phone until the report arrives',
 }) => {
   await launchApp({ billingState: 'trial' });
   await selectDevOption(page, 'Network', 'offline');
-  await importClip(page, toClip(SAMPLE_CLIPS.dinkSideBefore));
+  await importClip(page, getClipInput(SAMPLE_CLIPS.dinkSideBefore));
   await tapButton(page, 'Analyze');
 
   await page.getByRole('button', { name: 'See the findings' }).tap(DURING_ANALYSIS);
@@ -146,9 +146,9 @@ test('with no signal the findings come from the phone until the report arrives',
 
 test('two dinks are compared side by side, aligned at contact', async ({ page, launchApp }) => {
   await launchApp({ billingState: 'trial' });
-  await analyzeClip(page, toClip(SAMPLE_CLIPS.dinkSideBefore));
+  await analyzeClip(page, getClipInput(SAMPLE_CLIPS.dinkSideBefore));
   await tapButton(page, 'Back');
-  await analyzeClip(page, toClip(SAMPLE_CLIPS.dinkSideAfter));
+  await analyzeClip(page, getClipInput(SAMPLE_CLIPS.dinkSideAfter));
   await expect(getVisibleText(page, 'Gone since last time')).toBeVisible();
 
   await tapButton(page, 'Compare');
@@ -167,7 +167,7 @@ test('Processing shows the skeleton on the frames, their count and the time left
   launchApp,
 }) => {
   await launchApp({ billingState: 'trial' });
-  await importClip(page, toClip(SAMPLE_CLIPS.forehandDriveSide));
+  await importClip(page, getClipInput(SAMPLE_CLIPS.forehandDriveSide));
 
   await tapButton(page, 'Analyze');
 
@@ -178,7 +178,7 @@ test('Processing shows the skeleton on the frames, their count and the time left
 
 test('the player who is tapped among two is the one analyzed', async ({ page, launchApp }) => {
   await launchApp({ billingState: 'trial' });
-  await importClip(page, toClip(SAMPLE_CLIPS.twoPlayers));
+  await importClip(page, getClipInput(SAMPLE_CLIPS.twoPlayers));
   await tapButton(page, 'Analyze');
 
   await page.getByRole('button', { name: 'Player 1 from the left' }).tap(DURING_ANALYSIS);

@@ -1,5 +1,4 @@
 import { expect, test } from './fixtures';
-import { getSampleClipPath } from '../../dev/sampleClips/getSampleClipPath';
 import { type SampleClip, SAMPLE_CLIPS } from '../../dev/sampleClips/sampleClips';
 import { getHistoryRow, openFault, openTab, readFirstIssue } from '../e2e/support/browse';
 import { selectDevOption } from '../e2e/support/devMenu';
@@ -9,18 +8,15 @@ import {
   getVisibleText,
   importClip,
   tapButton,
+  getClipInput,
 } from '../e2e/support/newAnalysis';
 import { dragHorizontally } from '../e2e/support/touch';
 import { Gate } from '../fakes/Gate';
 
-function toClip(sampleClip: SampleClip) {
-  return { filePath: getSampleClipPath(sampleClip), setup: sampleClip.setup };
-}
-
 test('home with a row for each status', async ({ page, launchApp, captureScreen }) => {
   test.slow();
   async function analyzeFromHome(sampleClip: SampleClip) {
-    await importClip(page, toClip(sampleClip));
+    await importClip(page, getClipInput(sampleClip));
     await tapButton(page, 'Analyze');
     await page.getByRole('button', { name: 'Analyze', exact: true }).waitFor({ state: 'hidden' });
     await tapButton(page, 'Back');
@@ -30,12 +26,12 @@ test('home with a row for each status', async ({ page, launchApp, captureScreen 
   }
 
   await launchApp({ billingState: 'trial' });
-  await analyzeClip(page, toClip(SAMPLE_CLIPS.dinkSideBefore));
+  await analyzeClip(page, getClipInput(SAMPLE_CLIPS.dinkSideBefore));
   const firstFault = await readFirstIssue(page, 'dink');
   await tapButton(page, 'Back');
   await analyzeFromHome(SAMPLE_CLIPS.emptyCourt);
   await waitForRow("Couldn't finish");
-  await importClip(page, toClip(SAMPLE_CLIPS.forehandDriveSide));
+  await importClip(page, getClipInput(SAMPLE_CLIPS.forehandDriveSide));
   await tapButton(page, 'Back');
   await tapButton(page, 'Back');
   await selectDevOption(page, 'Network', 'offline');
@@ -54,7 +50,7 @@ test('home with a row for each status', async ({ page, launchApp, captureScreen 
 
 test('deleting a row', async ({ page, launchApp, captureScreen }) => {
   await launchApp();
-  await importClip(page, toClip(SAMPLE_CLIPS.dinkSideAfter));
+  await importClip(page, getClipInput(SAMPLE_CLIPS.dinkSideAfter));
   await tapButton(page, 'Back');
   await tapButton(page, 'Back');
 

@@ -8,6 +8,7 @@ import {
   analyzeClip,
   importClip,
   tapButton,
+  getClipInput,
   waitForReport,
 } from '../e2e/support/newAnalysis';
 import {
@@ -15,7 +16,6 @@ import {
   scrollToTop,
   narrowTrimWindow,
   tapSwitch,
-  toClip,
   waitForFrames,
 } from '../e2e/support/reviewPlayer';
 
@@ -29,7 +29,7 @@ async function waitForFilmstrip(page: Page) {
 
 test('a landscape clip from Trim to its report', async ({ page, launchApp, captureScreen }) => {
   await launchApp({ billingState: 'trial' });
-  await importClip(page, toClip(SAMPLE_CLIPS.forehandDriveSide));
+  await importClip(page, getClipInput(SAMPLE_CLIPS.forehandDriveSide));
   await narrowTrimWindow(page, 90);
   await waitForFilmstrip(page);
   await captureScreen('trim-landscape');
@@ -68,7 +68,7 @@ test('a long recording with several swings', async ({ page, launchApp, captureSc
 
 test('two portrait dinks, corrected and compared', async ({ page, launchApp, captureScreen }) => {
   await launchApp({ billingState: 'trial' });
-  await importClip(page, toClip(SAMPLE_CLIPS.dinkSideBefore));
+  await importClip(page, getClipInput(SAMPLE_CLIPS.dinkSideBefore));
   await waitForFilmstrip(page);
   await captureScreen('trim-portrait');
   await tapButton(page, 'Analyze');
@@ -92,7 +92,7 @@ test('two portrait dinks, corrected and compared', async ({ page, launchApp, cap
   await expect(page.getByRole('button', { name: 'Update the report' })).toBeHidden();
   await tapButton(page, 'Back');
 
-  await analyzeClip(page, toClip(SAMPLE_CLIPS.dinkSideAfter));
+  await analyzeClip(page, getClipInput(SAMPLE_CLIPS.dinkSideAfter));
   await captureScreen('detail-resolved', () => waitForFrames(page));
   await captureScreen('detail-no-issues', scrollToSection(page, 'Working'));
   await tapButton(page, 'Compare');

@@ -8,16 +8,21 @@ import {
   getVisibleText,
   importClip,
   tapButton,
+  getClipInput,
   waitForReport,
 } from '../e2e/support/newAnalysis';
-import { toClip, waitForFrames } from '../e2e/support/reviewPlayer';
+import { waitForFrames } from '../e2e/support/reviewPlayer';
 
-const DINK = toClip(SAMPLE_CLIPS.dinkSideBefore);
+const DINK = getClipInput(SAMPLE_CLIPS.dinkSideBefore);
 
 const FAILING_CLIPS = [
-  { name: 'no-person', clip: toClip(SAMPLE_CLIPS.emptyCourt), heading: 'No player in view' },
-  { name: 'no-swing', clip: toClip(SAMPLE_CLIPS.noSwing), heading: 'No swing in this part' },
-  { name: 'tap-yourself', clip: toClip(SAMPLE_CLIPS.twoPlayers), heading: 'Which one is you?' },
+  { name: 'no-person', clip: getClipInput(SAMPLE_CLIPS.emptyCourt), heading: 'No player in view' },
+  { name: 'no-swing', clip: getClipInput(SAMPLE_CLIPS.noSwing), heading: 'No swing in this part' },
+  {
+    name: 'tap-yourself',
+    clip: getClipInput(SAMPLE_CLIPS.twoPlayers),
+    heading: 'Which one is you?',
+  },
 ];
 
 const FAILING_WRITER_MODES = [
@@ -52,7 +57,7 @@ test('Processing: interrupted, then a missing video', async ({
   captureScreen,
 }) => {
   await launchApp({ billingState: 'trial' });
-  await importClip(page, toClip(SAMPLE_CLIPS.forehandDriveSide));
+  await importClip(page, getClipInput(SAMPLE_CLIPS.forehandDriveSide));
   await tapButton(page, 'Analyze');
   await waitForText(page, /^Frame \d+/);
   await page.reload();

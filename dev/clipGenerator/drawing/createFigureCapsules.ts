@@ -7,7 +7,14 @@ import { getHipCenter, getShoulderCenter, getSideSign } from '../motion/skeleton
 import type { Skeleton } from '../motion/types';
 import { getPaddlePose } from '../scene/getPaddlePose';
 import type { Figure, OutfitName } from '../scene/types';
-import { addScaled, cross, getDirection, normalize, orthogonalize, UP } from '../vector';
+import {
+  addScaled,
+  getCrossProduct,
+  getDirection,
+  normalizeVector,
+  orthogonalizeVector,
+  UP,
+} from '../vector';
 
 type Outfit = Record<'skin' | 'hair' | 'shirt' | 'shorts' | 'paddle', Color>;
 
@@ -41,7 +48,7 @@ const TORSO_COLUMN_COUNT = 7;
 const PADDLE_COLUMN_COUNT = 15;
 
 /** A point's fraction of the way along a bone, and the radius in metres there. */
-type Section = [fraction: number, radius: number];
+type CrossSection = [fraction: number, radius: number];
 
 export function createFigureCapsules({ skeleton, outfit, paddleHand }: Figure): Capsule[] {
   const colors = OUTFITS[outfit];
@@ -58,7 +65,12 @@ export function createCapsule(start: Point3D, end: Point3D, radius: number, colo
   return { start, end, startRadius: radius, endRadius: radius, color };
 }
 
-function createLimb(from: Point3D, to: Point3D, color: Color, ...sections: Section[]): Capsule[] {
+function createLimb(
+  from: Point3D,
+  to: Point3D,
+  color: Color,
+  ...sections: CrossSection[]
+): Capsule[] {
   return sections.slice(1).map(([endFraction, endRadius], index) => {
     const [startFraction, startRadius] = sections[index];
     const start = interpolatePoints(from, to, startFraction);
@@ -99,8 +111,10 @@ function createHead(skeleton: Skeleton, { skin, hair }: Outfit): Capsule[] {
   const center = getMidpoint(skeleton.left_ear, skeleton.right_ear);
   const left = getDirection(skeleton.right_ear, skeleton.left_ear);
   const noseDirection = getDirection(center, skeleton.nose);
-  const facing = normalize(addScaled(noseDirection, [cross(noseDirection, left), 0.14]));
-  const up = cross(facing, left);
+  const facing = normalizeVector(
+    addScaled(noseDirection, [getCrossProduct(noseDirection, left), 0.14])
+  );
+  const up = getCrossProduct(facing, left);
   const createFeature = (from: number[], to: number[], radius: number, color: Color): Capsule => {
     const [start, end] = [from, to].map(([x, y, z]) =>
       addScaled(center, [left, x], [up, y], [facing, z])
@@ -146,7 +160,7 @@ function createLeg(skeleton: Skeleton, side: Hand, { skin, shorts, shirt }: Outf
   const heel = skeleton[`${side}_heel`];
   const toe = skeleton[`${side}_toe`];
   const instep = getMidpoint(ankle, getMidpoint(heel, toe));
-  const lower = (point: Point3D): Point3D => addScaled(point, [UP, -0.014]);
+  const lowerPoint = (point: Point3D): Point3D => addScaled(point, [UP, -0.014]);
   return [
     ...createLimb(hip, knee, shorts, [0.05, 0.092], [0.5, 0.083]),
     ...createLimb(hip, knee, skin, [0.55, 0.072], [1, 0.052]),
@@ -154,14 +168,21 @@ function createLeg(skeleton: Skeleton, side: Hand, { skin, shorts, shirt }: Outf
     ...createLimb(knee, ankle, WHITE, [0.8, 0.037], [1, 0.036]),
     ...createLimb(heel, toe, WHITE, [0.06, 0.04], [0.7, 0.038], [0.96, 0.028]),
     ...createLimb(instep, toe, WHITE, [0, 0.043], [0.7, 0.032]),
-    ...createLimb(lower(heel), lower(toe), shirt, [0.04, 0.033], [0.7, 0.031], [0.98, 0.021]),
+    ...createLimb(
+      lowerPoint(heel),
+      lowerPoint(toe),
+      shirt,
+      [0.04, 0.033],
+      [0.7, 0.031],
+      [0.98, 0.021]
+    ),
   ];
 }
 
 function createPaddle(skeleton: Skeleton, hand: Hand, { paddle }: Outfit): Capsule[] {
   const { axis, faceCenter } = getPaddlePose(skeleton, hand);
-  const faceNormal = orthogonalize({ x: -0.7 * getSideSign(hand), y: 0, z: 1 }, axis);
-  const widthAxis = cross(axis, faceNormal);
+  const faceNormal = orthogonalizeVector({ x: -0.7 * getSideSign(hand), y: 0, z: 1 }, axis);
+  const widthAxis = getCrossProduct(axis, faceNormal);
   const columns = Array.from({ length: PADDLE_COLUMN_COUNT }, (_, index): Capsule => {
     const offset = (2 * index) / (PADDLE_COLUMN_COUNT - 1) - 1;
     const center = addScaled(faceCenter, [widthAxis, 0.088 * offset]);

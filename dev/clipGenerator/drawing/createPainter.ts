@@ -4,7 +4,7 @@ import { interpolatePoints, subtractPoints } from '@sideon/core/swing/geometry';
 import type { DrawingContext } from './types';
 import { projectPoint } from '../scene/camera';
 import type { Camera } from '../scene/types';
-import { add, dot } from '../vector';
+import { addVectors, getDotProduct } from '../vector';
 
 /** Geometry nearer to the camera than this, in metres, is clipped. */
 const NEAR_PLANE_DEPTH = 0.2;
@@ -20,11 +20,11 @@ export interface Painter {
 
 /** Vertices are in metres from `origin`. */
 export function createPainter(context: DrawingContext, camera: Camera, origin: Point3D): Painter {
-  const toPoint = ([x, y, z]: Vertex): Point3D => add(origin, { x, y, z });
+  const getWorldPoint = ([x, y, z]: Vertex): Point3D => addVectors(origin, { x, y, z });
   return {
     fillPolygon(color, vertices) {
       context.beginPath();
-      for (const point of clipToNearPlane(vertices.map(toPoint), camera)) {
+      for (const point of clipToNearPlane(vertices.map(getWorldPoint), camera)) {
         const { x, y } = projectPoint(camera, point);
         context.lineTo(x, y);
       }
@@ -32,7 +32,7 @@ export function createPainter(context: DrawingContext, camera: Camera, origin: P
       context.fill();
     },
     fillEllipse(color, center, radius, aspectRatio = 1) {
-      const { x, y, z } = projectPoint(camera, toPoint(center));
+      const { x, y, z } = projectPoint(camera, getWorldPoint(center));
       if (z < radius) {
         return;
       }
@@ -48,7 +48,7 @@ export function createPainter(context: DrawingContext, camera: Camera, origin: P
 
 function clipToNearPlane(points: Point3D[], camera: Camera): Point3D[] {
   const getClearance = (point: Point3D): number =>
-    dot(subtractPoints(point, camera.position), camera.forward) - NEAR_PLANE_DEPTH;
+    getDotProduct(subtractPoints(point, camera.position), camera.forward) - NEAR_PLANE_DEPTH;
   return points.flatMap((point, index) => {
     const next = points[(index + 1) % points.length];
     const [clearance, nextClearance] = [point, next].map(getClearance);

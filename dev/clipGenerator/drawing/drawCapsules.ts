@@ -4,7 +4,7 @@ import type { Box, Point3D } from '@sideon/core/pose/types';
 import type { Capsule, DrawingContext } from './types';
 import { projectPoint } from '../scene/camera';
 import type { Camera } from '../scene/types';
-import { normalize } from '../vector';
+import { normalizeVector } from '../vector';
 
 /** Capsules are rasterized at this multiple of the frame's resolution, which smooths the edges. */
 const SUPERSAMPLING = 2;
@@ -12,7 +12,7 @@ const SUPERSAMPLING = 2;
 const BLEND_DEPTH = 0.02;
 const MIN_DEPTH = 0.5;
 /** Direction toward the light along the camera's axes: above, to the left and in front. */
-const LIGHT = normalize({ x: -0.45, y: -0.6, z: -0.66 });
+const LIGHT = normalizeVector({ x: -0.45, y: -0.6, z: -0.66 });
 const AMBIENT_BRIGHTNESS = 0.52;
 const DIFFUSE_BRIGHTNESS = 0.56;
 const FLAT_BRIGHTNESS = 0.96;

@@ -42,13 +42,13 @@ const MAX_STEPS_PER_ITERATION = 5;
 /** The search aims this many units inside a bound, so that it ends on the right side of it. */
 const OVERSHOOT_UNITS = 0.15;
 
-interface Control {
+interface StyleControl {
   group: keyof SwingStyle;
   name: string;
   range: ControlRange;
 }
 
-const CONTROLS: Control[] = [
+const STYLE_CONTROLS: StyleControl[] = [
   ...(['ready', 'backswing', 'contact', 'finish'] as const).flatMap((group) =>
     Object.entries(POSE_RANGES).map(([name, range]) => ({ group, name, range }))
   ),
@@ -87,11 +87,14 @@ export function fitSwingStyle(
     if (cost === 0) {
       break;
     }
-    const jacobian = CONTROLS.map((control) =>
+    const jacobian = STYLE_CONTROLS.map((control) =>
       getSlopes(style, control, violations, getViolations)
     );
     const stepCounts = solveLinearizedBounds(style, violations, jacobian, bounds);
-    style = CONTROLS.reduce((next, control, i) => moveControl(next, control, stepCounts[i]), style);
+    style = STYLE_CONTROLS.reduce(
+      (next, control, i) => moveControl(next, control, stepCounts[i]),
+      style
+    );
   }
   return best.style;
 }
@@ -99,7 +102,7 @@ export function fitSwingStyle(
 /** Change of each violation per step of the control. */
 function getSlopes(
   style: SwingStyle,
-  control: Control,
+  control: StyleControl,
   violations: number[],
   getViolations: (style: SwingStyle) => number[]
 ): number[] {
@@ -116,8 +119,8 @@ function solveLinearizedBounds(
   jacobian: number[][],
   bounds: MeasurementBound[]
 ): number[] {
-  const limits = CONTROLS.map((control) => getStepLimits(style, control));
-  let stepCounts = CONTROLS.map(() => 0);
+  const limits = STYLE_CONTROLS.map((control) => getStepLimits(style, control));
+  let stepCounts = STYLE_CONTROLS.map(() => 0);
   for (let pass = 0; pass < 30; pass++) {
     for (const [boundIndex, bound] of bounds.entries()) {
       const gradient = jacobian.map((slopes) => slopes[boundIndex]);
@@ -132,7 +135,10 @@ function solveLinearizedBounds(
   return stepCounts;
 }
 
-function getStepLimits(style: SwingStyle, control: Control): { minimum: number; maximum: number } {
+function getStepLimits(
+  style: SwingStyle,
+  control: StyleControl
+): { minimum: number; maximum: number } {
   const [minimum, maximum, step] = control.range;
   const value = getControlValue(style, control);
   return {
@@ -141,12 +147,12 @@ function getStepLimits(style: SwingStyle, control: Control): { minimum: number; 
   };
 }
 
-function getControlValue(style: SwingStyle, { group, name }: Control): number {
+function getControlValue(style: SwingStyle, { group, name }: StyleControl): number {
   const values: Record<string, number> = { ...style[group] };
   return values[name];
 }
 
-function moveControl(style: SwingStyle, control: Control, stepCount: number): SwingStyle {
+function moveControl(style: SwingStyle, control: StyleControl, stepCount: number): SwingStyle {
   const value = getControlValue(style, control) + stepCount * control.range[2];
   return { ...style, [control.group]: { ...style[control.group], [control.name]: value } };
 }

@@ -14,7 +14,7 @@ export type FootPath = (side: Hand, tMs: number) => Omit<FootPlacement, 'lift'>;
 
 /** Follows the path with alternating steps. A foot stays down while its path does not move. */
 export function getFooting(path: FootPath, leadSide: Hand, tMs: number): Footing {
-  const placeFoot = (side: Hand): FootPlacement => {
+  const getFootPlacement = (side: Hand): FootPlacement => {
     const firstLandingMs = side === leadSide ? LEAD_LANDING_MS : LEAD_LANDING_MS + STEP_MS;
     const cycleMs = 2 * STEP_MS;
     const landingMs = firstLandingMs + Math.floor((tMs - firstLandingMs) / cycleMs) * cycleMs;
@@ -29,5 +29,5 @@ export function getFooting(path: FootPath, leadSide: Hand, tMs: number): Footing
       lift: LIFT_PER_STEP_LENGTH * stepLength * Math.sin(Math.PI * progress),
     };
   };
-  return { left: placeFoot('left'), right: placeFoot('right') };
+  return { left: getFootPlacement('left'), right: getFootPlacement('right') };
 }

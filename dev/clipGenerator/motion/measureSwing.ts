@@ -10,7 +10,7 @@ import type { Swing } from '@sideon/core/swing/types';
 
 import { getHipCenter, getShoulderCenter, getSideSign } from './skeleton';
 import type { Motion, Skeleton } from './types';
-import { dot, getDirection, getDistance, toDegrees } from '../vector';
+import { getDotProduct, getDirection, getDistance, toDegrees } from '../vector';
 
 const SAMPLE_INTERVAL_MS = 25;
 // Phase limits, relative to contact.
@@ -102,7 +102,7 @@ function computeMeasurements(
     stanceWidthAtContact: Math.abs(stance.x) / torsoLength,
     strideLengthAtContact: Math.abs(stance.z) / torsoLength,
     kneeFlexionAtContactDeg: Math.max(...sampleRange(-300, 0, getLargerKneeFlexion)),
-    wristHeightAtReady: getPercentile(readyHeights, 0.5) / torsoLength,
+    wristHeightAtReady: getNearestRankPercentile(readyHeights, 0.5) / torsoLength,
     shoulderTurnAtBackswingDeg: Math.abs(toDegrees(Math.atan2(shoulderLine.z, shoulderLine.x))),
     hipForwardDisplacement: (getHipCenter(finish).z - getHipCenter(backswing).z) / torsoLength,
     trunkForwardOffsetAtContact:
@@ -145,7 +145,7 @@ function getHeadHeight({ nose, left_ear, right_ear }: Skeleton): number {
 }
 
 function getFlexion(root: Point3D, middle: Point3D, end: Point3D): number {
-  const cosine = dot(getDirection(root, middle), getDirection(middle, end));
+  const cosine = getDotProduct(getDirection(root, middle), getDirection(middle, end));
   return toDegrees(Math.acos(clamp(cosine, -1, 1)));
 }
 
@@ -164,6 +164,6 @@ function getLargerKneeFlexion(skeleton: Skeleton): number {
   );
 }
 
-function getPercentile(values: number[], fraction: number): number {
+function getNearestRankPercentile(values: number[], fraction: number): number {
   return values.toSorted((a, b) => a - b)[Math.round(fraction * (values.length - 1))];
 }

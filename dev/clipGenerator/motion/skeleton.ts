@@ -3,7 +3,7 @@ import { JOINT_NAMES, type JointName, type Point3D } from '@sideon/core/pose/typ
 import { getMidpoint } from '@sideon/core/swing/geometry';
 
 import type { Motion, Skeleton } from './types';
-import { add, rotateYaw, scale } from '../vector';
+import { addVectors, rotateYaw, scaleVector } from '../vector';
 
 export function createSkeleton(getJoint: (name: JointName) => Point3D): Skeleton {
   return Object.fromEntries(JOINT_NAMES.map((name) => [name, getJoint(name)])) as Skeleton;
@@ -52,7 +52,7 @@ export function placeMotion(
   return (tMs) => {
     const skeleton = motion(tMs);
     return createSkeleton((name) =>
-      add(rotateYaw(scale(skeleton[name], bodyScale), yawDeg), { x, y: 0, z })
+      addVectors(rotateYaw(scaleVector(skeleton[name], bodyScale), yawDeg), { x, y: 0, z })
     );
   };
 }

@@ -5,16 +5,16 @@ import type { Point3D } from '@sideon/core/pose/types';
 import { getSideSign } from './skeleton';
 import type { BodyPose, Footing, FootPlacement, Skeleton } from './types';
 import {
-  add,
+  addVectors,
   addScaled,
-  cross,
-  dot,
+  getCrossProduct,
+  getDotProduct,
   getDirection,
   getDistance,
-  normalize,
-  orthogonalize,
+  normalizeVector,
+  orthogonalizeVector,
   rotateYaw,
-  scale,
+  scaleVector,
   toRadians,
   UP,
 } from '../vector';
@@ -77,14 +77,14 @@ export function solveSkeleton(pose: BodyPose, footing: Footing, hipFloorPoint: P
     'left',
     shoulderCenter,
     chest,
-    add(hipCenter, offWristOffset),
+    addVectors(hipCenter, offWristOffset),
     OFF_ELBOW_SWIVEL_DEG
   );
   const rightArm = solveArm(
     'right',
     shoulderCenter,
     chest,
-    add(hipCenter, wristOffset),
+    addVectors(hipCenter, wristOffset),
     pose.elbowSwivelDeg
   );
   const leftLeg = solveLeg(getHip(hipCenter, 'left'), footing.left);
@@ -114,7 +114,7 @@ export function solveSkeleton(pose: BodyPose, footing: Footing, hipFloorPoint: P
 
 /** Places the nose and the ears on a head whose centre and unit axes are given. */
 export function getFaceJoints(center: Point3D, up: Point3D, facing: Point3D): Face {
-  const left = cross(up, facing);
+  const left = getCrossProduct(up, facing);
   return {
     nose: addScaled(center, [facing, 0.105], [up, -0.015]),
     left_ear: addScaled(center, [left, 0.078]),
@@ -123,19 +123,19 @@ export function getFaceJoints(center: Point3D, up: Point3D, facing: Point3D): Fa
 }
 
 function getChestAxes({ leanSideDeg, leanForwardDeg, shoulderTurnDeg }: BodyPose): ChestAxes {
-  const up = normalize({
+  const up = normalizeVector({
     x: -Math.tan(toRadians(leanSideDeg)),
     y: 1,
     z: Math.tan(toRadians(leanForwardDeg)),
   });
-  const left = orthogonalize(rotateYaw(LEFT, shoulderTurnDeg), up);
-  return { left, up, facing: cross(left, up) };
+  const left = orthogonalizeVector(rotateYaw(LEFT, shoulderTurnDeg), up);
+  return { left, up, facing: getCrossProduct(left, up) };
 }
 
 function solveHead(shoulderCenter: Point3D, chest: ChestAxes, turnDeg: number): Face {
-  const up = normalize(addScaled(chest.up, [UP, 1.5]));
-  const facing = orthogonalize(rotateYaw(FORWARD, turnDeg * HEAD_TURN_RATIO), up);
-  const neckDirection = normalize(addScaled(chest.up, [up, 1], [facing, 0.25]));
+  const up = normalizeVector(addScaled(chest.up, [UP, 1.5]));
+  const facing = orthogonalizeVector(rotateYaw(FORWARD, turnDeg * HEAD_TURN_RATIO), up);
+  const neckDirection = normalizeVector(addScaled(chest.up, [up, 1], [facing, 0.25]));
   return getFaceJoints(addScaled(shoulderCenter, [neckDirection, NECK_LENGTH]), up, facing);
 }
 
@@ -153,14 +153,14 @@ function solveArm(
 
   // With the arm in its neutral direction the elbow points down. Rotating that along the shortest
   // arc to the actual direction keeps the elbow from flipping anywhere in the arm's range.
-  const neutral = normalize(addScaled(chest.facing, [chest.left, sideSign * 0.7]));
-  const down = scale(chest.up, -1);
+  const neutral = normalizeVector(addScaled(chest.facing, [chest.left, sideSign * 0.7]));
+  const down = scaleVector(chest.up, -1);
   const restingBend = addScaled(down, [
-    add(neutral, direction),
-    -dot(down, direction) / (1 + dot(neutral, direction)),
+    addVectors(neutral, direction),
+    -getDotProduct(down, direction) / (1 + getDotProduct(neutral, direction)),
   ]);
-  const bend = addScaled(scale(restingBend, Math.cos(toRadians(swivelDeg))), [
-    cross(direction, restingBend),
+  const bend = addScaled(scaleVector(restingBend, Math.cos(toRadians(swivelDeg))), [
+    getCrossProduct(direction, restingBend),
     sideSign * Math.sin(toRadians(swivelDeg)),
   ]);
   return {
@@ -188,8 +188,8 @@ function solveLeg(hip: Point3D, foot: FootPlacement): Leg {
 
   const heading = rotateYaw(FORWARD, foot.yawDeg);
   const pitchSine = clamp((ankle.y - flatAnkleHeight) / ANKLE_TO_TOE, 0, 0.8);
-  const footAxis = addScaled(scale(heading, Math.sqrt(1 - pitchSine ** 2)), [UP, -pitchSine]);
-  const sole = addScaled(ankle, [orthogonalize(UP, footAxis), -0.055]);
+  const footAxis = addScaled(scaleVector(heading, Math.sqrt(1 - pitchSine ** 2)), [UP, -pitchSine]);
+  const sole = addScaled(ankle, [orthogonalizeVector(UP, footAxis), -0.055]);
   return {
     hip,
     knee: solveMiddleJoint(hip, ankle, THIGH_LENGTH, SHIN_LENGTH, heading),
@@ -231,5 +231,9 @@ function solveMiddleJoint(
   const axis = getDirection(root, end);
   const axialOffset = (upperLength ** 2 - lowerLength ** 2 + distance ** 2) / (2 * distance);
   const radialOffset = Math.sqrt(upperLength ** 2 - axialOffset ** 2);
-  return addScaled(root, [axis, axialOffset], [orthogonalize(bendDirection, axis), radialOffset]);
+  return addScaled(
+    root,
+    [axis, axialOffset],
+    [orthogonalizeVector(bendDirection, axis), radialOffset]
+  );
 }

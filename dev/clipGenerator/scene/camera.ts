@@ -4,7 +4,15 @@ import { subtractPoints } from '@sideon/core/swing/geometry';
 
 import type { Camera } from './types';
 import { getSideSign } from '../motion/skeleton';
-import { addScaled, cross, dot, rotateYaw, scale, toRadians, UP } from '../vector';
+import {
+  addScaled,
+  getCrossProduct,
+  getDotProduct,
+  rotateYaw,
+  scaleVector,
+  toRadians,
+  UP,
+} from '../vector';
 
 export const LANDSCAPE: Size = { width: 1280, height: 720 };
 export const PORTRAIT: Size = { width: 720, height: 1280 };
@@ -38,17 +46,17 @@ export function createCamera(angle: Angle, options: CameraOptions = {}): Camera 
 
   const pitch = Math.atan2(target.y - height, distance);
   const pannedHeading = rotateYaw(heading, panDeg);
-  const forward = addScaled(scale(pannedHeading, Math.cos(pitch)), [UP, Math.sin(pitch)]);
-  const levelRight = cross(pannedHeading, UP);
+  const forward = addScaled(scaleVector(pannedHeading, Math.cos(pitch)), [UP, Math.sin(pitch)]);
+  const levelRight = getCrossProduct(pannedHeading, UP);
   const roll = toRadians(rollDeg);
-  const right = addScaled(scale(levelRight, Math.cos(roll)), [
-    cross(forward, levelRight),
+  const right = addScaled(scaleVector(levelRight, Math.cos(roll)), [
+    getCrossProduct(forward, levelRight),
     Math.sin(roll),
   ]);
   return {
     position,
     right,
-    down: cross(forward, right),
+    down: getCrossProduct(forward, right),
     forward,
     focalLengthPx: FOCAL_LENGTH_PER_LONGER_SIDE * Math.max(frameSize.width, frameSize.height),
     frameSize,
@@ -58,9 +66,9 @@ export function createCamera(angle: Angle, options: CameraOptions = {}): Camera 
 /** Expresses a vector along the camera's axes: x right, y down, z away. */
 export function toCameraAxes(camera: Camera, vector: Point3D): Point3D {
   return {
-    x: dot(vector, camera.right),
-    y: dot(vector, camera.down),
-    z: dot(vector, camera.forward),
+    x: getDotProduct(vector, camera.right),
+    y: getDotProduct(vector, camera.down),
+    z: getDotProduct(vector, camera.forward),
   };
 }
 

@@ -4,7 +4,7 @@ import { subtractPoints } from '@sideon/core/swing/geometry';
 
 import { getHipCenter } from '../motion/skeleton';
 import type { Skeleton } from '../motion/types';
-import { addScaled, getDirection, normalize, UP } from '../vector';
+import { addScaled, getDirection, normalizeVector, UP } from '../vector';
 
 const WRIST_TO_FACE_CENTER = 0.3;
 
@@ -18,7 +18,7 @@ interface PaddlePose {
 export function getPaddlePose(skeleton: Skeleton, hand: Hand): PaddlePose {
   const wrist = skeleton[`${hand}_wrist`];
   const offset = subtractPoints(wrist, getHipCenter(skeleton));
-  const axis = normalize(
+  const axis = normalizeVector(
     addScaled(
       getDirection(skeleton[`${hand}_elbow`], wrist),
       [UP, 2.2 * offset.y],

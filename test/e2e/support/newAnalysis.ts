@@ -2,12 +2,19 @@ import { expect, type Page } from '@playwright/test';
 import { getShotType } from '@sideon/core/catalog/catalog';
 import type { StrokeSetup } from '@sideon/core/stroke/types';
 
+import { getSampleClipPath } from '../../../dev/sampleClips/getSampleClipPath';
+import type { SampleClip } from '../../../dev/sampleClips/sampleClips';
+
 /** Pose extraction on two loaded cores, with WebAssembly models and software WebGL. */
 export const ANALYSIS_TIMEOUT_MS = 240_000;
 
-export interface Clip {
+export interface ClipInput {
   filePath: string;
   setup: StrokeSetup;
+}
+
+export function getClipInput(sampleClip: SampleClip): ClipInput {
+  return { filePath: getSampleClipPath(sampleClip), setup: sampleClip.setup };
 }
 
 export async function tapButton(page: Page, name: string | RegExp) {
@@ -45,7 +52,7 @@ export async function pickFile(page: Page, filePath: string) {
 }
 
 /** Goes from Home to Trim. */
-export async function importClip(page: Page, { filePath, setup }: Clip) {
+export async function importClip(page: Page, { filePath, setup }: ClipInput) {
   await chooseSetup(page, setup);
   await pickFile(page, filePath);
   await expect(page.getByRole('button', { name: 'Analyze', exact: true })).toBeVisible();
@@ -58,7 +65,7 @@ export async function waitForReport(page: Page) {
 }
 
 /** Goes from Home to Analysis detail. The billing state must be 'trial' or 'paid'. */
-export async function analyzeClip(page: Page, clip: Clip) {
+export async function analyzeClip(page: Page, clip: ClipInput) {
   await importClip(page, clip);
   await tapButton(page, 'Analyze');
   await waitForReport(page);

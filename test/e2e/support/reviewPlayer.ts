@@ -1,8 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { dragHorizontally, getBoundingBox } from './touch';
-import { getSampleClipPath } from '../../../dev/sampleClips/getSampleClipPath';
-import type { SampleClip } from '../../../dev/sampleClips/sampleClips';
 
 /** A fast drag ends in a fling, and Chromium discards the tap that stops a fling. */
 const FLING_DURATION_MS = 1_500;
@@ -15,10 +13,6 @@ const CANVAS_ONLY_STYLE = `
 
 /** Bit masks of the channels that are bright in each colour: 4 is red, 2 green and 1 blue. */
 const COLOR_MASKS = { body: 0b011, hittingArm: 0b110, highlight: 0b100, white: 0b111 };
-
-export function toClip(sampleClip: SampleClip) {
-  return { filePath: getSampleClipPath(sampleClip), setup: sampleClip.setup };
-}
 
 export async function tapSwitch(page: Page, name: string) {
   await page.getByRole('switch', { name }).tap();

@@ -1,3 +1,4 @@
+import { clamp } from '@sideon/core/pose/arithmetic';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -24,7 +25,7 @@ export function Grid({
 }: GridProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const fittingCount = Math.floor((width - 2 * spacing.edge + gap) / (minCellWidth * fontScale));
-  const columnCount = Math.max(1, Math.min(fittingCount, maxColumnCount));
+  const columnCount = clamp(fittingCount, 1, maxColumnCount);
   // Rounded down, because three widths of 100 / 3 percent can add up to more than one row.
   const cellWidth = `${Math.floor(1000 / columnCount) / 10}%` as const;
   const cellSize = canCellsWiden ? { minWidth: cellWidth } : { width: cellWidth };

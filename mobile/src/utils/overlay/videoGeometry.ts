@@ -6,6 +6,7 @@ import {
   type Size,
   type TimeRange,
 } from '@sideon/core/pose/types';
+import { filterByTime } from '@sideon/core/swing/statistics';
 import { clamp } from 'react-native-reanimated';
 
 /** Room for the paddle and for the head, as fractions of the joints' width and height. */
@@ -61,7 +62,7 @@ export function getBoxCenter({ x, y, width, height }: Box): Point {
 }
 
 export function getFramesInRange(frames: PoseFrame[], { startMs, endMs }: TimeRange): PoseFrame[] {
-  return frames.filter(({ tMs }) => tMs >= startMs && tMs <= endMs);
+  return filterByTime(frames, startMs, endMs);
 }
 
 /** Centers focusFraction on one axis, but opens no gap that the video is large enough to cover. */

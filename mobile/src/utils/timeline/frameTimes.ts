@@ -1,3 +1,5 @@
+import { clamp } from '@sideon/core/pose/arithmetic';
+
 /** Index of the last frame at or before tMs, or 0 when tMs precedes the first frame. */
 export function findFrameIndex(frameTimesMs: number[], tMs: number): number {
   'worklet';
@@ -17,7 +19,7 @@ export function findFrameIndex(frameTimesMs: number[], tMs: number): number {
 /** Time of the frame that is frameCount frames from the one at tMs, limited to the list. */
 export function getSteppedTime(frameTimesMs: number[], tMs: number, frameCount: number): number {
   const index = findFrameIndex(frameTimesMs, tMs) + frameCount;
-  return frameTimesMs[Math.max(0, Math.min(index, frameTimesMs.length - 1))];
+  return frameTimesMs[clamp(index, 0, frameTimesMs.length - 1)];
 }
 
 /** Returns tMs unchanged when frameTimesMs is empty. */
