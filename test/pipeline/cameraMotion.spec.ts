@@ -1,7 +1,7 @@
 import { MEASUREMENT_DEFINITIONS } from '@sideon/core/metrics/measurementDefinitions';
 
 import { expect, test } from './support/fixtures';
-import { getIssueFaultIds } from './support/results';
+import { getIssueFaultIds } from '../analysis/analyzeTrack';
 import { CONTACT_MS, createShortScene } from './support/scenes';
 
 import { createCamera } from '~dev/clipGenerator/scene/camera';
@@ -17,7 +17,7 @@ test('does not read a pan toward the net as the player falling back', async ({ a
 
   const analysis = await analyzeScene(scene, strokeScene.setup);
 
-  expect(getIssueFaultIds(analysis, strokeScene.setup)).toEqual([]);
+  expect(getIssueFaultIds(analysis.stroke, strokeScene.setup)).toEqual([]);
 });
 
 const TILTED_VIEWS = [

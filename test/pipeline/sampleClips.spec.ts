@@ -1,7 +1,8 @@
 import { analyzeStroke } from '@sideon/core/stroke/analyzeStroke';
 
 import { expect, test } from './support/fixtures';
-import { CONTACT_TOLERANCE_MS, getContactErrorMs, getIssueFaultIds } from './support/results';
+import { CONTACT_TOLERANCE_MS, getContactErrorMs } from './support/results';
+import { getIssueFaultIds } from '../analysis/analyzeTrack';
 
 import { getSampleClipPath } from '~dev/sampleClips/getSampleClipPath';
 import { SAMPLE_CLIPS } from '~dev/sampleClips/sampleClips';
@@ -23,6 +24,6 @@ for (const clip of [forehandDriveSide, dinkSideBefore, dinkSideAfter, serveBehin
     );
 
     expect(getContactErrorMs(analysis, contactMs)).toBeLessThanOrEqual(CONTACT_TOLERANCE_MS);
-    expect(getIssueFaultIds(analysis, setup)).toEqual(faultIds);
+    expect(getIssueFaultIds(analysis.stroke, setup)).toEqual(faultIds);
   });
 }

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { CONTACT_TOLERANCE_MS, getContactErrorMs, getIssueFaultIds } from './support/results';
+import { CONTACT_TOLERANCE_MS, getContactErrorMs } from './support/results';
+import { getIssueFaultIds } from '../analysis/analyzeTrack';
 import { CONTACT_MS, createFaultyScene, createShortScene, LONG_BACKSWING } from './support/scenes';
 
 import { createSampleScene } from '~dev/clipGenerator/createSampleScene';
@@ -68,7 +69,7 @@ test('does not take a jump cut for a swing', async ({ analyzeScene }) => {
   const analysis = await analyzeScene(scene, strokeScene.setup);
 
   expect(getContactErrorMs(analysis, contactMs)).toBeLessThanOrEqual(CONTACT_TOLERANCE_MS);
-  expect(getIssueFaultIds(analysis, strokeScene.setup)).toEqual([LONG_BACKSWING]);
+  expect(getIssueFaultIds(analysis.stroke, strokeScene.setup)).toEqual([LONG_BACKSWING]);
 });
 
 test('reads a swing played at a quarter of its speed', async ({ analyzeScene }) => {
@@ -84,5 +85,5 @@ test('reads a swing played at a quarter of its speed', async ({ analyzeScene }) 
   expect(getContactErrorMs(analysis, CONTACT_MS * slowdown)).toBeLessThanOrEqual(
     CONTACT_TOLERANCE_MS * slowdown
   );
-  expect(getIssueFaultIds(analysis, setup)).toEqual([LONG_BACKSWING]);
+  expect(getIssueFaultIds(analysis.stroke, setup)).toEqual([LONG_BACKSWING]);
 });

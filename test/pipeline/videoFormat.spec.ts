@@ -3,7 +3,7 @@ import { MEASUREMENT_NAMES, type MeasurementName } from '@sideon/core/metrics/ty
 import type { StrokeAnalysis } from '@sideon/core/stroke/types';
 
 import { expect, test } from './support/fixtures';
-import { getIssueFaultIds } from './support/results';
+import { getIssueFaultIds } from '../analysis/analyzeTrack';
 import { createFaultyScene, LONG_BACKSWING } from './support/scenes';
 
 const FRAME_INTERVALS_MS = [17, 33, 50, 25, 42];
@@ -38,7 +38,7 @@ test.beforeAll(async ({ analyzeScene }) => {
 });
 
 test('finds the fault in the plain clip', () => {
-  expect(getIssueFaultIds(plainAnalysis, scene.setup)).toEqual([LONG_BACKSWING]);
+  expect(getIssueFaultIds(plainAnalysis.stroke, scene.setup)).toEqual([LONG_BACKSWING]);
 });
 
 for (const rotation of [90, 180, 270] as const) {

@@ -1,7 +1,8 @@
 import type { PoseExtractor, PoseTrack } from '@sideon/core/pose/types';
 
 import { expect, test } from './support/fixtures';
-import { CONTACT_TOLERANCE_MS, getContactErrorMs, getIssueFaultIds } from './support/results';
+import { CONTACT_TOLERANCE_MS, getContactErrorMs } from './support/results';
+import { getIssueFaultIds } from '../analysis/analyzeTrack';
 import { CONTACT_MS, createFaultyScene, createShortScene, LONG_BACKSWING } from './support/scenes';
 
 import { getOppositeJointName } from '~dev/clipGenerator/motion/skeleton';
@@ -54,7 +55,7 @@ test('reports no fault in a sound swing whose hitting arm is behind the body', a
 
   const analysis = await analyzeScene(scene, scene.setup);
 
-  expect(getIssueFaultIds(analysis, scene.setup)).toEqual([]);
+  expect(getIssueFaultIds(analysis.stroke, scene.setup)).toEqual([]);
 });
 
 test('reads a swing whose wrist is blurred at contact', async ({ analyzeScene }) => {
@@ -63,7 +64,7 @@ test('reads a swing whose wrist is blurred at contact', async ({ analyzeScene })
   const analysis = await analyzeScene(scene, scene.setup, { exposureMs: 30 });
 
   expect(getContactErrorMs(analysis, CONTACT_MS)).toBeLessThanOrEqual(CONTACT_TOLERANCE_MS);
-  expect(getIssueFaultIds(analysis, scene.setup)).toEqual([LONG_BACKSWING]);
+  expect(getIssueFaultIds(analysis.stroke, scene.setup)).toEqual([LONG_BACKSWING]);
 });
 
 test('reads a swing in which left and right swap between frames', async ({ analyzeScene }) => {
@@ -72,5 +73,5 @@ test('reads a swing in which left and right swap between frames', async ({ analy
   const analysis = await analyzeScene(scene, scene.setup, { wrapExtractor: addSideSwaps });
 
   expect(getContactErrorMs(analysis, CONTACT_MS)).toBeLessThanOrEqual(CONTACT_TOLERANCE_MS);
-  expect(getIssueFaultIds(analysis, scene.setup)).toEqual([LONG_BACKSWING]);
+  expect(getIssueFaultIds(analysis.stroke, scene.setup)).toEqual([LONG_BACKSWING]);
 });

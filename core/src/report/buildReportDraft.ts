@@ -56,7 +56,7 @@ function selectPraisedFaults(request: ReportRequest): Fault[] {
   const uncertainMeasurements = findings
     .filter(({ verdict }) => verdict === 'uncertain')
     .map(({ measurement }) => measurement);
-  const soundFaults = findings
+  const absentFaults = findings
     .filter(
       ({ fault, measurement, verdict }) =>
         verdict === 'absent' &&
@@ -65,8 +65,8 @@ function selectPraisedFaults(request: ReportRequest): Fault[] {
     )
     .map(({ fault }) => fault);
 
-  return soundFaults
-    .filter((fault) => soundFaults.find(({ metric }) => metric === fault.metric) === fault)
+  return absentFaults
+    .filter((fault) => absentFaults.find(({ metric }) => metric === fault.metric) === fault)
     .slice(0, MAX_ITEM_COUNT);
 }
 

@@ -13,8 +13,8 @@ import { MEASUREMENT_NAMES, type MeasurementName } from '../metrics/types';
  * improvement never conceals a regression. 'changed' is a difference that no fault calls better or
  * worse.
  */
-const OUTCOMES = ['worsened', 'improved', 'changed', 'unchanged', 'hidden'] as const;
-export type ComparisonOutcome = (typeof OUTCOMES)[number];
+const OUTCOMES_BY_PRIORITY = ['worsened', 'improved', 'changed', 'unchanged', 'hidden'] as const;
+export type ComparisonOutcome = (typeof OUTCOMES_BY_PRIORITY)[number];
 
 export interface MetricComparison {
   metric: Metric;
@@ -54,7 +54,10 @@ function compareMetric(metric: Metric, pair: StrokePair): MetricComparison {
   const comparisons = names
     .map((name) => compareMeasurement(name, pair))
     .filter((comparison) => comparison !== null)
-    .sort((first, second) => OUTCOMES.indexOf(first.outcome) - OUTCOMES.indexOf(second.outcome));
+    .sort(
+      (first, second) =>
+        OUTCOMES_BY_PRIORITY.indexOf(first.outcome) - OUTCOMES_BY_PRIORITY.indexOf(second.outcome)
+    );
   if (comparisons.length > 0) {
     return comparisons[0];
   }

@@ -11,7 +11,7 @@ import { ReportIllustration } from '~/components/onboarding/ReportIllustration';
 import { ScopeIllustration } from '~/components/onboarding/ScopeIllustration';
 import { useOnboarding } from '~/hooks/useOnboarding';
 
-const PANELS = [
+const ONBOARDING_PANELS = [
   {
     title: 'Film one shot from the side',
     message:
@@ -35,7 +35,7 @@ export function OnboardingScreen(): ReactElement {
   const pagerRef = useRef<ScrollView>(null);
   const { panelIndex, panelWidth, handleScroll, showNextPanel, finishOnboarding } =
     useOnboarding(pagerRef);
-  const isLastPanel = panelIndex === PANELS.length - 1;
+  const isLastPanel = panelIndex === ONBOARDING_PANELS.length - 1;
 
   return (
     <Screen
@@ -47,7 +47,7 @@ export function OnboardingScreen(): ReactElement {
       }
       footer={
         <>
-          <PageDots pageCount={PANELS.length} pageIndex={panelIndex} />
+          <PageDots pageCount={ONBOARDING_PANELS.length} pageIndex={panelIndex} />
           <Button
             label={isLastPanel ? 'Get started' : 'Next'}
             onPress={isLastPanel ? finishOnboarding : showNextPanel}
@@ -61,7 +61,7 @@ export function OnboardingScreen(): ReactElement {
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={(event) => handleScroll(event.nativeEvent.contentOffset.x)}>
-        {PANELS.map((panel, index) => (
+        {ONBOARDING_PANELS.map((panel, index) => (
           <OnboardingPanel
             key={panel.title}
             {...panel}

@@ -17,7 +17,7 @@ import { spacing } from '~/theme/layout';
 import { LEGAL_DOCUMENTS } from '~/utils/text/legalDocuments';
 import { describeRenewal, STORE_OUTCOME_MESSAGES } from '~/utils/text/membershipText';
 
-const BENEFITS = [
+const MEMBERSHIP_BENEFITS = [
   'Analyze every shot you film',
   'One fix first, with a drill for it',
   'Video stays on your phone',
@@ -79,7 +79,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
           isCentered>
           {'See your\nown swing'}
         </AppText>
-        <Checklist items={BENEFITS} />
+        <Checklist items={MEMBERSHIP_BENEFITS} />
       </View>
       <PlanCard offer={offer} />
       <View>

@@ -1,7 +1,6 @@
 import type { PoseTrack } from '@sideon/core/pose/types';
-import { detectFaults } from '@sideon/core/report/detectFaults';
 import { AnalysisError } from '@sideon/core/stroke/AnalysisError';
-import type { SetupMismatch, StrokeAnalysis, StrokeSetup } from '@sideon/core/stroke/types';
+import type { SetupMismatch, StrokeAnalysis } from '@sideon/core/stroke/types';
 
 import { projectPoint } from '~dev/clipGenerator/scene/camera';
 import type { Scene } from '~dev/clipGenerator/scene/types';
@@ -10,12 +9,6 @@ export const CONTACT_TOLERANCE_MS = 100;
 
 /** A tracked hip farther than this from the player's true hip belongs to someone else. */
 const MAX_HIP_ERROR_METERS = 0.3;
-
-export function getIssueFaultIds({ stroke }: StrokeAnalysis, setup: StrokeSetup): string[] {
-  const { shotTypeId, angle, hittingHand, isTwoHanded } = setup;
-  const jointSummary = { hittingHand, isTwoHanded, measurements: stroke.measurements };
-  return detectFaults(shotTypeId, angle, jointSummary).issueFaultIds;
-}
 
 export function getContactErrorMs({ stroke }: StrokeAnalysis, trueContactMs: number): number {
   return Math.abs(stroke.swing.contactMs - trueContactMs);

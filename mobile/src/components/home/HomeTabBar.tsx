@@ -7,12 +7,12 @@ import { Touchable } from '~/atoms/Touchable';
 import { colors } from '~/theme/colors';
 import { spacing } from '~/theme/layout';
 
-const TABS = [
+const HOME_TABS = [
   { id: 'history', label: 'My shots', icon: 'motion-play-outline' },
   { id: 'library', label: 'Library', icon: 'book-open-variant' },
 ] as const;
 
-export type HomeTab = (typeof TABS)[number]['id'];
+export type HomeTab = (typeof HOME_TABS)[number]['id'];
 
 interface HomeTabBarProps {
   selectedTab: HomeTab;
@@ -22,7 +22,7 @@ interface HomeTabBarProps {
 export function HomeTabBar({ selectedTab, onSelect }: HomeTabBarProps): ReactElement {
   return (
     <View role="tablist" style={styles.bar}>
-      {TABS.map(({ id, label, icon }) => {
+      {HOME_TABS.map(({ id, label, icon }) => {
         const isSelected = id === selectedTab;
         const color = isSelected ? 'accent' : 'textMuted';
         return (

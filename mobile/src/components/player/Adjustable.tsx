@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface AdjustableProps extends Pick<ViewProps, 'style' | 'children' | 'onLayout'> {
   label: string;
@@ -23,7 +23,7 @@ export function Adjustable({
       accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={valueText}
-      accessibilityActions={ACTIONS}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) =>
         onAdjust(nativeEvent.actionName === 'increment' ? 1 : -1)
       }

@@ -12,7 +12,7 @@ import { GLOW_SHADOW, radii, spacing } from '~/theme/layout';
 
 const PLAY_BUTTON_SIZE = 56;
 
-const SPEEDS = [
+const PLAYBACK_SPEEDS = [
   { rate: 1, symbol: '1×', name: 'normal' },
   { rate: 0.5, symbol: '½×', name: 'half' },
   { rate: 0.25, symbol: '¼×', name: 'quarter' },
@@ -31,14 +31,16 @@ export function TransportControls({
   children,
 }: TransportControlsProps): ReactElement {
   const { controls, isPlaying } = playback;
-  const speedIndex = SPEEDS.findIndex(({ rate }) => rate === playback.rate);
-  const speed = SPEEDS[speedIndex];
+  const speedIndex = PLAYBACK_SPEEDS.findIndex(({ rate }) => rate === playback.rate);
+  const speed = PLAYBACK_SPEEDS[speedIndex];
 
   return (
     <View style={styles.row}>
       <Touchable
         aria-label={`Speed: ${speed.name}`}
-        onPress={() => controls.setRate(SPEEDS[(speedIndex + 1) % SPEEDS.length].rate)}
+        onPress={() =>
+          controls.setRate(PLAYBACK_SPEEDS[(speedIndex + 1) % PLAYBACK_SPEEDS.length].rate)
+        }
         style={styles.roundButton}>
         <AppText variant="bodyStrong" color="accent" maxFontSizeMultiplier={1.3}>
           {speed.symbol}

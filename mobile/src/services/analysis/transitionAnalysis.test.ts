@@ -31,10 +31,10 @@ const REPORT = { issues: [{ faultId: 'serve_fault', text: 'Text.' }] } as Report
 const PLAYER_POINT = { x: 0.2, y: 0.5, tMs: 500 };
 const CONTACT_SELECTION = { kind: 'frame', tMs: 900 } as const;
 
-const START: AnalysisEvent = { type: 'runStarted', changes: {} };
-const CANCEL: AnalysisEvent = { type: 'runCancelled' };
-const FAIL: AnalysisEvent = { type: 'runFailed', errorCode: 'writer_rejected' };
-const WRITE: AnalysisEvent = { type: 'reportWritten', resultId: 'result-1', report: REPORT };
+const START_EVENT: AnalysisEvent = { type: 'runStarted', changes: {} };
+const CANCEL_EVENT: AnalysisEvent = { type: 'runCancelled' };
+const FAILURE_EVENT: AnalysisEvent = { type: 'runFailed', errorCode: 'writer_rejected' };
+const WRITE_EVENT: AnalysisEvent = { type: 'reportWritten', resultId: 'result-1', report: REPORT };
 
 function createExtractedEvent(isOnline: boolean, id = 'result-1'): AnalysisEvent {
   return { type: 'framesExtracted', result: { id } as ExtractedResult, isOnline };
@@ -46,23 +46,23 @@ function applyEvents(record: AnalysisRecord, ...events: AnalysisEvent[]): Analys
 
 const RECORDS: Record<AnalysisStatus, AnalysisRecord> = {
   draft: DRAFT,
-  extracting: applyEvents(DRAFT, START),
-  queued: applyEvents(DRAFT, START, createExtractedEvent(false)),
-  writing: applyEvents(DRAFT, START, createExtractedEvent(true)),
-  done: applyEvents(DRAFT, START, createExtractedEvent(true), WRITE),
-  failed: applyEvents(DRAFT, START, createExtractedEvent(true), FAIL),
+  extracting: applyEvents(DRAFT, START_EVENT),
+  queued: applyEvents(DRAFT, START_EVENT, createExtractedEvent(false)),
+  writing: applyEvents(DRAFT, START_EVENT, createExtractedEvent(true)),
+  done: applyEvents(DRAFT, START_EVENT, createExtractedEvent(true), WRITE_EVENT),
+  failed: applyEvents(DRAFT, START_EVENT, createExtractedEvent(true), FAILURE_EVENT),
 };
 
 /** Every status that an event changes. All others must stay as they are. */
 const STATUS_FLOW: [string, AnalysisEvent, Partial<Record<AnalysisStatus, AnalysisStatus>>][] = [
-  ['runStarted', START, { draft: 'extracting', done: 'extracting', failed: 'extracting' }],
-  ['runCancelled', CANCEL, { extracting: 'draft', queued: 'draft', writing: 'draft' }],
-  ['runFailed', FAIL, { extracting: 'failed', queued: 'failed', writing: 'failed' }],
+  ['runStarted', START_EVENT, { draft: 'extracting', done: 'extracting', failed: 'extracting' }],
+  ['runCancelled', CANCEL_EVENT, { extracting: 'draft', queued: 'draft', writing: 'draft' }],
+  ['runFailed', FAILURE_EVENT, { extracting: 'failed', queued: 'failed', writing: 'failed' }],
   ['framesExtracted online', createExtractedEvent(true), { extracting: 'writing' }],
   ['framesExtracted offline', createExtractedEvent(false), { extracting: 'queued' }],
   ['writingStarted', { type: 'writingStarted' }, { queued: 'writing' }],
   ['connectionLost', { type: 'connectionLost' }, { writing: 'queued' }],
-  ['reportWritten', WRITE, { writing: 'done' }],
+  ['reportWritten', WRITE_EVENT, { writing: 'done' }],
   ['appLaunched', { type: 'appLaunched' }, { extracting: 'failed', writing: 'queued' }],
 ];
 
@@ -75,9 +75,9 @@ it.each(STATUS_FLOW)('%s changes only the expected statuses', (_name, event, exp
 });
 
 it('ignores a report for a result that is no longer pending', () => {
-  const writing = applyEvents(DRAFT, START, createExtractedEvent(true, 'result-2'));
+  const writing = applyEvents(DRAFT, START_EVENT, createExtractedEvent(true, 'result-2'));
 
-  expect(transitionAnalysis(writing, WRITE)).toBe(writing);
+  expect(transitionAnalysis(writing, WRITE_EVENT)).toBe(writing);
 });
 
 describe('runCancelled', () => {
@@ -86,17 +86,17 @@ describe('runCancelled', () => {
   it.each(['queued', 'done', 'failed'] as const)('restores a %s analysis exactly', (status) => {
     const rerun = applyEvents(RECORDS[status], correction, createExtractedEvent(true, 'result-2'));
 
-    expect(transitionAnalysis(rerun, CANCEL)).toEqual(RECORDS[status]);
+    expect(transitionAnalysis(rerun, CANCEL_EVENT)).toEqual(RECORDS[status]);
   });
 
   it('queues again the report whose request a correction aborted', () => {
-    expect(applyEvents(RECORDS.writing, correction, CANCEL)).toEqual(RECORDS.queued);
+    expect(applyEvents(RECORDS.writing, correction, CANCEL_EVENT)).toEqual(RECORDS.queued);
   });
 
   it('keeps the window that was chosen for a draft', () => {
     const changes = { trimStartMs: 30_000, trimEndMs: 33_000 };
 
-    expect(applyEvents(DRAFT, { type: 'runStarted', changes }, CANCEL)).toEqual({
+    expect(applyEvents(DRAFT, { type: 'runStarted', changes }, CANCEL_EVENT)).toEqual({
       ...DRAFT,
       ...changes,
     });

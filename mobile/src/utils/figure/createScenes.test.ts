@@ -11,16 +11,16 @@ function getFlexion({ root, middle, end }: Limb<Point>) {
   return Math.acos(Math.cos(upperAngle - lowerAngle));
 }
 
-type Measure = (skeleton: Skeleton<Point>) => number;
+type MeasurementFormula = (skeleton: Skeleton<Point>) => number;
 
-const getAnkleSeparation: Measure = ({ leadLeg, trailLeg }) =>
+const getAnkleSeparation: MeasurementFormula = ({ leadLeg, trailLeg }) =>
   Math.abs(leadLeg.end.x - trailLeg.end.x);
-const getWristHeight: Measure = ({ hittingArm, pelvis }) => pelvis.y - hittingArm.end.y;
-const getWristOffset: Measure = ({ hittingArm, pelvis }) => hittingArm.end.x - pelvis.x;
-const getElbowFlexion: Measure = ({ hittingArm }) => getFlexion(hittingArm);
+const getWristHeight: MeasurementFormula = ({ hittingArm, pelvis }) => pelvis.y - hittingArm.end.y;
+const getWristOffset: MeasurementFormula = ({ hittingArm, pelvis }) => hittingArm.end.x - pelvis.x;
+const getElbowFlexion: MeasurementFormula = ({ hittingArm }) => getFlexion(hittingArm);
 
 /** Each measurement as read from a drawing of a right-handed player, in torso lengths or radians. */
-const MEASURES: Record<MeasurementName, Measure> = {
+const MEASUREMENT_FORMULAS: Record<MeasurementName, MeasurementFormula> = {
   stanceWidthAtContact: getAnkleSeparation,
   strideLengthAtContact: getAnkleSeparation,
   kneeFlexionAtContactDeg: ({ leadLeg }) => getFlexion(leadLeg),
@@ -49,7 +49,7 @@ const MIN_VISIBLE_DIFFERENCE = 0.28;
 
 test.each(FAULTS)("the figures of $id differ in the direction of the fault's rule", (fault) => {
   const { measurement, direction } = getFaultRule(fault.id);
-  const measure = MEASURES[measurement];
+  const measure = MEASUREMENT_FORMULAS[measurement];
 
   const scenes = createFaultScenes(fault, 'right');
 

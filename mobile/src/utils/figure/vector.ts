@@ -24,8 +24,9 @@ export function setLength(vector: Vector, length: number): Vector {
 /** Returns the component of vector that is perpendicular to axis. */
 export function getPerpendicularComponent(vector: Vector, axis: Vector): Vector {
   const unitAxis = setLength(axis, 1);
-  const dotProduct = vector[0] * unitAxis[0] + vector[1] * unitAxis[1] + vector[2] * unitAxis[2];
-  return subtractVectors(vector, scaleVector(unitAxis, dotProduct));
+  const parallelLength =
+    vector[0] * unitAxis[0] + vector[1] * unitAxis[1] + vector[2] * unitAxis[2];
+  return subtractVectors(vector, scaleVector(unitAxis, parallelLength));
 }
 
 export function toRadians(degrees: number): number {

@@ -8,7 +8,7 @@ interface LegalDocument {
   sections: { heading: string; text: string }[];
 }
 
-const TERMS: LegalDocument = {
+const TERMS_DOCUMENT: LegalDocument = {
   title: 'Terms of use',
   summary: 'By using SideOn you agree to these terms.',
   sections: [
@@ -43,7 +43,7 @@ const TERMS: LegalDocument = {
   ],
 };
 
-const PRIVACY: LegalDocument = {
+const PRIVACY_DOCUMENT: LegalDocument = {
   title: 'Privacy notice',
   summary: 'Your video never leaves your phone. There is no account, advertising or tracking.',
   sections: [
@@ -74,7 +74,7 @@ const PRIVACY: LegalDocument = {
   ],
 };
 
-const LICENCES: LegalDocument = {
+const LICENCES_DOCUMENT: LegalDocument = {
   title: 'Licences',
   summary: 'SideOn is built on the work of others.',
   sections: [
@@ -102,7 +102,7 @@ const LICENCES: LegalDocument = {
 };
 
 export const LEGAL_DOCUMENTS: Record<LegalDocumentId, LegalDocument> = {
-  terms: TERMS,
-  privacy: PRIVACY,
-  licences: LICENCES,
+  terms: TERMS_DOCUMENT,
+  privacy: PRIVACY_DOCUMENT,
+  licences: LICENCES_DOCUMENT,
 };
