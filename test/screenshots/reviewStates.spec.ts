@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 
 import { expect, test } from './fixtures';
 import { SAMPLE_CLIPS } from '../../dev/sampleClips/sampleClips';
@@ -12,6 +13,7 @@ import {
   waitForReport,
 } from '../e2e/support/newAnalysis';
 import { waitForFrames } from '../e2e/support/reviewPlayer';
+import { replaceStoredVideo } from '../e2e/support/storedFiles';
 
 const DINK = getClipInput(SAMPLE_CLIPS.dinkSideBefore);
 
@@ -22,6 +24,15 @@ const FAILING_CLIPS = [
     name: 'tap-yourself',
     clip: getClipInput(SAMPLE_CLIPS.twoPlayers),
     heading: 'Which one is you?',
+  },
+];
+
+const DAMAGED_VIDEOS = [
+  { name: 'unreadable', content: Buffer.alloc(64), heading: "We couldn't read this video" },
+  {
+    name: 'too-short',
+    content: readFileSync(getClipInput(SAMPLE_CLIPS.tooShort).filePath),
+    heading: 'This clip is too short',
   },
 ];
 
@@ -72,6 +83,19 @@ test('Processing: interrupted, then a missing video', async ({
   await waitForText(page, 'The video is no longer on this phone');
   await captureScreen('processing-video-missing');
 });
+
+for (const { name, content, heading } of DAMAGED_VIDEOS) {
+  test(`Processing: a stored video that is ${name}`, async ({ page, launchApp, captureScreen }) => {
+    await launchApp({ billingState: 'trial' });
+    await importClip(page, DINK);
+    await replaceStoredVideo(page, content);
+    await page.reload();
+    await tapButton(page, /^Dink, /);
+    await tapButton(page, 'Analyze');
+    await waitForText(page, heading);
+    await captureScreen(`processing-video-${name}`);
+  });
+}
 
 test('Processing: the models cannot be loaded', async ({ page, launchApp, captureScreen }) => {
   await page.route('**/*.tflite', (route) => route.abort());

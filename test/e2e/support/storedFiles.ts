@@ -15,3 +15,19 @@ export function listStoredFiles(page: Page) {
     return paths;
   });
 }
+
+/** Overwrites the stored video of the only analysis. The page must be reloaded afterwards. */
+export async function replaceStoredVideo(page: Page, content: Buffer) {
+  const videoPath = (await listStoredFiles(page)).find((path) => path.includes('video'))!;
+  await page.evaluate(
+    async ({ pathSegments: [analysisId, fileName], bytes }) => {
+      const root = await navigator.storage.getDirectory();
+      const analyses = await root.getDirectoryHandle('analyses');
+      const directory = await analyses.getDirectoryHandle(analysisId);
+      const stream = await (await directory.getFileHandle(fileName)).createWritable();
+      await stream.write(new Uint8Array(bytes));
+      await stream.close();
+    },
+    { pathSegments: videoPath.split('/'), bytes: [...content] }
+  );
+}

@@ -2,6 +2,9 @@ import type { Locator, Page } from '@playwright/test';
 
 const MOVE_STEP_COUNT = 12;
 
+/** A touch that ends while moving starts a fling, and Chromium spends the next tap on stopping it. */
+const RELEASE_DELAY_MS = 200;
+
 interface Point {
   x: number;
   y: number;
@@ -27,6 +30,7 @@ async function dragTouch(page: Page, start: Point, end: Point) {
     };
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
   }
+  await page.waitForTimeout(RELEASE_DELAY_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
