@@ -1,5 +1,5 @@
 import { createWalkMotion } from './motion/createWalkMotion';
-import { placeMotion } from './motion/skeleton';
+import { transformMotion } from './motion/skeleton';
 import { PORTRAIT, type CameraOptions } from './scene/camera';
 import { createStrokeScene } from './scene/createStrokeScene';
 import { addFigure, getPlayerMotion, removePlayers } from './scene/sceneEffects';
@@ -33,14 +33,14 @@ export function createSampleScene(name: SampleClipName): Scene {
   });
   if (name === 'twoPlayers') {
     const partner = createStrokeScene({ contactTimesMs: [10 * durationMs] });
-    const partnerMotion = placeMotion(getPlayerMotion(partner), { x: 0.2, z: 2.1 });
+    const partnerMotion = transformMotion(getPlayerMotion(partner), { x: 0.2, z: 2.1 });
     return addFigure(scene, partnerMotion, { outfit: 'lime', paddleHand: 'right' });
   }
   if (name === 'emptyCourt') {
     return removePlayers(scene);
   }
   if (contactMs === null) {
-    const walk = placeMotion(createWalkMotion(0.5), { z: -0.6 });
+    const walk = transformMotion(createWalkMotion(0.5), { z: -0.6 });
     return addFigure(removePlayers(scene), walk, { outfit: 'coral', paddleHand: 'right' });
   }
   return scene;

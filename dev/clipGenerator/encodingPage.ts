@@ -1,3 +1,4 @@
+import { toRadians } from '@sideon/core/swing/geometry';
 import {
   BufferTarget,
   CanvasSource,
@@ -10,7 +11,6 @@ import {
 import { createSceneDrawer } from './drawing/createSceneDrawer';
 import { getDrawingContext } from './drawing/drawCapsules';
 import type { SceneFrame } from './scene/types';
-import { toRadians } from './vector';
 
 const KEY_FRAME_INTERVAL_SECONDS = 2;
 

@@ -1,6 +1,6 @@
 import { clamp } from '@sideon/core/pose/arithmetic';
 import type { Point3D } from '@sideon/core/pose/types';
-import { subtractPoints } from '@sideon/core/swing/geometry';
+import { subtractPoints, toRadians } from '@sideon/core/swing/geometry';
 
 export const UP: Point3D = { x: 0, y: 1, z: 0 };
 
@@ -58,14 +58,6 @@ export function rotateYaw(vector: Point3D, yawDeg: number): Point3D {
     y: vector.y,
     z: vector.x * sine + vector.z * cosine,
   };
-}
-
-export function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
-}
-
-export function toDegrees(radians: number): number {
-  return (radians * 180) / Math.PI;
 }
 
 /** Rises from 0 at `start` to 1 at `end`, with zero slope at both. */

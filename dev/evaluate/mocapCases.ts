@@ -15,7 +15,7 @@ import { REFERENCE_MARGINS } from './referenceMargins';
 import { createPoseTrack } from '../clipGenerator/createPoseTrack';
 import { createRandom } from '../clipGenerator/createRandom';
 import { measureSwing } from '../clipGenerator/motion/measureSwing';
-import { getHipCenter, mirrorMotion, placeMotion } from '../clipGenerator/motion/skeleton';
+import { getHipCenter, mirrorMotion, transformMotion } from '../clipGenerator/motion/skeleton';
 import { SWING_STYLES } from '../clipGenerator/motion/swingStyles';
 import type { Motion } from '../clipGenerator/motion/types';
 import { getCachedClip } from '../clipGenerator/renderClip';
@@ -142,7 +142,7 @@ function listContactTimes({ stroke, swingTimesMs, durationMs, motion }: MocapRec
 /** Moves a swing so that contact happens at CONTACT_MS with the hips above the origin. */
 function extractSwing(motion: Motion, contactMs: number, hittingHand: Hand): Motion {
   const { x, z } = getHipCenter(motion(contactMs));
-  const swing = placeMotion((tMs) => motion(tMs - CONTACT_MS + contactMs), { x: -x, z: -z });
+  const swing = transformMotion((tMs) => motion(tMs - CONTACT_MS + contactMs), { x: -x, z: -z });
   return hittingHand === 'right' ? swing : mirrorMotion(swing);
 }
 

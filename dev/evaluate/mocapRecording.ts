@@ -9,8 +9,8 @@ import { createSkeleton } from '../clipGenerator/motion/skeleton';
 import { getFaceJoints } from '../clipGenerator/motion/solveSkeleton';
 import type { Motion, Skeleton } from '../clipGenerator/motion/types';
 import {
-  addVectors,
   addScaled,
+  addVectors,
   getCrossProduct,
   getDirection,
   orthogonalizeVector,

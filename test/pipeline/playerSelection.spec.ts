@@ -8,7 +8,7 @@ import { CONTACT_MS, createShortScene } from './support/scenes';
 
 import { createSampleScene } from '~dev/clipGenerator/createSampleScene';
 import { createWalkMotion } from '~dev/clipGenerator/motion/createWalkMotion';
-import { placeMotion } from '~dev/clipGenerator/motion/skeleton';
+import { transformMotion } from '~dev/clipGenerator/motion/skeleton';
 import { addFigure } from '~dev/clipGenerator/scene/sceneEffects';
 import { SAMPLE_CLIPS } from '~dev/sampleClips/sampleClips';
 
@@ -28,7 +28,7 @@ const PASSER_BY_PATHS = [
 for (const { description, x, z } of PASSER_BY_PATHS) {
   test(`stays on the player while someone walks ${description}`, async ({ analyzeScene }) => {
     const strokeScene = createShortScene({ durationMs: 3400, camera: { distance: 4.4 } });
-    const walk = placeMotion(createWalkMotion(1.4), { x, z, yawDeg: 180 });
+    const walk = transformMotion(createWalkMotion(1.4), { x, z, yawDeg: 180 });
     const scene = addFigure(strokeScene, walk, { outfit: 'white', paddleHand: null });
 
     const analysis = await analyzeScene(scene, strokeScene.setup);

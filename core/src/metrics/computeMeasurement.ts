@@ -48,8 +48,8 @@ function listAlternativeViews(context: MeasurementContext): StrokeView[] {
   ];
 }
 
-/** A finding must not reverse with any doubt about the camera or the contact. Returns the doubt. */
-function findDoubtCause(
+/** Returns a cause when a plausible camera or contact error would reverse a finding. */
+function findUncertaintyCause(
   name: MeasurementName,
   value: number,
   context: MeasurementContext
@@ -67,17 +67,17 @@ function findDoubtCause(
   const getExcess = (rule: FaultRule, measuredValue: number): number =>
     getThresholdExcess(rule, measuredValue, setup.isTwoHanded) ?? 0;
   const decidedRules = rules.filter((rule) => Math.abs(getExcess(rule, value)) > margin);
-  const reversesFinding = (otherValue: number): boolean =>
+  const isFindingReversed = (otherValue: number): boolean =>
     decidedRules.some((rule) => getExcess(rule, value) * getExcess(rule, otherValue) < 0);
 
   const driftCorrectedValue = measure({ ...view, drift: camera.drift });
   if (
-    reversesFinding(driftCorrectedValue) ||
+    isFindingReversed(driftCorrectedValue) ||
     Math.abs(driftCorrectedValue - value) > MAX_DRIFT_MARGIN_COUNT * margin
   ) {
     return 'camera_motion';
   }
-  return listAlternativeViews(context).map(measure).some(reversesFinding) ? 'ambiguous' : null;
+  return listAlternativeViews(context).map(measure).some(isFindingReversed) ? 'ambiguous' : null;
 }
 
 function findSetupCause(name: MeasurementName, context: MeasurementContext): HiddenCause | null {
@@ -126,8 +126,8 @@ export function computeMeasurement(
   if (!Number.isFinite(value)) {
     return { value: null, cause: findMissingDataCause(name, context.view) };
   }
-  const doubtCause = findDoubtCause(name, value, context);
-  return doubtCause
-    ? { value: null, cause: doubtCause }
+  const uncertaintyCause = findUncertaintyCause(name, value, context);
+  return uncertaintyCause
+    ? { value: null, cause: uncertaintyCause }
     : { value: Math.round(value * 1000) / 1000, cause: null };
 }

@@ -35,14 +35,14 @@ interface MetricResult {
 /** A metric is hidden when nothing of it is readable, or nothing by which this shot is judged. */
 function findResultCause(results: NamedResult[], context: MeasurementContext): HiddenCause | null {
   const rules = getFaultRulesForShot(context.setup.shotTypeId);
-  const judgedResults = results.filter(({ name }) =>
+  const resultsWithRules = results.filter(({ name }) =>
     rules.some(({ measurement }) => measurement === name)
   );
   if (
-    judgedResults.length > 0 &&
-    judgedResults.every(({ cause }) => SETUP_CAUSES.includes(cause))
+    resultsWithRules.length > 0 &&
+    resultsWithRules.every(({ cause }) => SETUP_CAUSES.includes(cause))
   ) {
-    return judgedResults[0].cause;
+    return resultsWithRules[0].cause;
   }
   return results.every(({ value }) => value === null) ? results[0].cause : null;
 }

@@ -1,6 +1,6 @@
 import type { StrokeMotion } from './strokeMotion';
 import type { Point } from '../pose/types';
-import { DEGREES_PER_RADIAN, interpolatePoints, subtractPoints } from '../swing/geometry';
+import { interpolatePoints, subtractPoints, toRadians } from '../swing/geometry';
 import { samplePath } from '../swing/jointPath';
 import { filterByTime, findMaximum, getMedian } from '../swing/statistics';
 import type { SwingTiming } from '../swing/types';
@@ -10,8 +10,8 @@ const MIDFOOT_FRACTION = 0.35;
 /** The centre of mass lies this far along the line from the hips to the shoulders. */
 const CENTER_OF_MASS_FRACTION = 0.25;
 /** Posture alone tilts the line from the feet to the centre of mass by up to the first angle, and usually by less than the second. */
-const MAX_POSTURE_TILT_RAD = 12 / DEGREES_PER_RADIAN;
-const ROLL_ERROR_RAD = 6 / DEGREES_PER_RADIAN;
+const MAX_POSTURE_TILT_RAD = toRadians(12);
+const ROLL_ERROR_RAD = toRadians(6);
 /** Long enough that a foot's travel exceeds its tracking noise, and shorter than a step. */
 const DRIFT_INTERVAL_MS = 150;
 

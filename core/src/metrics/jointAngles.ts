@@ -2,10 +2,10 @@ import type { Landmark } from './strokeMotion';
 import { getPosition, getTimeFromContact, sampleInterval, type StrokeView } from './strokeView';
 import type { Point3D } from '../pose/types';
 import {
-  DEGREES_PER_RADIAN,
   getAzimuthDifferenceDeg,
   getFlexionDeg,
   getImageDistance,
+  toDegrees,
 } from '../swing/geometry';
 import { getChestAzimuthRad } from '../swing/netAzimuth';
 import { filterByTime, getPercentile } from '../swing/statistics';
@@ -82,7 +82,7 @@ export function measureElbowFlexionAtContactDeg(view: StrokeView): number {
     measureLimbLength(view, 'hitting_shoulder', 'hitting_elbow') +
     measureLimbLength(view, 'hitting_elbow', 'hitting_wrist');
   const reachFraction = Math.min(1, getImageDistance(shoulder, wrist) / armLength);
-  return 2 * Math.acos(reachFraction) * DEGREES_PER_RADIAN;
+  return toDegrees(2 * Math.acos(reachFraction));
 }
 
 /**

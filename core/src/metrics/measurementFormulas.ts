@@ -12,7 +12,7 @@ import {
   type StrokeView,
 } from './strokeView';
 import type { MeasurementName } from './types';
-import { DEGREES_PER_RADIAN } from '../swing/geometry';
+import { toDegrees } from '../swing/geometry';
 import { getMedian } from '../swing/statistics';
 
 /** Real-time half-width of the ready phase, and of the interval in which the head should be still. */
@@ -31,7 +31,7 @@ function getAnkleSeparation(view: StrokeView): CourtVector {
 
 function getTrunkLeanDeg(view: StrokeView, axis: 'forward' | 'lateral'): number {
   const trunk = getOffset(view, 'hips', 'shoulders', view.contactMs);
-  return Math.atan2(trunk[axis], trunk.up) * DEGREES_PER_RADIAN;
+  return toDegrees(Math.atan2(trunk[axis], trunk.up));
 }
 
 /** Each formula returns a value that is not finite when a joint that it needs is invisible. */

@@ -43,8 +43,8 @@ export function findSwingingHand(
   const otherSwings = detectSwings(segments, { ...setup, hittingHand: otherHand });
   const minRatio = coarseHand ? 1 : getMinQualityRatio(setup.shotTypeId);
   const minQuality = minRatio * Math.max(0, ...declared.candidates.map(getSwingQuality));
-  const isOverruled = otherSwings.some(
+  const isOtherHandStronger = otherSwings.some(
     (swing) => swing.strength >= MIN_EVIDENCE_STRENGTH && getSwingQuality(swing) > minQuality
   );
-  return isOverruled ? { swingingHand: otherHand, candidates: otherSwings } : declared;
+  return isOtherHandStronger ? { swingingHand: otherHand, candidates: otherSwings } : declared;
 }

@@ -17,7 +17,7 @@ export interface LocatedSwing extends HandSwings {
   selected: SwingCandidate;
 }
 
-function fixContact(
+function applyManualContact(
   segments: readonly Segment[],
   detected: readonly SwingCandidate[],
   setup: StrokeSetup,
@@ -54,7 +54,7 @@ export function locateSwing(
   const { candidates, swingingHand } = findSwingingHand(segments, setup, coarseHand);
   if (selection?.kind === 'frame') {
     const swingSetup = { ...setup, hittingHand: swingingHand };
-    return { ...fixContact(segments, candidates, swingSetup, selection.tMs), swingingHand };
+    return { ...applyManualContact(segments, candidates, swingSetup, selection.tMs), swingingHand };
   }
   if (candidates.length === 0) {
     const wristCause = findVisibilityCause('contact_point', track.frames, setup.hittingHand);

@@ -1,6 +1,13 @@
+import { clamp } from '../pose/arithmetic';
 import type { Point3D } from '../pose/types';
 
-export const DEGREES_PER_RADIAN = 180 / Math.PI;
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+export function toDegrees(radians: number): number {
+  return (radians * 180) / Math.PI;
+}
 
 export function subtractPoints(first: Point3D, second: Point3D): Point3D {
   return { x: first.x - second.x, y: first.y - second.y, z: first.z - second.z };
@@ -34,7 +41,7 @@ export function getFlexionDeg(proximal: Point3D, joint: Point3D, distal: Point3D
   const cosine =
     (upper.x * lower.x + upper.y * lower.y + upper.z * lower.z) /
     (getDistance(proximal, joint) * getDistance(joint, distal));
-  return Math.acos(Math.max(-1, Math.min(1, cosine))) * DEGREES_PER_RADIAN;
+  return toDegrees(Math.acos(clamp(cosine, -1, 1)));
 }
 
 /**
@@ -47,7 +54,7 @@ export function projectOnAzimuth(vector: Point3D, azimuthRad: number): number {
 
 /** Returns the angle between two azimuths, from 0 to 180. */
 export function getAzimuthDifferenceDeg(firstRad: number, secondRad: number): number {
-  return Math.acos(Math.cos(firstRad - secondRad)) * DEGREES_PER_RADIAN;
+  return toDegrees(Math.acos(Math.cos(firstRad - secondRad)));
 }
 
 /** Returns the equivalent angle between -PI and PI. */

@@ -1,8 +1,8 @@
 import {
-  DEGREES_PER_RADIAN,
   getAzimuthDifferenceDeg,
   getMidpoint,
   subtractPoints,
+  toDegrees,
   wrapAngle,
 } from './geometry';
 import { getJoint, type Segment } from './segments';
@@ -82,5 +82,5 @@ export function measureChestRotationDeg(frames: readonly PoseFrame[], hittingHan
     )
   );
   const rotationRad = wrapAngle(middleRad - startRad) + wrapAngle(endRad - middleRad);
-  return (hittingHand === 'right' ? rotationRad : -rotationRad) * DEGREES_PER_RADIAN;
+  return toDegrees(hittingHand === 'right' ? rotationRad : -rotationRad);
 }

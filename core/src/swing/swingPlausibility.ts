@@ -2,6 +2,7 @@ import { getAzimuthDifferenceDeg } from './geometry';
 import { DECLARED_AZIMUTHS_RAD, measureChestRotationDeg } from './netAzimuth';
 import { SWING_PROFILES } from './swingProfiles';
 import type { SwingSearch } from './types';
+import { clamp } from '../pose/arithmetic';
 import type { PoseFrame } from '../pose/types';
 import type { StrokeSetup } from '../stroke/types';
 
@@ -38,5 +39,5 @@ export function getRotationFactor(frames: readonly PoseFrame[], setup: StrokeSet
   const rotationDeg =
     SWING_PROFILES[setup.shotTypeId].rotationSign *
     measureChestRotationDeg(frames, setup.hittingHand);
-  return ROTATION_STRENGTH_FACTOR ** Math.max(-1, Math.min(1, rotationDeg / CLEAR_ROTATION_DEG));
+  return ROTATION_STRENGTH_FACTOR ** clamp(rotationDeg / CLEAR_ROTATION_DEG, -1, 1);
 }

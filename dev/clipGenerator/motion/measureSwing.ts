@@ -3,14 +3,14 @@ import type { MeasurementName } from '@sideon/core/metrics/types';
 import { clamp } from '@sideon/core/pose/arithmetic';
 import type { Point3D } from '@sideon/core/pose/types';
 import type { StrokeSetup } from '@sideon/core/stroke/types';
-import { getMidpoint, subtractPoints } from '@sideon/core/swing/geometry';
+import { getMidpoint, subtractPoints, toDegrees } from '@sideon/core/swing/geometry';
 import { getOppositeHand } from '@sideon/core/swing/jointRoles';
 import { findMaximum } from '@sideon/core/swing/statistics';
 import type { Swing } from '@sideon/core/swing/types';
 
 import { getHipCenter, getShoulderCenter, getSideSign } from './skeleton';
 import type { Motion, Skeleton } from './types';
-import { getDotProduct, getDirection, getDistance, toDegrees } from '../vector';
+import { getDirection, getDistance, getDotProduct } from '../vector';
 
 const SAMPLE_INTERVAL_MS = 25;
 // Phase limits, relative to contact.

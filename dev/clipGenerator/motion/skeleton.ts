@@ -45,7 +45,7 @@ interface Placement {
 }
 
 /** Scales and turns a motion about the origin, then moves it along the floor. */
-export function placeMotion(
+export function transformMotion(
   motion: Motion,
   { x = 0, z = 0, yawDeg = 0, bodyScale = 1 }: Placement
 ): Motion {

@@ -1,21 +1,21 @@
 import { HANDS, type Hand } from '@sideon/core/catalog/types';
 import { clamp } from '@sideon/core/pose/arithmetic';
 import type { Point3D } from '@sideon/core/pose/types';
+import { toRadians } from '@sideon/core/swing/geometry';
 
 import { getSideSign } from './skeleton';
 import type { BodyPose, Footing, FootPlacement, Skeleton } from './types';
 import {
-  addVectors,
   addScaled,
+  addVectors,
   getCrossProduct,
-  getDotProduct,
   getDirection,
   getDistance,
+  getDotProduct,
   normalizeVector,
   orthogonalizeVector,
   rotateYaw,
   scaleVector,
-  toRadians,
   UP,
 } from '../vector';
 

@@ -1,18 +1,10 @@
 import type { Angle, Hand } from '@sideon/core/catalog/types';
 import type { Point3D, Size } from '@sideon/core/pose/types';
-import { subtractPoints } from '@sideon/core/swing/geometry';
+import { subtractPoints, toRadians } from '@sideon/core/swing/geometry';
 
 import type { Camera } from './types';
 import { getSideSign } from '../motion/skeleton';
-import {
-  addScaled,
-  getCrossProduct,
-  getDotProduct,
-  rotateYaw,
-  scaleVector,
-  toRadians,
-  UP,
-} from '../vector';
+import { addScaled, getCrossProduct, getDotProduct, rotateYaw, scaleVector, UP } from '../vector';
 
 export const LANDSCAPE: Size = { width: 1280, height: 720 };
 export const PORTRAIT: Size = { width: 720, height: 1280 };

@@ -1,3 +1,4 @@
+import { toDegrees } from '@sideon/core/swing/geometry';
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
@@ -26,7 +27,7 @@ interface FigureBodyProps {
 export function FigureBody({ skeleton, bodyColor, armColor }: FigureBodyProps): ReactElement {
   const { head, neck, pelvis, hittingArm, offArm, leadLeg, trailLeg, paddle } = skeleton;
   const wrist = hittingArm.end;
-  const paddleAngleDeg = (Math.atan2(paddle.y - wrist.y, paddle.x - wrist.x) * 180) / Math.PI;
+  const paddleAngleDeg = toDegrees(Math.atan2(paddle.y - wrist.y, paddle.x - wrist.x));
 
   const farLimbsPath =
     createPolylinePath(offArm.root, offArm.middle, offArm.end) +

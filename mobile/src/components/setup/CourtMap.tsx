@@ -1,4 +1,5 @@
 import type { StrokeSetup } from '@sideon/core/stroke/types';
+import { toDegrees } from '@sideon/core/swing/geometry';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
@@ -30,7 +31,7 @@ export function CourtMap({ setup }: { setup: StrokeSetup }): ReactElement {
   const placement = getPlacement(setup);
   const player = convertToDrawingUnits(placement.player);
   const phone = convertToDrawingUnits(placement.phone);
-  const cameraBearingDeg = (Math.atan2(player.y - phone.y, player.x - phone.x) * 180) / Math.PI;
+  const cameraBearingDeg = toDegrees(Math.atan2(player.y - phone.y, player.x - phone.x));
   const isBallSideBelow = player.y > 0;
   const top = isBallSideBelow ? -VIEW_BOX.farMargin : VIEW_BOX.farMargin - VIEW_BOX.height;
   const left =

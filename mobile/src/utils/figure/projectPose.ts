@@ -1,8 +1,9 @@
 import type { Angle, Hand } from '@sideon/core/catalog/types';
+import { toRadians } from '@sideon/core/swing/geometry';
 
 import { PADDLE_DISTANCE, solveJoints } from './solveJoints';
 import type { FigurePose, Limb, Point, Skeleton, ViewBox } from './types';
-import { toRadians, type Vector } from './vector';
+import type { Vector } from './vector';
 
 /** Camera bearing. The side view is slightly oblique so that a square trunk still has a width. */
 const CAMERA_YAW_DEG: Record<Angle, number> = { side: -10, behind: 90, front: -90 };

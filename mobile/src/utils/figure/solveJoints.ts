@@ -1,3 +1,5 @@
+import { toRadians } from '@sideon/core/swing/geometry';
+
 import type { FigurePose, Limb, Skeleton } from './types';
 import {
   addVectors,
@@ -6,7 +8,6 @@ import {
   scaleVector,
   setLength,
   subtractVectors,
-  toRadians,
   type Vector,
 } from './vector';
 

@@ -28,7 +28,3 @@ export function getPerpendicularComponent(vector: Vector, axis: Vector): Vector 
     vector[0] * unitAxis[0] + vector[1] * unitAxis[1] + vector[2] * unitAxis[2];
   return subtractVectors(vector, scaleVector(unitAxis, parallelLength));
 }
-
-export function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
-}
