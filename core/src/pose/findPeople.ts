@@ -34,7 +34,7 @@ function removeDuplicates<Item extends { region: Region }>(items: Item[]): Item[
 }
 
 /** Returns the mean heatmap peak of the joints inside the frame. */
-export function getPoseQuality({ joints }: Pose): number {
+function getPoseQuality({ joints }: Pose): number {
   const peaks = joints.filter(({ confidence }) => confidence > 0).map((joint) => joint.heatmapPeak);
   return peaks.length === 0 ? 0 : getMean(peaks);
 }
