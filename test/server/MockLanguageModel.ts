@@ -1,14 +1,14 @@
 import express, { type Request, type Response } from 'express';
 
-import { listen, type RunningServer } from '~dev/standIns/servers/listen';
+import { startListening, type RunningServer } from '~dev/standIns/servers/startListening';
 
 /** Texts of a draft or of its rewording, by key. */
-export type Texts = Record<string, string>;
+export type TextsByKey = Record<string, string>;
 
 export interface ModelCall {
   request: Request;
   response: Response;
-  draftTexts: Texts;
+  draftTexts: TextsByKey;
 }
 
 export function sendCompletion(response: Response, content: string | null): void {
@@ -38,14 +38,14 @@ export class MockLanguageModel {
       this.handleCall(call);
       this.notifyCall();
     });
-    this.server = await listen(app);
+    this.server = await startListening(app);
   }
 
   close(): Promise<void> {
     return this.server.close();
   }
 
-  replyWithTexts(reword: (draftTexts: Texts) => object): void {
+  replyWithTexts(reword: (draftTexts: TextsByKey) => object): void {
     this.handleCall = ({ response, draftTexts }) =>
       sendCompletion(response, JSON.stringify(reword(draftTexts)));
   }

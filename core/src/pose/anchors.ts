@@ -37,15 +37,22 @@ export interface Anchor {
   region: Region;
   identity: Identity;
   /** True when clothes and size cannot tell the player from someone else, so only position can. */
-  hasLookAlike: boolean;
+  hasSimilarPerson: boolean;
   /** Consecutive anchors without the player, this one included. */
   missedCount: number;
   /** Consecutive anchors at which someone in other colours stood in the player's position. */
   mismatchCount: number;
 }
 
-export function createAnchor(pose: Pose, identity: Identity, hasLookAlike: boolean): Anchor {
-  return { pose, region: pose.region, identity, hasLookAlike, missedCount: 0, mismatchCount: 0 };
+export function createAnchor(pose: Pose, identity: Identity, hasSimilarPerson: boolean): Anchor {
+  return {
+    pose,
+    region: pose.region,
+    identity,
+    hasSimilarPerson,
+    missedCount: 0,
+    mismatchCount: 0,
+  };
 }
 
 function isWithinStep(pose: Pose, { region }: Anchor): boolean {
@@ -53,17 +60,18 @@ function isWithinStep(pose: Pose, { region }: Anchor): boolean {
 }
 
 function findBestMatch(poses: Pose[], previous: Anchor): Pose | null {
-  const { identity, region, hasLookAlike } = previous;
+  const { identity, region, hasSimilarPerson } = previous;
   return findMinimum(
     poses.filter(
-      (pose) => matchesIdentity(pose, identity) && (!hasLookAlike || isWithinStep(pose, previous))
+      (pose) =>
+        matchesIdentity(pose, identity) && (!hasSimilarPerson || isWithinStep(pose, previous))
     ),
     (pose) => getIdentityDistance(pose, identity) + getCenterOffset(pose.region, region)
   );
 }
 
 /** Returns whoever is within one step of the player's last position. */
-async function findOccupant(frame: InferenceFrame, previous: Anchor): Promise<Pose | null> {
+async function findPoseInRegion(frame: InferenceFrame, previous: Anchor): Promise<Pose | null> {
   const pose = await estimateAlignedPose(frame, 'lite', previous.region);
   return pose && isWithinStep(pose, previous) ? pose : null;
 }
@@ -72,7 +80,11 @@ async function searchForPlayer(frame: InferenceFrame, previous: Anchor): Promise
   const { centerX, centerY, sideLength } = previous.region;
   const nearbyTile = createTile({ x: centerX, y: centerY }, sideLength * NEARBY_TILE_SCALE);
   const nearbyPose = findBestMatch(await findPeopleInTiles(frame, [nearbyTile]), previous);
-  if (nearbyPose || previous.hasLookAlike || previous.missedCount % FULL_SEARCH_INTERVAL !== 0) {
+  if (
+    nearbyPose ||
+    previous.hasSimilarPerson ||
+    previous.missedCount % FULL_SEARCH_INTERVAL !== 0
+  ) {
     return nearbyPose;
   }
   return findBestMatch(await findPeople(frame, sideLength), previous);
@@ -80,13 +92,13 @@ async function searchForPlayer(frame: InferenceFrame, previous: Anchor): Promise
 
 /** Looks for the previous anchor's player in a frame that is one interval later or earlier. */
 export async function findNextAnchor(frame: InferenceFrame, previous: Anchor): Promise<Anchor> {
-  const occupant = await findOccupant(frame, previous);
+  const occupant = await findPoseInRegion(frame, previous);
   const pose =
     occupant && matchesIdentity(occupant, previous.identity)
       ? occupant
       : await searchForPlayer(frame, previous);
   if (pose) {
-    return createAnchor(pose, updateIdentity(previous.identity, pose), previous.hasLookAlike);
+    return createAnchor(pose, updateIdentity(previous.identity, pose), previous.hasSimilarPerson);
   }
   const isPlayerSized =
     isPlausiblePerson(occupant) &&
@@ -94,7 +106,7 @@ export async function findNextAnchor(frame: InferenceFrame, previous: Anchor): P
       MAX_MISMATCH_SIZE_RATIO;
   const mismatchCount = isPlayerSized ? previous.mismatchCount + 1 : 0;
   if (occupant && mismatchCount > MAX_MISMATCH_COUNT) {
-    return createAnchor(occupant, createIdentity(occupant), previous.hasLookAlike);
+    return createAnchor(occupant, createIdentity(occupant), previous.hasSimilarPerson);
   }
   return { ...previous, pose: null, missedCount: previous.missedCount + 1, mismatchCount };
 }

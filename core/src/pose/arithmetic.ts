@@ -8,18 +8,18 @@ export function clamp(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
-export function interpolate(from: number, to: number, fraction: number): number {
+export function interpolateLinearly(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
 
-export function sum(values: number[]): number {
+export function getSum(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
 export function getCentroid(points: Point[]): Point {
   return {
-    x: sum(points.map(({ x }) => x)) / points.length,
-    y: sum(points.map(({ y }) => y)) / points.length,
+    x: getSum(points.map(({ x }) => x)) / points.length,
+    y: getSum(points.map(({ y }) => y)) / points.length,
   };
 }
 

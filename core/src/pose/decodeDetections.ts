@@ -1,4 +1,4 @@
-import { applySigmoid, sum } from './arithmetic';
+import { applySigmoid, getSum } from './arithmetic';
 import { DETECTOR_INPUT } from './inference';
 import { createBodyRegion, mapCropToFrame } from './regions';
 import type { Box, Point, Region } from './types';
@@ -83,10 +83,10 @@ function groupRows(rows: DetectorRow[]): DetectorRow[][] {
 }
 
 function averageKeypoint(rows: DetectorRow[], keypoint: 'hipCenter' | 'scalePoint'): Point {
-  const totalScore = sum(rows.map(({ score }) => score));
+  const totalScore = getSum(rows.map(({ score }) => score));
   return {
-    x: sum(rows.map((row) => row[keypoint].x * row.score)) / totalScore,
-    y: sum(rows.map((row) => row[keypoint].y * row.score)) / totalScore,
+    x: getSum(rows.map((row) => row[keypoint].x * row.score)) / totalScore,
+    y: getSum(rows.map((row) => row[keypoint].y * row.score)) / totalScore,
   };
 }
 

@@ -1,5 +1,5 @@
 import { type Appearance, measureAppearance } from './appearance';
-import { clamp, getCentroid, sum } from './arithmetic';
+import { clamp, getCentroid, getSum } from './arithmetic';
 import { decodeLandmarks, type Landmark } from './decodeLandmarks';
 import type { InferenceFrame, LandmarkModelName, Tensors } from './inference';
 import { areRegionsAligned, createBodyRegion, mapCropToFrame, rotatePoint } from './regions';
@@ -45,7 +45,7 @@ function createJoint(name: JointName, landmark: Landmark, crop: Region, size: Si
 
 function getSpread(points: Point[]): number {
   const centroid = getCentroid(points);
-  return Math.sqrt(sum(points.map(({ x, y }) => (x - centroid.x) ** 2 + (y - centroid.y) ** 2)));
+  return Math.sqrt(getSum(points.map(({ x, y }) => (x - centroid.x) ** 2 + (y - centroid.y) ** 2)));
 }
 
 function decodePose({ input, outputs }: Tensors, crop: Region, frameSize: Size): Pose | null {

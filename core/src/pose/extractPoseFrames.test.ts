@@ -10,7 +10,7 @@ import {
 
 const FRAME_INDICES = Array.from({ length: 60 }, (_, index) => index);
 
-function extract(
+function runExtraction(
   source: ScriptedFrameSource,
   playerPoint: PlayerPoint | null = null
 ): Promise<PoseTrack> {
@@ -29,7 +29,7 @@ function createWalkingSource(
 
 describe('tracking', () => {
   it('follows a moving player through every frame', async () => {
-    const track = await extract(createWalkingSource());
+    const track = await runExtraction(createWalkingSource());
 
     expect(listHipPositions(track)).toEqual(FRAME_INDICES.map(getWalkingX));
   });
@@ -37,7 +37,7 @@ describe('tracking', () => {
   it('runs the Lite model on every frame', async () => {
     const source = createWalkingSource();
 
-    await extract(source);
+    await runExtraction(source);
 
     expect(source.listInferredFrames('lite')).toEqual(FRAME_INDICES);
   });
@@ -45,7 +45,7 @@ describe('tracking', () => {
   it('runs the detector only on the surveyed frames while the player stays in view', async () => {
     const source = createWalkingSource();
 
-    await extract(source);
+    await runExtraction(source);
 
     expect(source.listInferredFrames('detector')).toEqual([0, 12, 24, 36, 48]);
   });
@@ -54,13 +54,13 @@ describe('tracking', () => {
     let inferenceCount = 0;
     const unevenSource = createWalkingSource({ getLatency: () => (inferenceCount++ * 7) % 11 });
 
-    expect(await extract(unevenSource)).toEqual(await extract(createWalkingSource()));
+    expect(await runExtraction(unevenSource)).toEqual(await runExtraction(createWalkingSource()));
   });
 
   it('follows the player backwards from the time of playerPoint', async () => {
     const playerPoint = { x: getWalkingX(45) / 1280, y: 0.5, tMs: 1500 };
 
-    const track = await extract(createWalkingSource(), playerPoint);
+    const track = await runExtraction(createWalkingSource(), playerPoint);
 
     expect(listHipPositions(track)).toEqual(FRAME_INDICES.map(getWalkingX));
   });
@@ -68,7 +68,7 @@ describe('tracking', () => {
   it('finds the player again on the first frame after a jump cut', async () => {
     const getX = (frameIndex: number): number => (frameIndex < 30 ? 250 : 1000);
 
-    const track = await extract(
+    const track = await runExtraction(
       new ScriptedFrameSource((index) => [createPerson({ x: getX(index) })])
     );
 
@@ -76,7 +76,7 @@ describe('tracking', () => {
   });
 
   it('gives a joint outside the frame confidence 0 and a position on its edge', async () => {
-    const track = await extract(new ScriptedFrameSource(() => [createPerson({ y: 600 })]));
+    const track = await runExtraction(new ScriptedFrameSource(() => [createPerson({ y: 600 })]));
 
     expect(track.frames[10].joints).toContainEqual(
       expect.objectContaining({ name: 'left_ankle', y: 1, confidence: 0 })
@@ -91,7 +91,7 @@ describe('other people', () => {
       createPerson(),
     ]);
 
-    const track = await extract(source, { x: 400 / 1280, y: 0.5, tMs: 0 });
+    const track = await runExtraction(source, { x: 400 / 1280, y: 0.5, tMs: 0 });
 
     expect(new Set(listHipPositions(track))).toEqual(new Set([400, null]));
   });
@@ -105,7 +105,7 @@ describe('other people', () => {
       index >= 20 && index < 30 ? [partner] : [createPerson(), partner]
     );
 
-    const track = await extract(source, { x: 400 / 1280, y: 0.5, tMs: 0 });
+    const track = await runExtraction(source, { x: 400 / 1280, y: 0.5, tMs: 0 });
 
     expect(new Set(listHipPositions(track))).toEqual(new Set([400, null]));
   });
@@ -115,7 +115,7 @@ describe('other people', () => {
       createPerson({ color: index < 30 ? COLORS.white : COLORS.shadedWhite }),
     ]);
 
-    expect(listHipPositions(await extract(source))).not.toContain(null);
+    expect(listHipPositions(await runExtraction(source))).not.toContain(null);
   });
 
   it('resumes on a player whose colours change for good', async () => {
@@ -124,7 +124,7 @@ describe('other people', () => {
       { frameCount: 150 }
     );
 
-    expect(listHipPositions(await extract(source)).at(-1)).toBe(400);
+    expect(listHipPositions(await runExtraction(source)).at(-1)).toBe(400);
   });
 });
 
@@ -136,11 +136,13 @@ describe('no_person', () => {
   }
 
   it('is the result when the player is missing from 30% of the frames', async () => {
-    await expect(extract(createSourceWithAbsence(18))).rejects.toMatchObject({ code: 'no_person' });
+    await expect(runExtraction(createSourceWithAbsence(18))).rejects.toMatchObject({
+      code: 'no_person',
+    });
   });
 
   it('is not the result when the player is missing from one frame fewer', async () => {
-    const track = await extract(createSourceWithAbsence(17));
+    const track = await runExtraction(createSourceWithAbsence(17));
 
     expect(track.frames.filter(({ joints }) => joints.length === 0)).toHaveLength(17);
   });
@@ -150,14 +152,14 @@ describe('no_person', () => {
       frameCount: 300,
     });
 
-    await expect(extract(source)).rejects.toMatchObject({ code: 'no_person' });
+    await expect(runExtraction(source)).rejects.toMatchObject({ code: 'no_person' });
     expect(source.listInferredFrames('lite').length).toBeLessThan(120);
   });
 });
 
 describe('window', () => {
   it('fails with video_too_short for half a second of video', async () => {
-    await expect(extract(createWalkingSource({ frameCount: 15 }))).rejects.toMatchObject({
+    await expect(runExtraction(createWalkingSource({ frameCount: 15 }))).rejects.toMatchObject({
       code: 'video_too_short',
     });
   });
@@ -194,7 +196,7 @@ describe('resources', () => {
       getLatency: () => 1,
     });
 
-    await extract(source, playerPoint);
+    await runExtraction(source, playerPoint);
 
     expect(source.maxOpenFrameCount).toBeLessThan(30);
   });
@@ -202,7 +204,7 @@ describe('resources', () => {
   it('releases every frame', async () => {
     const source = createWalkingSource();
 
-    await extract(source, { x: 0.5, y: 0.5, tMs: 1200 });
+    await runExtraction(source, { x: 0.5, y: 0.5, tMs: 1200 });
 
     expect(source.openFrameCount).toBe(0);
   });

@@ -78,8 +78,8 @@ export async function findPeople(frame: InferenceFrame, minRegionSideLength = 0)
   for (const tileSideLength of getTileSideLengths(frame)) {
     const tiles = createTileGrid(frame, tileSideLength);
     people = mergePeople([...people, ...(await findPeopleInTiles(frame, tiles))]);
-    const soughtSideLength = minRegionSideLength || (people[0]?.region.sideLength ?? 0);
-    if (soughtSideLength >= tileSideLength * MIN_DETECTABLE_REGION_FRACTION) {
+    const targetSideLength = minRegionSideLength || (people[0]?.region.sideLength ?? 0);
+    if (targetSideLength >= tileSideLength * MIN_DETECTABLE_REGION_FRACTION) {
       break;
     }
   }

@@ -1,5 +1,5 @@
 import { type Color, getGarmentDistance, getMedianColor } from './appearance';
-import { interpolate } from './arithmetic';
+import { interpolateLinearly } from './arithmetic';
 import type { Pose } from './estimatePose';
 import { getSizeRatio } from './regions';
 
@@ -29,7 +29,9 @@ export function createIdentity({ appearance, pixelsPerMeter }: Pose): Identity {
 }
 
 function updateColor(color: Color, observedColor: Color): Color {
-  return color.map((value, index) => interpolate(value, observedColor[index], COLOR_UPDATE_WEIGHT));
+  return color.map((value, index) =>
+    interpolateLinearly(value, observedColor[index], COLOR_UPDATE_WEIGHT)
+  );
 }
 
 export function updateIdentity(identity: Identity, pose: Pose): Identity {
@@ -37,7 +39,11 @@ export function updateIdentity(identity: Identity, pose: Pose): Identity {
   return {
     shirtColor: updateColor(identity.shirtColor, observed.shirtColor),
     shortsColor: updateColor(identity.shortsColor, observed.shortsColor),
-    pixelsPerMeter: interpolate(identity.pixelsPerMeter, pose.pixelsPerMeter, SIZE_UPDATE_WEIGHT),
+    pixelsPerMeter: interpolateLinearly(
+      identity.pixelsPerMeter,
+      pose.pixelsPerMeter,
+      SIZE_UPDATE_WEIGHT
+    ),
   };
 }
 

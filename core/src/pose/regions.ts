@@ -1,4 +1,4 @@
-import { interpolate } from './arithmetic';
+import { interpolateLinearly } from './arithmetic';
 import type { Point, Region } from './types';
 
 /** The landmark models were trained on crops this much larger than the circle around the body. */
@@ -39,9 +39,9 @@ function getRotationDifference(from: Region, to: Region): number {
 
 export function interpolateRegions(from: Region, to: Region, fraction: number): Region {
   return {
-    centerX: interpolate(from.centerX, to.centerX, fraction),
-    centerY: interpolate(from.centerY, to.centerY, fraction),
-    sideLength: interpolate(from.sideLength, to.sideLength, fraction),
+    centerX: interpolateLinearly(from.centerX, to.centerX, fraction),
+    centerY: interpolateLinearly(from.centerY, to.centerY, fraction),
+    sideLength: interpolateLinearly(from.sideLength, to.sideLength, fraction),
     rotationRad: from.rotationRad + getRotationDifference(from, to) * fraction,
   };
 }

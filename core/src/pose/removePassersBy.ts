@@ -44,15 +44,15 @@ function isTransient(person: Pose, frames: SurveyedFrame[]): boolean {
 
 /** Removes the people who cross the view while someone who could be the player stays in it. */
 export function removePassersBy(frames: SurveyedFrame[]): SurveyedFrame[] {
-  const stayingPeople = frames
+  const stationaryPeople = frames
     .flatMap(({ people }) => people)
     .filter((person) => !isTransient(person, frames));
-  const largestStayingSize = Math.max(0, ...stayingPeople.map((pose) => pose.pixelsPerMeter));
+  const largestStayingSize = Math.max(0, ...stationaryPeople.map((pose) => pose.pixelsPerMeter));
   return frames.map((frame) => ({
     ...frame,
     people: frame.people.filter(
       (person) =>
-        stayingPeople.includes(person) ||
+        stationaryPeople.includes(person) ||
         largestStayingSize < person.pixelsPerMeter * MIN_PLAYER_SIZE_FRACTION
     ),
   }));

@@ -6,7 +6,7 @@ import { COLORS, createPerson, ScriptedFrameSource } from '~test/pose/ScriptedFr
 const PARTNER = createPerson({ x: 900, height: 420, color: COLORS.blue });
 const OPPONENT = createPerson({ x: 900, height: 260, color: COLORS.blue });
 
-async function select(
+async function runSelection(
   source: ScriptedFrameSource,
   playerPoint: PlayerPoint | null = null
 ): Promise<PlayerSeed> {
@@ -14,13 +14,15 @@ async function select(
 }
 
 it('selects a clearly largest person without asking', async () => {
-  const seed = await select(new ScriptedFrameSource(() => [OPPONENT, createPerson()]));
+  const seed = await runSelection(new ScriptedFrameSource(() => [OPPONENT, createPerson()]));
 
   expect(seed.pose.region.centerX).toBeCloseTo(400);
 });
 
 it('finds a player who is too small for the detector on the whole frame', async () => {
-  const seed = await select(new ScriptedFrameSource(() => [createPerson({ x: 1100, height: 90 })]));
+  const seed = await runSelection(
+    new ScriptedFrameSource(() => [createPerson({ x: 1100, height: 90 })])
+  );
 
   expect(seed.pose.region.centerX).toBeCloseTo(1100);
 });
@@ -30,7 +32,7 @@ it('selects the player who walks in late rather than the opponent in the first f
     index < 10 ? [OPPONENT] : [OPPONENT, createPerson()]
   );
 
-  expect((await select(source)).pose.region.centerX).toBeCloseTo(400);
+  expect((await runSelection(source)).pose.region.centerX).toBeCloseTo(400);
 });
 
 it('ignores someone larger who is only in the first frames', async () => {
@@ -39,7 +41,7 @@ it('ignores someone larger who is only in the first frames', async () => {
     index < 10 ? [passerBy, createPerson()] : [createPerson()]
   );
 
-  expect((await select(source)).pose.region.centerX).toBeCloseTo(400);
+  expect((await runSelection(source)).pose.region.centerX).toBeCloseTo(400);
 });
 
 it('ignores someone larger who crosses the view for most of the window', async () => {
@@ -48,7 +50,7 @@ it('ignores someone larger who crosses the view for most of the window', async (
     createPerson({ x: 200 }),
   ]);
 
-  expect((await select(source)).pose.region.centerX).toBeCloseTo(200);
+  expect((await runSelection(source)).pose.region.centerX).toBeCloseTo(200);
 });
 
 it('selects a player who runs into the view rather than a distant bystander', async () => {
@@ -57,11 +59,11 @@ it('selects a player who runs into the view rather than a distant bystander', as
     { ...OPPONENT, x: 200 },
   ]);
 
-  expect((await select(source)).pose.region.centerX).toBeGreaterThan(600);
+  expect((await runSelection(source)).pose.region.centerX).toBeGreaterThan(600);
 });
 
 it('rejects two people of similar size with a box around each', async () => {
-  const selection = select(new ScriptedFrameSource(() => [createPerson(), PARTNER]));
+  const selection = runSelection(new ScriptedFrameSource(() => [createPerson(), PARTNER]));
 
   await expect(selection).rejects.toMatchObject({
     code: 'multiple_players',
@@ -77,7 +79,7 @@ it('rejects two people of similar size with a box around each', async () => {
 it('selects the person at playerPoint although another is larger', async () => {
   const source = new ScriptedFrameSource(() => [createPerson(), OPPONENT]);
 
-  const seed = await select(source, { x: 0.72, y: 0.45, tMs: null });
+  const seed = await runSelection(source, { x: 0.72, y: 0.45, tMs: null });
 
   expect(seed.pose.region.centerX).toBeCloseTo(900);
 });
@@ -88,7 +90,7 @@ it('selects the person who was at playerPoint although another is nearer to it m
     PARTNER,
   ]);
 
-  const seed = await select(source, { x: 560 / 1280, y: 0.5, tMs: null });
+  const seed = await runSelection(source, { x: 560 / 1280, y: 0.5, tMs: null });
 
   expect(seed.pose.region.centerX).toBeCloseTo(560);
 });
@@ -96,18 +98,18 @@ it('selects the person who was at playerPoint although another is nearer to it m
 it('starts at the frame that playerPoint refers to', async () => {
   const source = new ScriptedFrameSource(() => [createPerson(), PARTNER]);
 
-  expect((await select(source, { x: 0.7, y: 0.5, tMs: 1033 })).frameIndex).toBe(31);
+  expect((await runSelection(source, { x: 0.7, y: 0.5, tMs: 1033 })).frameIndex).toBe(31);
 });
 
 it('rejects an empty court after looking at five frames', async () => {
   const source = new ScriptedFrameSource(() => [], { frameCount: 600 });
 
-  await expect(select(source)).rejects.toMatchObject({ code: 'no_person' });
+  await expect(runSelection(source)).rejects.toMatchObject({ code: 'no_person' });
   expect(source.listInferredFrames('detector')).toHaveLength(5);
 });
 
 it('does not select an object that only resembles a person', async () => {
   const source = new ScriptedFrameSource(() => [createPerson({ isObject: true })]);
 
-  await expect(select(source)).rejects.toMatchObject({ code: 'no_person' });
+  await expect(runSelection(source)).rejects.toMatchObject({ code: 'no_person' });
 });

@@ -1,4 +1,4 @@
-import { findMinimum, sum } from './arithmetic';
+import { findMinimum, getSum } from './arithmetic';
 import type { Pose } from './estimatePose';
 import { createIdentity, getIdentityDistance, type Identity, matchesIdentity } from './identity';
 import type { FrameSource } from './inference';
@@ -21,7 +21,7 @@ export interface PlayerSeed {
   pose: Pose;
   identity: Identity;
   /** True when someone else in the window has the player's size and clothes. */
-  hasLookAlike: boolean;
+  hasSimilarPerson: boolean;
 }
 
 function getBoundingBox({ joints }: Pose, frameSize: Size): Box {
@@ -62,15 +62,15 @@ function listLargestPeople({ people }: SurveyedFrame): Pose[] {
 /** Throws multiple_players when most frames have no clearly largest person. */
 function selectVotesBySize(frames: SurveyedFrame[]): SurveyedFrame[] {
   const votes = removePassersBy(frames).filter(hasPeople);
-  const contestedVotes = votes.filter((vote) => listLargestPeople(vote).length > 1);
-  if (contestedVotes.length <= votes.length / 2) {
+  const ambiguousVotes = votes.filter((vote) => listLargestPeople(vote).length > 1);
+  if (ambiguousVotes.length <= votes.length / 2) {
     return votes;
   }
-  const [vote] = contestedVotes;
+  const [vote] = ambiguousVotes;
   const boxes = listLargestPeople(vote).map((person) => getBoundingBox(person, vote.frameSize));
   throw new AnalysisError(
     'multiple_players',
-    `${contestedVotes.length} of ${votes.length} surveyed frames show people of similar size, and playerPoint is null.`,
+    `${ambiguousVotes.length} of ${votes.length} surveyed frames show people of similar size, and playerPoint is null.`,
     { details: { playerCandidates: { tMs: vote.tMs, boxes } } }
   );
 }
@@ -89,7 +89,7 @@ export async function selectPlayer(
     ? selectVotesByPoint(frames.filter(hasPeople), playerPoint)
     : selectVotesBySize(frames);
   const typicalVote = findMinimum(votes, ({ people: [candidate] }) =>
-    sum(votes.map(({ people }) => getIdentityDistance(people[0], createIdentity(candidate))))
+    getSum(votes.map(({ people }) => getIdentityDistance(people[0], createIdentity(candidate))))
   );
   if (!typicalVote) {
     throw new AnalysisError('no_person', 'No surveyed frame contains a person.');
@@ -97,12 +97,12 @@ export async function selectPlayer(
 
   const identity = createIdentity(typicalVote.people[0]);
   const isMatch = (pose: Pose): boolean => matchesIdentity(pose, identity);
-  const hasLookAlike = frames.some(({ people }) => people.filter(isMatch).length > 1);
+  const hasSimilarPerson = frames.some(({ people }) => people.filter(isMatch).length > 1);
   // The earliest frame leaves the fewest frames for backward tracking, which decodes slowly.
   const { frameIndex, frameSize, people } =
     votes.find((vote) => isMatch(vote.people[0])) ?? typicalVote;
   const [pose] = people;
   // A paddle or an arm can cover the clothes in the first frame, but hardly in the typical one.
   const seedIdentity = { ...identity, pixelsPerMeter: pose.pixelsPerMeter };
-  return { frameIndex, frameSize, pose, identity: seedIdentity, hasLookAlike };
+  return { frameIndex, frameSize, pose, identity: seedIdentity, hasSimilarPerson };
 }

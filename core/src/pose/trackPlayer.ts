@@ -82,7 +82,7 @@ export async function trackPlayer(run: TrackingRun): Promise<void> {
   const { stream, frameCount, frameIntervalMs, seed, onPose } = run;
   const groupLength = Math.max(1, Math.round(ANCHOR_INTERVAL_MS / frameIntervalMs));
   const groups = new TaskWindow(MAX_PENDING_GROUP_COUNT);
-  let latestAnchor = Promise.resolve(createAnchor(seed.pose, seed.identity, seed.hasLookAlike));
+  let latestAnchor = Promise.resolve(createAnchor(seed.pose, seed.identity, seed.hasSimilarPerson));
 
   for (let firstIndex = 0; firstIndex < frameCount; firstIndex += groupLength) {
     const frames = await readFrames(stream, Math.min(groupLength, frameCount - firstIndex));

@@ -1,4 +1,4 @@
-import { clamp, sum } from '@sideon/core/pose/arithmetic';
+import { clamp, getSum } from '@sideon/core/pose/arithmetic';
 
 import type { TrueMeasurements } from './measureSwing';
 import type { BodyPose, StrokeControls, SwingStyle } from './types';
@@ -80,7 +80,7 @@ export function fitSwingStyle(
   let best = { style, cost: Infinity };
   for (let iteration = 0; iteration < MAX_ITERATIONS; iteration++) {
     const violations = getViolations(style);
-    const cost = sum(violations.map((value, i) => bounds[i].weight * Math.max(value, 0) ** 2));
+    const cost = getSum(violations.map((value, i) => bounds[i].weight * Math.max(value, 0) ** 2));
     if (cost < best.cost) {
       best = { style, cost };
     }
@@ -124,9 +124,9 @@ function solveLinearizedBounds(
   for (let pass = 0; pass < 30; pass++) {
     for (const [boundIndex, bound] of bounds.entries()) {
       const gradient = jacobian.map((slopes) => slopes[boundIndex]);
-      const predicted = violations[boundIndex] + sum(gradient.map((g, i) => g * stepCounts[i]));
+      const predicted = violations[boundIndex] + getSum(gradient.map((g, i) => g * stepCounts[i]));
       const excess = Math.max(predicted + OVERSHOOT_UNITS, 0);
-      const gain = (bound.weight * excess) / (sum(gradient.map((slope) => slope ** 2)) + 0.01);
+      const gain = (bound.weight * excess) / (getSum(gradient.map((slope) => slope ** 2)) + 0.01);
       stepCounts = stepCounts.map((count, i) =>
         clamp(count - gain * gradient[i], limits[i].minimum, limits[i].maximum)
       );

@@ -1,4 +1,4 @@
-import { getCentroid, sum } from '@sideon/core/pose/arithmetic';
+import { getCentroid, getSum } from '@sideon/core/pose/arithmetic';
 import type { Joint, Point } from '@sideon/core/pose/types';
 import { z } from 'zod';
 
@@ -79,7 +79,7 @@ export function scoreKeypoints(labels: ImageLabel[], jointsByImage: Joint[][]): 
     imageCount: labels.length,
     foundRatio: scores.filter(({ isFound }) => isFound).length / labels.length,
     pck:
-      sum(scores.map(({ correctCount }) => correctCount)) /
-      sum(scores.map(({ jointCount }) => jointCount)),
+      getSum(scores.map(({ correctCount }) => correctCount)) /
+      getSum(scores.map(({ jointCount }) => jointCount)),
   };
 }

@@ -6,7 +6,7 @@ import {
   THUMBNAIL_FILE_NAME,
   getAnalysisFilePath,
   getVideoFileName,
-} from '~/services/video/analysisFiles';
+} from '~/services/video/analysisFilePaths';
 import type { VideoStorage } from '~/services/video/types';
 
 function isDomException(error: unknown, name: string): boolean {

@@ -2,7 +2,7 @@ import express from 'express';
 import path from 'node:path';
 
 import { bundleForBrowser } from '../../harness/bundleForBrowser';
-import { listen, type RunningServer } from '../servers/listen';
+import { startListening, type RunningServer } from '../servers/startListening';
 
 function getPackageDirectory(packageName: string): string {
   return path.dirname(require.resolve(`${packageName}/package.json`));
@@ -21,5 +21,5 @@ export async function startPoseAssetServer(port = 0): Promise<RunningServer> {
   app.get('/modelWorker.js', (_request, response) => response.type('js').send(workerScript));
   app.use('/wasm', express.static(path.join(getPackageDirectory('@litertjs/core'), 'wasm')));
   app.use('/mediapipe', express.static(getPackageDirectory('@mediapipe/pose')));
-  return listen(app, { port });
+  return startListening(app, { port });
 }

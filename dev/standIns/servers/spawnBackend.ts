@@ -4,7 +4,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 
-import type { RunningServer } from './listen';
+import type { RunningServer } from './startListening';
 
 export const SERVER_DIRECTORY = path.resolve(__dirname, '../../../server');
 

@@ -1,6 +1,6 @@
-import { LOOPBACK_HOST, type ListenOptions, type RunningServer } from './listen';
 import { SOURCE_ARGUMENTS, spawnBackend } from './spawnBackend';
 import { STAND_IN_MODEL_NAME, startLanguageModelStandIn } from './startLanguageModelStandIn';
+import { LOOPBACK_HOST, type ListenOptions, type RunningServer } from './startListening';
 
 export interface BackendOptions extends ListenOptions {
   corsOrigins?: string[];

@@ -1,7 +1,7 @@
 import { validateReport } from '@sideon/core/report/validateReport';
 
-import type { RunningServer } from './listen';
 import { startFixedReportServer } from './startFixedReportServer';
+import type { RunningServer } from './startListening';
 
 import { buildRequestWithVerdicts } from '~test/report/reportFixtures';
 

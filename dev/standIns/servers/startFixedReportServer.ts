@@ -3,7 +3,7 @@ import type { ReportRequest, WrittenReport } from '@sideon/core/report/types';
 import cors from 'cors';
 import express from 'express';
 
-import { listen, type ListenOptions, type RunningServer } from './listen';
+import { startListening, type ListenOptions, type RunningServer } from './startListening';
 
 /** Longer than the app's 30 s timeout. */
 const SLOW_RESPONSE_DELAY_MS = 35_000;
@@ -44,7 +44,7 @@ export function startFixedReportServer({
     response.json({ ...buildFixedReport(request.body), working: ['That shot is a 7/10.'] });
   });
 
-  return listen(app, listenOptions);
+  return startListening(app, listenOptions);
 }
 
 /** A valid report must name the request's own findings, so the text is fixed for each request. */

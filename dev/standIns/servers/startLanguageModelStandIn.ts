@@ -1,6 +1,6 @@
 import express from 'express';
 
-import { listen, type RunningServer } from './listen';
+import { startListening, type RunningServer } from './startListening';
 
 export const STAND_IN_MODEL_NAME = 'draft-stand-in';
 
@@ -26,5 +26,5 @@ export function startLanguageModelStandIn(
       choices: [{ index: 0, message: { role: 'assistant', content }, finish_reason: 'stop' }],
     });
   });
-  return listen(app);
+  return startListening(app);
 }

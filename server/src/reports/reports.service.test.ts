@@ -2,7 +2,7 @@ import { buildReportDraft } from '@sideon/core/report/buildReportDraft';
 import { DRAFT_MODEL_VERSION } from '@sideon/core/report/reconcileReport';
 
 import { buildRequestWithVerdicts } from '~test/report/reportFixtures';
-import { sendCompletion, type Texts } from '~test/server/MockLanguageModel';
+import { sendCompletion, type TextsByKey } from '~test/server/MockLanguageModel';
 import { useTestBackend } from '~test/server/useTestBackend';
 
 const startBackend = useTestBackend();
@@ -46,7 +46,7 @@ describe('POST /reports', () => {
     });
   });
 
-  it.each<[string, (texts: Texts) => object]>([
+  it.each<[string, (texts: TextsByKey) => object]>([
     ['adds a text', (texts) => ({ ...texts, issue3: 'Your grip is too tight.' })],
     ['omits a text', (texts) => ({ ...texts, issue2: undefined })],
     ['blanks a text', (texts) => ({ ...texts, issue2: ' ' })],

@@ -2,9 +2,6 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { dragHorizontally, getBoundingBox } from './touch';
 
-/** A fast drag ends in a fling, and Chromium discards the tap that stops a fling. */
-const FLING_DURATION_MS = 1_500;
-
 /** Leaves only the skeleton's canvas in a screenshot, on black. */
 const CANVAS_ONLY_STYLE = `
   body { background: #000 !important; }
@@ -22,7 +19,6 @@ export async function tapSwitch(page: Page, name: string) {
 export async function narrowTrimWindow(page: Page, offsetX: number) {
   await dragHorizontally(page.getByRole('slider', { name: 'Shot start' }), offsetX);
   await dragHorizontally(page.getByRole('slider', { name: 'Shot end' }), -offsetX);
-  await page.waitForTimeout(FLING_DURATION_MS);
 }
 
 export function getStages(page: Page) {

@@ -36,7 +36,7 @@ export interface CaptureState {
   reportCameraError: (error: unknown) => void;
 }
 
-interface Dependencies extends Pick<AppServices, 'startSound' | 'videoRecorder'> {
+interface CaptureDependencies extends Pick<AppServices, 'startSound' | 'videoRecorder'> {
   /** Consumes the file and resolves with the id of its draft. */
   saveVideo: (video: SourceVideo) => Promise<string>;
 }
@@ -47,7 +47,7 @@ function getFailure(error: unknown): CaptureFailure {
 }
 
 /** One visit to the Capture screen. A recording is saved even if the screen has gone. */
-export function createCaptureStore(dependencies: Dependencies): StoreApi<CaptureState> {
+export function createCaptureStore(dependencies: CaptureDependencies): StoreApi<CaptureState> {
   const { saveVideo, startSound, videoRecorder } = dependencies;
   let readyCamera: CameraHandle | null = null;
   let recording: Recording | null = null;

@@ -16,7 +16,7 @@ function createFrame(): DecodedFrame {
   };
 }
 
-function crop(
+function runCrop(
   cropper: GlCropper,
   frame: DecodedFrame,
   format: InputFormat = LANDMARK_INPUT
@@ -32,13 +32,13 @@ it.each([
 ])('scales RGB to the range of the %s input and drops alpha', (_, format, expected) => {
   const cropper = new GlCropper(createFakeGlContext([255, 0, 51, 255]));
 
-  expect(crop(cropper, createFrame(), format).slice(-3)).toEqual(Float32Array.from(expected));
+  expect(runCrop(cropper, createFrame(), format).slice(-3)).toEqual(Float32Array.from(expected));
 });
 
 it('passes the origin and the axes of the crop in fractions of the frame', () => {
   const gl = createFakeGlContext();
 
-  crop(new GlCropper(gl), createFrame());
+  runCrop(new GlCropper(gl), createFrame());
 
   expect(gl.uniform2f.mock.calls.map(([, x, y]) => [x, y])).toEqual([
     [0.4, 0.3],
@@ -53,8 +53,8 @@ it('uploads a frame once for several crops', () => {
   const frame = createFrame();
   gl.texImage2D.mockClear();
 
-  crop(cropper, frame);
-  crop(cropper, frame);
+  runCrop(cropper, frame);
+  runCrop(cropper, frame);
 
   expect(gl.texImage2D).toHaveBeenCalledTimes(1);
 });
@@ -63,11 +63,11 @@ it('reuses the texture of a released frame', () => {
   const gl = createFakeGlContext();
   const cropper = new GlCropper(gl);
   const frame = createFrame();
-  crop(cropper, frame);
+  runCrop(cropper, frame);
   cropper.releaseFrame(frame);
   gl.createTexture.mockClear();
 
-  crop(cropper, createFrame());
+  runCrop(cropper, createFrame());
 
   expect(gl.createTexture).not.toHaveBeenCalled();
 });

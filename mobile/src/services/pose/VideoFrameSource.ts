@@ -8,7 +8,7 @@ import { runWhenActive, throwIfAborted } from './cancellation';
 import type { DecodedFrame, FrameReader, ModelLoader, OpenedVideo } from './types';
 import type { AppLifecycle } from '../system/types';
 
-interface Dependencies {
+interface FrameSourceDependencies {
   video: OpenedVideo;
   gl: GlContext;
   modelLoader: ModelLoader;
@@ -24,7 +24,7 @@ export class VideoFrameSource implements FrameSource {
   private readonly pendingOperations = new Set<Promise<unknown>>();
   private cropper: GlCropper | null = null;
 
-  constructor(private readonly dependencies: Dependencies) {
+  constructor(private readonly dependencies: FrameSourceDependencies) {
     this.modelRunner = new ModelRunner(dependencies.modelLoader, this.abortController.signal);
   }
 

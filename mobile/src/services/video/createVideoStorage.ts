@@ -6,7 +6,7 @@ import {
   THUMBNAIL_FILE_NAME,
   getAnalysisFilePath,
   getVideoFileName,
-} from './analysisFiles';
+} from './analysisFilePaths';
 import type { VideoStorage } from './types';
 import {
   CACHE_DIRECTORY_NAMES,

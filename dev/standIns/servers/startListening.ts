@@ -17,7 +17,7 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-export async function listen(
+export async function startListening(
   app: Express,
   { host = LOOPBACK_HOST, port = 0 }: ListenOptions = {}
 ): Promise<RunningServer> {
