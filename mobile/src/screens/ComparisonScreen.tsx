@@ -44,6 +44,7 @@ function ComparisonContent({ analysis, navigation }: ComparisonContentProps): Re
     <ScrollContent>
       <MessageState
         icon="compare"
+        setup={setup}
         title="Nothing to compare with yet"
         message={`Do the drill, then film another ${shotName} ${ANGLE_PHRASES[setup.angle]}. You will see the two side by side.`}>
         <Button

@@ -41,7 +41,7 @@ function ProcessingContent({ analysis, onLeave }: ProcessingContentProps): React
   const openFindings = (): void => openOverHome('AnalysisDetail');
 
   if (status === 'queued') {
-    return <QueuedView onOpenFindings={openFindings} onLeave={onLeave} />;
+    return <QueuedView setup={analysis} onOpenFindings={openFindings} onLeave={onLeave} />;
   }
   if (errorCode === null || status !== 'failed') {
     return (

@@ -33,7 +33,13 @@ export function FailureView({ analysis, errorCode }: FailureViewProps): ReactEle
   return (
     <>
       <ScrollContent>
-        <MessageState icon={content.icon} color="warning" title={title} message={message} />
+        <MessageState
+          icon={content.icon}
+          color="warning"
+          title={title}
+          message={message}
+          setup={content.isCausedByFraming ? undefined : analysis}
+        />
         {content.isCausedByFraming && <PlacementDiagram setup={analysis} />}
       </ScrollContent>
       <FooterActions>

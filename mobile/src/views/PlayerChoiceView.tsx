@@ -39,12 +39,12 @@ export function PlayerChoiceView({
 
   return (
     <>
-      <ScrollView alwaysBounceVertical={false}>
+      <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
         <VideoStage
           analysis={analysis}
           playback={playback}
           focusBox={getEnclosingBox(boxes)}
-          style={{ height: stageHeight }}>
+          style={[styles.stage, { minHeight: stageHeight }]}>
           {(videoRect) =>
             boxesFromLeft.map((box, index) => (
               <Touchable
@@ -72,6 +72,8 @@ export function PlayerChoiceView({
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  stage: { flexGrow: 1 },
   candidate: {
     alignItems: 'center',
     justifyContent: 'flex-end',

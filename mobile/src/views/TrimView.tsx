@@ -11,7 +11,6 @@ import { VideoStage } from '~/components/player/VideoStage';
 import { OverviewBar } from '~/components/trim/OverviewBar';
 import { TrimHandles } from '~/components/trim/TrimHandles';
 import { WindowLength } from '~/components/trim/WindowLength';
-import { useStageHeight } from '~/hooks/useStageHeight';
 import { useStartAnalysis } from '~/hooks/useStartAnalysis';
 import { useTrim } from '~/hooks/useTrim';
 import type { Analysis } from '~/services/analysis/types';
@@ -27,8 +26,6 @@ interface TrimViewProps {
 export function TrimView({ analysis, videoUri }: TrimViewProps): ReactElement {
   const trim = useTrim(analysis, videoUri);
   const start = useStartAnalysis(analysis.id);
-  const stageHeight = useStageHeight(analysis.videoSize);
-  const isLandscape = analysis.videoSize.width > analysis.videoSize.height;
   const { committedWindow, playback } = trim;
 
   function analyzeWindow(): void {
@@ -38,7 +35,7 @@ export function TrimView({ analysis, videoUri }: TrimViewProps): ReactElement {
   return (
     <>
       <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-        <View style={[styles.preview, isLandscape && { maxHeight: stageHeight }]}>
+        <View style={styles.preview}>
           <VideoStage analysis={analysis} playback={playback} style={StyleSheet.absoluteFill} />
           <Touchable
             aria-label={playback.isPlaying ? 'Pause' : 'Play'}
@@ -64,7 +61,7 @@ export function TrimView({ analysis, videoUri }: TrimViewProps): ReactElement {
           <Notice
             icon="lightbulb-outline"
             color="textMuted"
-            message="Keep your whole swing in. A shorter clip is read sooner."
+            message="Keep your whole swing in. Shorter clips finish faster."
           />
         </View>
       </ScrollView>

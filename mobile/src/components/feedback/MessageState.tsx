@@ -1,18 +1,25 @@
+import type { StrokeSetup } from '@sideon/core/stroke/types';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '~/atoms/AppText';
 import { Icon, type IconName } from '~/atoms/Icon';
+import { ShotFigure } from '~/components/figure/ShotFigure';
 import { type ColorName, colors } from '~/theme/colors';
 import { radii, spacing } from '~/theme/layout';
 
 const BADGE_SIZE = 88;
+const CORNER_BADGE_SIZE = 52;
+const FIGURE_HEIGHT = 170;
+const ICON_TO_BADGE_RATIO = 0.46;
 
 interface MessageStateProps {
   icon: IconName;
   color?: ColorName;
   title: string;
   message: string;
+  /** Draws this shot's figure, with the icon at its corner. */
+  setup?: StrokeSetup;
   /** Buttons for the next action, unless the screen's footer has them. */
   children?: ReactNode;
 }
@@ -23,12 +30,29 @@ export function MessageState({
   color = 'accent',
   title,
   message,
+  setup,
   children,
 }: MessageStateProps): ReactElement {
+  const badgeSize = setup ? CORNER_BADGE_SIZE : BADGE_SIZE;
+
   return (
     <View style={styles.container}>
-      <View style={[styles.badge, { borderColor: colors[color] }]}>
-        <Icon name={icon} color={color} size={40} />
+      <View style={[styles.picture, setup && styles.figurePicture]}>
+        {setup && (
+          <ShotFigure
+            shotTypeId={setup.shotTypeId}
+            hittingHand={setup.hittingHand}
+            height={FIGURE_HEIGHT}
+          />
+        )}
+        <View
+          style={[
+            styles.badge,
+            setup && styles.cornerBadge,
+            { width: badgeSize, height: badgeSize, borderColor: colors[color] },
+          ]}>
+          <Icon name={icon} color={color} size={Math.round(badgeSize * ICON_TO_BADGE_RATIO)} />
+        </View>
       </View>
       <AppText role="heading" variant="subheading" isCentered>
         {title}
@@ -48,13 +72,12 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.lg,
   },
+  picture: { alignSelf: 'center', marginBottom: spacing.md },
+  figurePicture: { width: FIGURE_HEIGHT + 2 * CORNER_BADGE_SIZE },
+  cornerBadge: { position: 'absolute', top: 0, right: 0 },
   badge: {
-    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    width: BADGE_SIZE,
-    height: BADGE_SIZE,
-    marginBottom: spacing.md,
     borderRadius: radii.pill,
     borderWidth: 2,
     backgroundColor: colors.surface,

@@ -34,7 +34,10 @@ export function ReportSections({ review, ...issueActions }: ReportSectionsProps)
         </Card>
       </ReportSection>
 
-      <ReportSection label="Issues" icon="alert-circle-outline" color="warning">
+      <ReportSection
+        label="Issues"
+        icon="alert-circle-outline"
+        color={issues.length > 0 ? 'warning' : 'textMuted'}>
         {issues.length === 0 && (
           <Card>
             <AppText variant="bodyStrong">No issues found</AppText>
