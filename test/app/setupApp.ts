@@ -20,3 +20,8 @@ jest.mock('expo-video', () => ({
   VideoView: 'VideoView',
   useVideoPlayer: require('../fakes/FakeVideoPlayer').useFakeVideoPlayer,
 }));
+
+// The preset reports version 1000, which sends React Navigation down its path for old releases.
+const { Platform, ReactNativeVersion } = require('react-native');
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });

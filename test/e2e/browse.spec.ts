@@ -10,7 +10,8 @@ import { SAMPLE_CLIPS } from '../../dev/sampleClips/sampleClips';
 test('onboarding panels follow a swipe', async ({ page, launchApp }) => {
   await launchApp({ isOnboardingShown: true });
 
-  await dragHorizontally(page.getByRole('img', { name: /^Prop the phone/ }), -180);
+  // More than half a panel, so that the result does not depend on the drag's speed.
+  await dragHorizontally(page.getByRole('img', { name: /^Prop the phone/ }), -260);
 
   await expect(page.getByRole('heading', { name: /^We read your body/ })).toBeInViewport();
 });
