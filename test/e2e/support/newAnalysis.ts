@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { getShotType } from '@sideon/core/catalog/catalog';
 import type { StrokeSetup } from '@sideon/core/stroke/types';
 
@@ -21,9 +21,14 @@ export async function tapButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).tap();
 }
 
-/** Ignores the screens beneath the top one, which the stack keeps mounted. */
+/** Ignores the screens that the stack keeps mounted beneath the top one or during a transition. */
+export function filterToTopScreen(locator: Locator) {
+  const outsideHiddenScreens = locator.page().locator(':not([aria-hidden="true"] *)');
+  return locator.and(outsideHiddenScreens).filter({ visible: true });
+}
+
 export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true });
+  return filterToTopScreen(page.getByText(text));
 }
 
 async function selectOption(page: Page, group: string, option: string) {

@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { filterToTopScreen } from './newAnalysis';
 import { dragHorizontally, getBoundingBox } from './touch';
 
 /** Leaves only the skeleton's canvas in a screenshot, on black. */
@@ -22,7 +23,7 @@ export async function narrowTrimWindow(page: Page, offsetX: number) {
 }
 
 export function getStages(page: Page) {
-  return page.getByTestId('video-stage').filter({ visible: true });
+  return filterToTopScreen(page.getByTestId('video-stage'));
 }
 
 export function getSkeleton(page: Page) {
