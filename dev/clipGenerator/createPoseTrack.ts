@@ -1,3 +1,4 @@
+import { subtractPoints } from '@sideon/core/math/geometry';
 import {
   JOINT_NAMES,
   type PoseExtractor,
@@ -7,7 +8,6 @@ import {
   type TimeRange,
   type TrackedJoint,
 } from '@sideon/core/pose/types';
-import { subtractPoints } from '@sideon/core/swing/geometry';
 
 import { createRandom, type Random } from './createRandom';
 import { getHipCenter } from './motion/skeleton';

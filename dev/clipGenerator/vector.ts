@@ -1,6 +1,6 @@
-import { clamp } from '@sideon/core/pose/arithmetic';
+import { clamp } from '@sideon/core/math/arithmetic';
+import { subtractPoints, toRadians } from '@sideon/core/math/geometry';
 import type { Point3D } from '@sideon/core/pose/types';
-import { subtractPoints, toRadians } from '@sideon/core/swing/geometry';
 
 export const UP: Point3D = { x: 0, y: 1, z: 0 };
 

@@ -1,6 +1,6 @@
+import { filterByTime } from '@sideon/core/math/statistics';
 import type { PoseExtractor, PoseFrame, PoseTrack, TimeRange } from '@sideon/core/pose/types';
 import { AnalysisError, type AnalysisErrorCode } from '@sideon/core/stroke/AnalysisError';
-import { filterByTime } from '@sideon/core/swing/statistics';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 

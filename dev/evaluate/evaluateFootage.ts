@@ -1,4 +1,4 @@
-import { findMaximum } from '@sideon/core/swing/statistics';
+import { findMaximum } from '@sideon/core/math/statistics';
 
 import { listFootageClips, type FootageClip } from './footageClips';
 import type { AnalyzeClip, ClipOutcome } from './openClipAnalyzer';

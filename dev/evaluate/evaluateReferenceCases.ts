@@ -1,4 +1,4 @@
-import { getMean } from '@sideon/core/swing/statistics';
+import { getMean } from '@sideon/core/math/statistics';
 
 import type { MocapCase } from './mocapCases';
 import type { AnalyzeClip, ClipOutcome } from './openClipAnalyzer';

@@ -6,6 +6,7 @@ import path from 'node:path';
 const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 /** A change in any of these directories can change the extracted joints. */
 const EXTRACTION_SOURCE_DIRECTORIES = [
+  'core/src/math',
   'core/src/pose',
   'mobile/src/services/pose',
   'dev/standIns/pose',

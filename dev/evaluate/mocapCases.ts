@@ -1,11 +1,11 @@
 import { getFault } from '@sideon/core/catalog/catalog';
 import { FAULT_RULES } from '@sideon/core/catalog/faultRules';
 import { ANGLES, type Angle, type Hand, type ShotTypeId } from '@sideon/core/catalog/types';
+import { findMaximum } from '@sideon/core/math/statistics';
 import type { Measurements } from '@sideon/core/metrics/types';
 import type { PoseTrack, TimeRange } from '@sideon/core/pose/types';
 import type { StrokeSetup } from '@sideon/core/stroke/types';
 import { getOppositeHand } from '@sideon/core/swing/jointRoles';
-import { findMaximum } from '@sideon/core/swing/statistics';
 import type { Swing } from '@sideon/core/swing/types';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';

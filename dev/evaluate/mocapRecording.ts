@@ -1,7 +1,7 @@
 import { HANDS, type Hand } from '@sideon/core/catalog/types';
-import { clamp } from '@sideon/core/pose/arithmetic';
+import { clamp } from '@sideon/core/math/arithmetic';
+import { interpolatePoints } from '@sideon/core/math/geometry';
 import type { Point3D } from '@sideon/core/pose/types';
-import { interpolatePoints } from '@sideon/core/swing/geometry';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 

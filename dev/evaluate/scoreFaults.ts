@@ -1,9 +1,9 @@
 import { getFault } from '@sideon/core/catalog/catalog';
 import { getFaultRulesForShot, getThresholdExcess } from '@sideon/core/catalog/faultRules';
+import { getPercentile } from '@sideon/core/math/statistics';
 import { MEASUREMENT_DEFINITIONS } from '@sideon/core/metrics/measurementDefinitions';
 import { MEASUREMENT_NAMES, type MeasurementName } from '@sideon/core/metrics/types';
 import { evaluateFault } from '@sideon/core/report/detectFaults';
-import { getPercentile } from '@sideon/core/swing/statistics';
 
 import type { MocapCase } from './mocapCases';
 import type { ClipOutcome } from './openClipAnalyzer';

@@ -6,8 +6,8 @@ import { MEASUREMENT_FORMULAS } from './measurementFormulas';
 import { getTimeFromContact, type StrokeView } from './strokeView';
 import type { HiddenCause, MeasurementName, MeasurementResult } from './types';
 import { getFaultRulesForShot, getThresholdExcess, type FaultRule } from '../catalog/faultRules';
+import { interpolateAzimuths } from '../math/geometry';
 import type { SetupMismatch, StrokeSetup } from '../stroke/types';
-import { interpolateAzimuths } from '../swing/geometry';
 import { isSquareView } from '../swing/netAzimuth';
 import type { SwingCandidate } from '../swing/types';
 

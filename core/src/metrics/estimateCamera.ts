@@ -1,8 +1,8 @@
 import type { StrokeMotion } from './strokeMotion';
+import { interpolatePoints, subtractPoints, toRadians } from '../math/geometry';
+import { filterByTime, findMaximum, getMedian } from '../math/statistics';
 import type { Point } from '../pose/types';
-import { interpolatePoints, subtractPoints, toRadians } from '../swing/geometry';
 import { samplePath } from '../swing/jointPath';
-import { filterByTime, findMaximum, getMedian } from '../swing/statistics';
 import type { SwingTiming } from '../swing/types';
 
 /** A standing body's weight rests this far along the line from the ankles to the toes. */

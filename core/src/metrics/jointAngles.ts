@@ -1,14 +1,14 @@
 import type { Landmark } from './strokeMotion';
 import { getPosition, getTimeFromContact, sampleInterval, type StrokeView } from './strokeView';
-import type { Point3D } from '../pose/types';
 import {
   getAzimuthDifferenceDeg,
   getFlexionDeg,
   getImageDistance,
   toDegrees,
-} from '../swing/geometry';
+} from '../math/geometry';
+import { filterByTime, getPercentile } from '../math/statistics';
+import type { Point3D } from '../pose/types';
 import { getChestAzimuthRad } from '../swing/netAzimuth';
-import { filterByTime, getPercentile } from '../swing/statistics';
 
 /** Percentiles that stand for the maximum over an interval, without resting on one frame. */
 const NEAR_MAXIMUM_FRACTION = 0.8;

@@ -1,5 +1,6 @@
 import type { HiddenCause } from './types';
 import type { Hand, Metric } from '../catalog/types';
+import { findMaximum } from '../math/statistics';
 import { MIN_JOINT_CONFIDENCE, type JointName, type PoseFrame } from '../pose/types';
 import {
   ANKLES,
@@ -10,7 +11,6 @@ import {
   type JointRole,
 } from '../swing/jointRoles';
 import { getJoint } from '../swing/segments';
-import { findMaximum } from '../swing/statistics';
 
 const MIN_VISIBLE_FRAME_FRACTION = 0.6;
 /** The extractor clamps a joint outside the image to its edge; this is a fraction of the image. */

@@ -12,8 +12,8 @@ import {
   type StrokeView,
 } from './strokeView';
 import type { MeasurementName } from './types';
-import { toDegrees } from '../swing/geometry';
-import { getMedian } from '../swing/statistics';
+import { toDegrees } from '../math/geometry';
+import { getMedian } from '../math/statistics';
 
 /** Real-time half-width of the ready phase, and of the interval in which the head should be still. */
 const HALF_WINDOW_MS = 150;

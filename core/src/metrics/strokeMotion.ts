@@ -1,6 +1,6 @@
 import type { Hand } from '../catalog/types';
+import { getMidpoint } from '../math/geometry';
 import type { PoseFrame } from '../pose/types';
-import { getMidpoint } from '../swing/geometry';
 import { createSample, readJointPath, type JointPath } from '../swing/jointPath';
 import { getJointName, type JointRole } from '../swing/jointRoles';
 import { sliceSegment } from '../swing/segments';

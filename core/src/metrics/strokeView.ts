@@ -1,9 +1,9 @@
 import type { Landmark, StrokeMotion } from './strokeMotion';
 import type { Hand } from '../catalog/types';
+import { projectOnAzimuth } from '../math/geometry';
+import { filterByTime } from '../math/statistics';
 import type { Point, Point3D } from '../pose/types';
-import { projectOnAzimuth } from '../swing/geometry';
 import { samplePath } from '../swing/jointPath';
-import { filterByTime } from '../swing/statistics';
 import type { SwingTiming } from '../swing/types';
 
 /** A quantity over an interval needs its joints in this fraction of the interval's frames. */

@@ -1,4 +1,3 @@
-import { findMinimum } from './arithmetic';
 import { estimateAlignedPose, type Pose } from './estimatePose';
 import { findPeople, findPeopleInTiles, isPlausiblePerson } from './findPeople';
 import {
@@ -12,6 +11,7 @@ import type { InferenceFrame } from './inference';
 import { getCenterOffset, getSizeRatio } from './regions';
 import { createTile } from './tiles';
 import type { Region } from './types';
+import { findMinimum } from '../math/arithmetic';
 
 /** In this time a running player stays inside the previous crop. It is 4 frames at 30 fps. */
 export const ANCHOR_INTERVAL_MS = 130;

@@ -1,8 +1,8 @@
-import { clamp, getCentroid } from './arithmetic';
 import type { Landmarks } from './decodeLandmarks';
 import { LANDMARK_INPUT } from './inference';
 import type { Point } from './types';
-import { getMedian, getPercentile } from '../swing/statistics';
+import { clamp, getCentroid } from '../math/arithmetic';
+import { getMedian, getPercentile } from '../math/statistics';
 
 /** Logarithms of red, green and blue. Shade lowers all three by about the same amount. */
 export type Color = number[];

@@ -1,7 +1,7 @@
-import { applySigmoid, getSum } from './arithmetic';
 import { DETECTOR_INPUT } from './inference';
 import { createBodyRegion, mapCropToFrame } from './regions';
 import type { Box, Point, Region } from './types';
+import { applySigmoid, getSum } from '../math/arithmetic';
 
 /** Below the model's usual 0.5, because the landmark model confirms every detection. */
 const MIN_DETECTION_SCORE = 0.3;

@@ -1,6 +1,6 @@
-import { applySigmoid } from './arithmetic';
 import { LANDMARK_INPUT } from './inference';
 import { JOINT_NAMES, type JointName, type Point, type Point3D } from './types';
+import { applySigmoid } from '../math/arithmetic';
 
 /** Positions of the joints among the model's landmarks. */
 export const LANDMARK_INDICES: Record<JointName, number> = {

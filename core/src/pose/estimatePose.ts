@@ -1,5 +1,4 @@
 import { type Appearance, measureAppearance } from './appearance';
-import { clamp, getCentroid, getSum } from './arithmetic';
 import { decodeLandmarks, type Landmark } from './decodeLandmarks';
 import type { InferenceFrame, LandmarkModelName, Tensors } from './inference';
 import { areRegionsAligned, createBodyRegion, mapCropToFrame, rotatePoint } from './regions';
@@ -11,6 +10,7 @@ import {
   type Size,
   type TrackedJoint,
 } from './types';
+import { clamp, getCentroid, getSum } from '../math/arithmetic';
 
 /** One person in one frame. */
 export interface Pose {

@@ -4,7 +4,7 @@ import type { InferenceFrame } from './inference';
 import { getCenterOffset, getSizeRatio } from './regions';
 import { createTileGrid, getTileSideLengths } from './tiles';
 import type { Region } from './types';
-import { getMean } from '../swing/statistics';
+import { getMean } from '../math/statistics';
 
 /** The detector finds nearly everyone whose region is at least this fraction of its tile. */
 const MIN_DETECTABLE_REGION_FRACTION = 0.45;

@@ -1,7 +1,7 @@
 import { type Color, getGarmentDistance, getMedianColor } from './appearance';
-import { interpolateLinearly } from './arithmetic';
 import type { Pose } from './estimatePose';
 import { getSizeRatio } from './regions';
+import { interpolateLinearly } from '../math/arithmetic';
 
 /** What tells one person from another, wherever they stand. */
 export interface Identity {

@@ -1,5 +1,5 @@
-import { interpolateLinearly } from './arithmetic';
 import type { Point, Region } from './types';
+import { interpolateLinearly } from '../math/arithmetic';
 
 /** The landmark models were trained on crops this much larger than the circle around the body. */
 const REGION_PADDING_FACTOR = 1.25;

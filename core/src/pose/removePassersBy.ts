@@ -1,7 +1,7 @@
-import { findMinimum } from './arithmetic';
 import type { Pose } from './estimatePose';
 import { createIdentity, getIdentityDistance, matchesIdentity } from './identity';
 import type { SurveyedFrame } from './surveyFrames';
+import { findMinimum } from '../math/arithmetic';
 
 /** A slow walk. A player stops or turns back at some point of a stroke. */
 const MIN_WALKING_METERS_PER_SECOND = 0.5;

@@ -1,10 +1,10 @@
-import { findMinimum, getSum } from './arithmetic';
 import type { Pose } from './estimatePose';
 import { createIdentity, getIdentityDistance, type Identity, matchesIdentity } from './identity';
 import type { FrameSource } from './inference';
 import { removePassersBy } from './removePassersBy';
 import { getDistanceToBody, type SurveyedFrame, surveyFrames } from './surveyFrames';
 import type { Box, PlayerPoint, Point, Size } from './types';
+import { findMinimum, getSum } from '../math/arithmetic';
 import { AnalysisError } from '../stroke/AnalysisError';
 
 /** A second person of at least this relative size could as well be the player. */

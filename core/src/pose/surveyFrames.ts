@@ -1,4 +1,3 @@
-import { getCentroid, getPixelDistance } from './arithmetic';
 import type { Pose } from './estimatePose';
 import { findPeople, findPeopleInTiles, mergePeople } from './findPeople';
 import { mapFrames } from './frameStreams';
@@ -6,6 +5,7 @@ import { truncateFrameTime } from './frameTimes';
 import type { FrameSource, InferenceFrame } from './inference';
 import { createTile, getTileSideLengths } from './tiles';
 import type { PlayerPoint, Point, Size } from './types';
+import { getCentroid, getPixelDistance } from '../math/arithmetic';
 
 /** A player who is in 70% of the window is in several of this many evenly spaced frames. */
 const SURVEY_FRAME_COUNT = 5;

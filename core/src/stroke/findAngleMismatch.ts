@@ -1,8 +1,8 @@
 import type { SetupMismatch } from './types';
 import { ANGLES, type Angle } from '../catalog/types';
-import { getAzimuthDifferenceDeg } from '../swing/geometry';
+import { getAzimuthDifferenceDeg } from '../math/geometry';
+import { findMaximum } from '../math/statistics';
 import { findDeclaredAzimuthRad } from '../swing/netAzimuth';
-import { findMaximum } from '../swing/statistics';
 import { MIN_EVIDENCE_STRENGTH } from '../swing/swingProfiles';
 import type { SwingCandidate } from '../swing/types';
 

@@ -1,8 +1,8 @@
 import { estimateNetAzimuthRad, findDeclaredAzimuthRad } from './netAzimuth';
 import type { Segment } from './segments';
-import { findMaximum, findNearestInTime } from './statistics';
 import type { SwingCandidate } from './types';
 import { readWristPath } from './wristPath';
+import { findMaximum, findNearestInTime } from '../math/statistics';
 import type { StrokeSetup } from '../stroke/types';
 
 /** Returns a swing with contact at the frame nearest to tMs, whatever the wrist does there. */

@@ -1,13 +1,13 @@
 import { estimateContactMs } from './estimateContact';
-import { getDistance, projectOnAzimuth, subtractPoints } from './geometry';
 import { samplePath, type JointPath } from './jointPath';
 import { estimateNetAzimuthRad, findDeclaredAzimuthRad, getForwardAzimuthRad } from './netAzimuth';
 import { sliceSegment } from './segments';
 import { findSteepestHalf, type Signal } from './signal';
-import { filterByTime, getMean } from './statistics';
 import { getGazeFactor, getRotationFactor } from './swingPlausibility';
 import { SWING_PROFILES } from './swingProfiles';
 import type { SwingCandidate, SwingSearch, UntimedSwing } from './types';
+import { getDistance, projectOnAzimuth, subtractPoints } from '../math/geometry';
+import { filterByTime, getMean } from '../math/statistics';
 
 /** Torso lengths a second. Gestures are slower; a dink is about one and a half times as fast. */
 const MIN_SPEED = 2.2;

@@ -1,11 +1,11 @@
 import { createSwingCandidate } from './createSwingCandidate';
-import { projectOnAzimuth } from './geometry';
 import { DECLARED_AZIMUTHS_RAD } from './netAzimuth';
 import type { Segment } from './segments';
 import { findRises } from './signal';
 import { SWING_PROFILES } from './swingProfiles';
 import type { SwingCandidate, SwingSearch } from './types';
 import { readWristPath } from './wristPath';
+import { projectOnAzimuth } from '../math/geometry';
 import type { StrokeSetup } from '../stroke/types';
 
 /** A reversal of the wrist by less than this, in torso lengths, is tracking noise. */

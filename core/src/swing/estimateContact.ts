@@ -1,4 +1,3 @@
-import { getDistance, projectOnAzimuth } from './geometry';
 import type { JointPath } from './jointPath';
 import { isSquareView } from './netAzimuth';
 import {
@@ -9,10 +8,11 @@ import {
   getRiseHeight,
   type Signal,
 } from './signal';
-import { filterByTime, getWeightedMean } from './statistics';
 import { SWING_PROFILES } from './swingProfiles';
 import type { SwingSearch, UntimedSwing } from './types';
 import { readWristPath } from './wristPath';
+import { getDistance, projectOnAzimuth } from '../math/geometry';
+import { filterByTime, getWeightedMean } from '../math/statistics';
 import type { TimeRange } from '../pose/types';
 
 /** The trunk starts a swing, and an overhead tops out, up to this long before the arm speeds up. */

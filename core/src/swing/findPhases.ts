@@ -1,9 +1,9 @@
-import { getImageDistance, projectOnAzimuth } from './geometry';
 import { samplePath } from './jointPath';
 import { getForwardAzimuthRad } from './netAzimuth';
-import { filterByTime, findMaximum, findNearestInTime } from './statistics';
 import type { Swing, SwingCandidate, SwingTiming } from './types';
 import type { ShotTypeId } from '../catalog/types';
+import { getImageDistance, projectOnAzimuth } from '../math/geometry';
+import { filterByTime, findMaximum, findNearestInTime } from '../math/statistics';
 
 /** Real-time intervals from contact. */
 const READY_LEAD_MS = 850;

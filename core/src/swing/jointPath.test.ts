@@ -1,6 +1,6 @@
-import { getImageDistance } from './geometry';
 import { readJointPath, samplePath, type PathSample } from './jointPath';
 import { splitIntoSegments } from './segments';
+import { getImageDistance } from '../math/geometry';
 import type { PoseTrack } from '../pose/types';
 
 import { createPoseTrack } from '~dev/clipGenerator/createPoseTrack';

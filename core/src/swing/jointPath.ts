@@ -1,5 +1,5 @@
-import { getImageDistance, interpolatePoints } from './geometry';
 import { getJoint, type Segment } from './segments';
+import { getImageDistance, interpolatePoints } from '../math/geometry';
 import { MIN_JOINT_CONFIDENCE, type JointName, type Point3D, type PoseFrame } from '../pose/types';
 
 /** Torso length of the model's 3D output, which converts its depth to torso lengths. */

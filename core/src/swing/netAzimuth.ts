@@ -1,14 +1,14 @@
+import { getJoint, type Segment } from './segments';
+import type { SwingCandidate } from './types';
+import type { Angle, Hand } from '../catalog/types';
 import {
   getAzimuthDifferenceDeg,
   getMidpoint,
   subtractPoints,
   toDegrees,
   wrapAngle,
-} from './geometry';
-import { getJoint, type Segment } from './segments';
-import { filterByTime, findMaximum, findNearestInTime, getMean } from './statistics';
-import type { SwingCandidate } from './types';
-import type { Angle, Hand } from '../catalog/types';
+} from '../math/geometry';
+import { filterByTime, findMaximum, findNearestInTime, getMean } from '../math/statistics';
 import type { PoseFrame } from '../pose/types';
 
 /** Directions in which the net can lie when the camera is exactly at the declared angle. */

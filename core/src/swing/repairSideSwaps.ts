@@ -1,6 +1,6 @@
-import { getDistance } from './geometry';
 import { getJointPosition } from './jointPath';
 import { getJoint, splitIntoSegments, type Segment } from './segments';
+import { getDistance } from '../math/geometry';
 import type { JointName, PoseFrame, PoseTrack } from '../pose/types';
 
 interface JointGroup {

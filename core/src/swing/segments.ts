@@ -1,5 +1,5 @@
-import { getDistance, getImageDistance, getMidpoint } from './geometry';
-import { filterByTime, getMean, getMedian } from './statistics';
+import { getDistance, getImageDistance, getMidpoint } from '../math/geometry';
+import { filterByTime, getMean, getMedian } from '../math/statistics';
 import {
   JOINT_NAMES,
   type JointName,

@@ -1,6 +1,6 @@
 import { samplePath } from './jointPath';
-import { findMaximum, getMean } from './statistics';
 import type { SwingCandidate } from './types';
+import { findMaximum, getMean } from '../math/statistics';
 
 /** Real-time offsets from contact at which a well-seen swing shows the wrist. */
 const SAMPLE_OFFSETS_MS = [-800, -600, -400, -200, -100, 0, 100, 200, 350, 500];

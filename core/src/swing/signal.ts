@@ -1,4 +1,4 @@
-import { findMaximum, getWeightedMean } from './statistics';
+import { findMaximum, getWeightedMean } from '../math/statistics';
 import type { TimeRange } from '../pose/types';
 
 /** A dip of a wrist coordinate by less than this, in torso lengths, does not interrupt its rise. */

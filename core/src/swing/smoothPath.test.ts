@@ -1,6 +1,6 @@
 import { createSample, samplePath, type JointPath } from './jointPath';
 import { smoothPath } from './smoothPath';
-import { findMaximum } from './statistics';
+import { findMaximum } from '../math/statistics';
 
 function createPath(timesMs: number[], getX: (tMs: number, index: number) => number): JointPath {
   return timesMs.map((tMs, index) => createSample({ x: getX(tMs, index), y: 0, z: 0 }, tMs, true));

@@ -1,8 +1,8 @@
-import { getAzimuthDifferenceDeg } from './geometry';
 import { DECLARED_AZIMUTHS_RAD, measureChestRotationDeg } from './netAzimuth';
 import { SWING_PROFILES } from './swingProfiles';
 import type { SwingSearch } from './types';
-import { clamp } from '../pose/arithmetic';
+import { clamp } from '../math/arithmetic';
+import { getAzimuthDifferenceDeg } from '../math/geometry';
 import type { PoseFrame } from '../pose/types';
 import type { StrokeSetup } from '../stroke/types';
 

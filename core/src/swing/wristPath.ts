@@ -1,8 +1,8 @@
-import { getMidpoint, subtractPoints } from './geometry';
 import { createSample, getJointPosition, readJointPath, type JointPath } from './jointPath';
 import type { Segment } from './segments';
 import { smoothPath } from './smoothPath';
 import type { Hand } from '../catalog/types';
+import { getMidpoint, subtractPoints } from '../math/geometry';
 
 /** Short against a forward swing, which lasts 200 ms or more, and long against frame jitter. */
 const WRIST_SMOOTHING_MS = 40;

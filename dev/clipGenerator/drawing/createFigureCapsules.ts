@@ -1,6 +1,6 @@
 import { HANDS, type Hand } from '@sideon/core/catalog/types';
+import { getMidpoint, interpolatePoints } from '@sideon/core/math/geometry';
 import type { Point3D } from '@sideon/core/pose/types';
-import { getMidpoint, interpolatePoints } from '@sideon/core/swing/geometry';
 
 import type { Capsule, Color } from './types';
 import { getHipCenter, getShoulderCenter, getSideSign } from '../motion/skeleton';

@@ -1,5 +1,5 @@
+import { interpolatePoints, subtractPoints } from '@sideon/core/math/geometry';
 import type { Point3D } from '@sideon/core/pose/types';
-import { interpolatePoints, subtractPoints } from '@sideon/core/swing/geometry';
 
 import type { DrawingContext } from './types';
 import { projectPoint } from '../scene/camera';

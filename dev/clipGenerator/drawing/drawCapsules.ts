@@ -1,4 +1,4 @@
-import { clamp } from '@sideon/core/pose/arithmetic';
+import { clamp } from '@sideon/core/math/arithmetic';
 import type { Box, Point3D } from '@sideon/core/pose/types';
 
 import type { Capsule, DrawingContext } from './types';

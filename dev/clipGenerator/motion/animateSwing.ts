@@ -1,6 +1,6 @@
 import type { Hand } from '@sideon/core/catalog/types';
-import { clamp } from '@sideon/core/pose/arithmetic';
-import { findMaximum } from '@sideon/core/swing/statistics';
+import { clamp } from '@sideon/core/math/arithmetic';
+import { findMaximum } from '@sideon/core/math/statistics';
 
 import { getFooting, type FootPath } from './getFooting';
 import { getSideSign } from './skeleton';

@@ -1,4 +1,4 @@
-import { clamp, getSum } from '@sideon/core/pose/arithmetic';
+import { clamp, getSum } from '@sideon/core/math/arithmetic';
 
 import type { TrueMeasurements } from './measureSwing';
 import type { BodyPose, StrokeControls, SwingStyle } from './types';

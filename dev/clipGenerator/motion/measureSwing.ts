@@ -1,11 +1,11 @@
 import type { Hand } from '@sideon/core/catalog/types';
+import { clamp } from '@sideon/core/math/arithmetic';
+import { getMidpoint, subtractPoints, toDegrees } from '@sideon/core/math/geometry';
+import { findMaximum } from '@sideon/core/math/statistics';
 import type { MeasurementName } from '@sideon/core/metrics/types';
-import { clamp } from '@sideon/core/pose/arithmetic';
 import type { Point3D } from '@sideon/core/pose/types';
 import type { StrokeSetup } from '@sideon/core/stroke/types';
-import { getMidpoint, subtractPoints, toDegrees } from '@sideon/core/swing/geometry';
 import { getOppositeHand } from '@sideon/core/swing/jointRoles';
-import { findMaximum } from '@sideon/core/swing/statistics';
 import type { Swing } from '@sideon/core/swing/types';
 
 import { getHipCenter, getShoulderCenter, getSideSign } from './skeleton';

@@ -1,6 +1,6 @@
 import type { Hand } from '@sideon/core/catalog/types';
+import { getMidpoint } from '@sideon/core/math/geometry';
 import { JOINT_NAMES, type JointName, type Point3D } from '@sideon/core/pose/types';
-import { getMidpoint } from '@sideon/core/swing/geometry';
 
 import type { Motion, Skeleton } from './types';
 import { addVectors, rotateYaw, scaleVector } from '../vector';

@@ -1,6 +1,6 @@
 import type { Angle, Hand } from '@sideon/core/catalog/types';
+import { subtractPoints, toRadians } from '@sideon/core/math/geometry';
 import type { Point3D, Size } from '@sideon/core/pose/types';
-import { subtractPoints, toRadians } from '@sideon/core/swing/geometry';
 
 import type { Camera } from './types';
 import { getSideSign } from '../motion/skeleton';

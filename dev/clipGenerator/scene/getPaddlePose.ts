@@ -1,6 +1,6 @@
 import type { Hand } from '@sideon/core/catalog/types';
+import { subtractPoints } from '@sideon/core/math/geometry';
 import type { Point3D } from '@sideon/core/pose/types';
-import { subtractPoints } from '@sideon/core/swing/geometry';
 
 import { getHipCenter } from '../motion/skeleton';
 import type { Skeleton } from '../motion/types';

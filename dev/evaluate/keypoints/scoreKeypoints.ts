@@ -1,4 +1,4 @@
-import { getCentroid, getSum } from '@sideon/core/pose/arithmetic';
+import { getCentroid, getSum } from '@sideon/core/math/arithmetic';
 import type { Joint, Point } from '@sideon/core/pose/types';
 import { z } from 'zod';
 

@@ -1,4 +1,4 @@
-import { toDegrees } from '@sideon/core/swing/geometry';
+import { toDegrees } from '@sideon/core/math/geometry';
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 

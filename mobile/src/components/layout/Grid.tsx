@@ -1,4 +1,4 @@
-import { clamp } from '@sideon/core/pose/arithmetic';
+import { clamp } from '@sideon/core/math/arithmetic';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 

@@ -1,5 +1,5 @@
+import { toDegrees } from '@sideon/core/math/geometry';
 import type { StrokeSetup } from '@sideon/core/stroke/types';
-import { toDegrees } from '@sideon/core/swing/geometry';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';

@@ -1,5 +1,5 @@
 import type { Angle, Hand } from '@sideon/core/catalog/types';
-import { toRadians } from '@sideon/core/swing/geometry';
+import { toRadians } from '@sideon/core/math/geometry';
 
 import { PADDLE_DISTANCE, solveJoints } from './solveJoints';
 import type { FigurePose, Limb, Point, Skeleton, ViewBox } from './types';

@@ -1,4 +1,4 @@
-import { toRadians } from '@sideon/core/swing/geometry';
+import { toRadians } from '@sideon/core/math/geometry';
 
 import type { FigurePose, Limb, Skeleton } from './types';
 import {

@@ -1,3 +1,4 @@
+import { filterByTime } from '@sideon/core/math/statistics';
 import {
   type Box,
   MIN_JOINT_CONFIDENCE,
@@ -6,7 +7,6 @@ import {
   type Size,
   type TimeRange,
 } from '@sideon/core/pose/types';
-import { filterByTime } from '@sideon/core/swing/statistics';
 import { clamp } from 'react-native-reanimated';
 
 /** Room for the paddle and for the head, as fractions of the joints' width and height. */

@@ -1,4 +1,4 @@
-import { clamp } from '@sideon/core/pose/arithmetic';
+import { clamp } from '@sideon/core/math/arithmetic';
 
 /** Index of the last frame at or before tMs, or 0 when tMs precedes the first frame. */
 export function findFrameIndex(frameTimesMs: number[], tMs: number): number {

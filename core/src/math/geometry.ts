@@ -1,4 +1,4 @@
-import { clamp } from '../pose/arithmetic';
+import { clamp } from './arithmetic';
 import type { Point3D } from '../pose/types';
 
 export function toRadians(degrees: number): number {

@@ -1,4 +1,4 @@
-import type { Point, Size } from './types';
+import type { Point, Size } from '../pose/types';
 
 export function applySigmoid(logit: number): number {
   return 1 / (1 + Math.exp(-logit));
