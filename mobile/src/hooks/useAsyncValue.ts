@@ -20,7 +20,7 @@ export function useAsyncValue<Value>(loadValue: () => Promise<Value>): AsyncValu
         }
       },
       (error: unknown) => {
-        logError('Loading a stored value failed.', error);
+        logError('loadValue rejected.', error);
         if (isCurrent) {
           setState({ status: 'failed' });
         }

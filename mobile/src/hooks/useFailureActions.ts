@@ -7,6 +7,7 @@ import { useAnalysisStore } from './useStores';
 
 import type { RouteParameters } from '~/navigation/types';
 import type { Analysis, AnalysisInputs } from '~/services/analysis/types';
+import { getStrokeSetup } from '~/utils/getStrokeSetup';
 import type { FailureAction } from '~/utils/text/failureContents';
 
 interface FailureActions {
@@ -19,19 +20,18 @@ interface FailureActions {
 
 export function useFailureActions(analysis: Analysis): FailureActions {
   const navigation = useNavigation<StackNavigationProp<RouteParameters>>();
-  const { id, shotTypeId, angle, hittingHand, isTwoHanded } = analysis;
+  const { id } = analysis;
   const start = useStartAnalysis(id);
   const openOverHome = useOpenOverHome(id);
   const hasEarlierReport = useAnalysisStore((state) =>
     state.reportSummaries.some(({ analysisId }) => analysisId === id)
   );
-  const setup = { shotTypeId, angle, hittingHand, isTwoHanded };
 
   return {
     handlers: {
       retry: () => start.run({}),
       trim: () => navigation.navigate('Trim', { analysisId: id }),
-      film: () => navigation.navigate('ShotPicker', { setup }),
+      film: () => navigation.navigate('ShotPicker', { setup: getStrokeSetup(analysis) }),
       findings: () => openOverHome('AnalysisDetail'),
     },
     restartAnalysis: start.run,

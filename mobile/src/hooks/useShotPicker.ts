@@ -1,9 +1,8 @@
 import type { StrokeSetup } from '@sideon/core/stroke/types';
 import { useEffect, useState } from 'react';
 
+import { useRememberSetup } from './useRememberSetup';
 import { useSettingsStore } from './useStores';
-
-import { logError } from '~/utils/logError';
 
 interface ShotPicker {
   setup: StrokeSetup;
@@ -13,14 +12,10 @@ interface ShotPicker {
 /** Starts from initialSetup, or else from the previous choices, and remembers every change. */
 export function useShotPicker(initialSetup: StrokeSetup | undefined): ShotPicker {
   const lastSetup = useSettingsStore((state) => state.settings.lastSetup);
-  const updateSettings = useSettingsStore((state) => state.updateSettings);
+  const rememberSetup = useRememberSetup();
   const [setup, setSetup] = useState(initialSetup ?? lastSetup);
 
-  useEffect(() => {
-    updateSettings({ lastSetup: setup }).catch((error: unknown) =>
-      logError('Storing lastSetup failed.', error)
-    );
-  }, [setup, updateSettings]);
+  useEffect(() => rememberSetup(setup), [setup, rememberSetup]);
 
   return { setup, changeSetup: setSetup };
 }

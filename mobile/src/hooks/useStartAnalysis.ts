@@ -2,8 +2,10 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 import { useEffect, useRef } from 'react';
 
+import { useAnalysis } from './useAnalysis';
 import { type AsyncAction, useAsyncAction } from './useAsyncAction';
 import { useOpenOverHome } from './useOpenOverHome';
+import { useRememberSetup } from './useRememberSetup';
 import { useAnalysisStore } from './useStores';
 
 import { useAppContext } from '~/contexts/AppContext';
@@ -22,9 +24,15 @@ export function useStartAnalysis(analysisId: string): AsyncAction<[InputChanges]
   const { membershipStore } = useAppContext().stores;
   const startAnalysis = useAnalysisStore((state) => state.startAnalysis);
   const openOverHome = useOpenOverHome(analysisId);
+  const analysis = useAnalysis(analysisId);
+  const rememberSetup = useRememberSetup();
   const pendingChangesRef = useRef<InputChanges | null>(null);
 
   const action = useAsyncAction(async (changes: InputChanges) => {
+    // The shot and the angle belong to this clip, but a corrected hand also holds for the next one.
+    if (changes.hittingHand && changes.hittingHand !== analysis?.hittingHand) {
+      rememberSetup({ hittingHand: changes.hittingHand });
+    }
     const outcome = await startAnalysis(analysisId, changes);
     if (!navigation.isFocused()) {
       return;

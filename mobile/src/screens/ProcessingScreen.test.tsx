@@ -8,6 +8,7 @@ import { screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
 import { FAILURE_CONTENTS } from '~/utils/text/failureContents';
+import { renderApp } from '~test/app/renderApp';
 import {
   adjustSlider,
   openNewAnalysis,
@@ -156,4 +157,16 @@ test('a contradicted paddle hand is corrected with one tap', async () => {
   await pressControl('Use left hand');
 
   expect(phone.analyzer.jobs[1].request.setup.hittingHand).toBe('left');
+});
+
+test('a corrected paddle hand is preselected for the next analysis', async () => {
+  const phone = await analyzeWithError('setup_mismatch', {
+    setupMismatch: { field: 'hittingHand', suggestedValue: 'left' },
+  });
+  await pressControl('Use left hand');
+
+  await renderApp({ phone });
+  await pressControl('New analysis');
+
+  expect(screen.getByRole('radio', { name: 'Left' })).toBeChecked();
 });

@@ -93,6 +93,27 @@ test('the preview keeps playing after an adjustment', async () => {
   expect(getVideoPlayers()[0].playing).toBe(true);
 });
 
+test('the shot, angle and hand that will be analyzed are shown', async () => {
+  await openDraft();
+
+  expect(screen.getByText('Forehand drive · Side · Right-handed')).toBeOnTheScreen();
+});
+
+test('a changed setup is the one that is analyzed', async () => {
+  const phone = await openDraft();
+
+  await pressControl(/^Change: /);
+  await pressControl('Volley', 'radio');
+  await pressControl('Left', 'radio');
+  await pressControl('Done');
+  await pressControl('Analyze');
+
+  expect(phone.analyzer.jobs[0].request.setup).toMatchObject({
+    shotTypeId: 'volley',
+    hittingHand: 'left',
+  });
+});
+
 test('a double tap on Analyze starts one run', async () => {
   const phone = await openDraft();
   const analyzeButton = screen.getByRole('button', { name: 'Analyze' });

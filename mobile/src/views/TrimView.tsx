@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '~/atoms/AppText';
@@ -8,6 +8,7 @@ import { Touchable } from '~/atoms/Touchable';
 import { Notice } from '~/components/feedback/Notice';
 import { FooterActions } from '~/components/layout/FooterActions';
 import { VideoStage } from '~/components/player/VideoStage';
+import { SetupSummary } from '~/components/setup/SetupSummary';
 import { OverviewBar } from '~/components/trim/OverviewBar';
 import { TrimHandles } from '~/components/trim/TrimHandles';
 import { WindowLength } from '~/components/trim/WindowLength';
@@ -15,6 +16,7 @@ import { useStartAnalysis } from '~/hooks/useStartAnalysis';
 import { useTrim } from '~/hooks/useTrim';
 import type { Analysis } from '~/services/analysis/types';
 import { spacing } from '~/theme/layout';
+import { getStrokeSetup } from '~/utils/getStrokeSetup';
 
 const MIN_STAGE_HEIGHT = 160;
 
@@ -26,10 +28,11 @@ interface TrimViewProps {
 export function TrimView({ analysis, videoUri }: TrimViewProps): ReactElement {
   const trim = useTrim(analysis, videoUri);
   const start = useStartAnalysis(analysis.id);
+  const [setup, setSetup] = useState(getStrokeSetup(analysis));
   const { committedWindow, playback } = trim;
 
   function analyzeWindow(): void {
-    start.run({ trimStartMs: committedWindow.startMs, trimEndMs: committedWindow.endMs });
+    start.run({ ...setup, trimStartMs: committedWindow.startMs, trimEndMs: committedWindow.endMs });
   }
 
   return (
@@ -37,6 +40,7 @@ export function TrimView({ analysis, videoUri }: TrimViewProps): ReactElement {
       <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
         <View style={styles.preview}>
           <VideoStage analysis={analysis} playback={playback} style={StyleSheet.absoluteFill} />
+          <SetupSummary setup={setup} onChange={setSetup} />
           <Touchable
             aria-label={playback.isPlaying ? 'Pause' : 'Play'}
             onPress={trim.togglePreview}
@@ -74,13 +78,15 @@ export function TrimView({ analysis, videoUri }: TrimViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  preview: { flexGrow: 1, minHeight: MIN_STAGE_HEIGHT },
-  playButton: {
-    position: 'absolute',
-    left: spacing.md,
-    bottom: spacing.xs,
-    justifyContent: 'center',
+  preview: {
+    flexGrow: 1,
+    minHeight: MIN_STAGE_HEIGHT,
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
   },
+  playButton: { justifyContent: 'center' },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
