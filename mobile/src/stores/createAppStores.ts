@@ -2,7 +2,6 @@ import { randomUUID } from 'expo-crypto';
 
 import { createAnalysisStore } from './createAnalysisStore';
 import { createMembershipStore } from './createMembershipStore';
-import { createNetworkStore } from './createNetworkStore';
 import { createSettingsStore } from './createSettingsStore';
 import type { AppStores } from './types';
 
@@ -10,8 +9,7 @@ import type { AppServices } from '~/services/AppServices';
 import { runStrokeAnalysis } from '~/services/pose/runStrokeAnalysis';
 
 export function createAppStores(services: AppServices): AppStores {
-  const networkStore = createNetworkStore(services);
-  const membershipStore = createMembershipStore(services, networkStore);
+  const membershipStore = createMembershipStore(services);
   const analysisStore = createAnalysisStore({
     ...services,
     analyzeVideo: (job) => runStrokeAnalysis(services, job),
@@ -24,7 +22,6 @@ export function createAppStores(services: AppServices): AppStores {
   return {
     analysisStore,
     membershipStore,
-    networkStore,
     settingsStore: createSettingsStore(services.settingsStorage),
   };
 }

@@ -116,6 +116,31 @@ describe('the cache', () => {
     expect(getMembership().entitlement).toMatchObject({ active: true, inTrial: true });
   });
 
+  it('is renewed once when the connection is reported repeatedly', async () => {
+    await restartOfflineAfter(0);
+    const getEntitlement = jest.spyOn(app.phone.billing, 'getEntitlement');
+
+    app.phone.network.setOnline(true);
+    app.phone.network.setOnline(true);
+    await waitUntilIdle();
+
+    expect(getEntitlement).toHaveBeenCalledTimes(1);
+  });
+
+  it('is renewed when a connection returns that was lost while the app was suspended', async () => {
+    app.phone.network.setOnline(true);
+    const isOnline = jest.spyOn(app.phone.network, 'isOnline').mockResolvedValue(false);
+    jest.setSystemTime(Date.now() + SEVEN_DAYS_MS + 1);
+    app.phone.appLifecycle.setActive(true);
+    await waitUntilIdle();
+
+    isOnline.mockRestore();
+    app.phone.network.setOnline(true);
+    await waitUntilIdle();
+
+    expect(getMembership().entitlement).toMatchObject({ active: true });
+  });
+
   it('remembers "expired" offline', async () => {
     app.phone.billing.setState('expired');
     await waitUntilIdle();

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { MembershipState, NetworkState } from './types';
+import type { MembershipState } from './types';
 
 import type { AppServices } from '~/services/AppServices';
 import {
@@ -9,10 +9,10 @@ import {
 } from '~/services/entitlement/MembershipService';
 
 export function createMembershipStore(
-  services: MembershipServices & Pick<AppServices, 'appLifecycle'>,
-  networkStore: StoreApi<NetworkState>
+  services: MembershipServices & Pick<AppServices, 'appLifecycle'>
 ): StoreApi<MembershipState> {
   const membership = new MembershipService(services);
+  let isKnownOnline = false;
 
   async function publishEntitlement(): Promise<void> {
     store.setState({ entitlement: await membership.getCachedEntitlement() });
@@ -35,14 +35,18 @@ export function createMembershipStore(
   }));
   services.billing.subscribeToUpdates(refreshEntitlement);
   services.appLifecycle.subscribe((isActive) => {
+    // A suspended app receives no network event.
+    isKnownOnline = false;
     if (isActive) {
       void refreshEntitlement();
     }
   });
-  networkStore.subscribe((state, previousState) => {
-    if (state.isOnline && !previousState.isOnline) {
+  services.networkMonitor.subscribe((isOnline) => {
+    // Android repeats the event whenever a capability of the network changes.
+    if (isOnline && !isKnownOnline) {
       void refreshEntitlement();
     }
+    isKnownOnline = isOnline;
   });
   return store;
 }

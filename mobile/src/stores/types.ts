@@ -72,13 +72,8 @@ export interface SettingsState {
   resetSettings: () => Promise<void>;
 }
 
-export interface NetworkState {
-  isOnline: boolean;
-}
-
 export interface AppStores {
   analysisStore: StoreApi<AnalysisState>;
   membershipStore: StoreApi<MembershipState>;
-  networkStore: StoreApi<NetworkState>;
   settingsStore: StoreApi<SettingsState>;
 }
