@@ -96,7 +96,7 @@ test('the preview keeps playing after an adjustment', async () => {
 test('the shot, angle and hand that will be analyzed are shown', async () => {
   await openDraft();
 
-  expect(screen.getByText('Forehand drive · Side · Right-handed')).toBeOnTheScreen();
+  expect(screen.getByText('Forehand drive · Side · Right hand')).toBeOnTheScreen();
 });
 
 test('a changed setup is the one that is analyzed', async () => {

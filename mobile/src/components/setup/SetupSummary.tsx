@@ -11,7 +11,7 @@ import { Chip } from '~/atoms/Chip';
 import { Touchable } from '~/atoms/Touchable';
 import { BottomSheet } from '~/components/dialog/BottomSheet';
 
-const HANDEDNESS_LABELS: Record<Hand, string> = { left: 'Left-handed', right: 'Right-handed' };
+const HAND_LABELS: Record<Hand, string> = { left: 'Left hand', right: 'Right hand' };
 
 interface SetupSummaryProps {
   setup: StrokeSetup;
@@ -24,7 +24,7 @@ export function SetupSummary({ setup, onChange }: SetupSummaryProps): ReactEleme
   const labels = [
     getShotType(setup.shotTypeId).name,
     ANGLE_LABELS[setup.angle],
-    HANDEDNESS_LABELS[setup.hittingHand],
+    HAND_LABELS[setup.hittingHand],
   ];
 
   return (
