@@ -26,3 +26,10 @@ test('keeps app files out of Android backups and device transfers', () => {
   // Android 12 transfers files despite allowBackup; this plugin's rules include none of them.
   expect(config.plugins.flat()).toContain('expo-secure-store');
 });
+
+test('adopts the UIKit scene life cycle, without which an Xcode 27 build crashes at launch', () => {
+  expect(config.plugins).toContainEqual([
+    'expo-build-properties',
+    expect.objectContaining({ ios: { enableSceneSupport: true } }),
+  ]);
+});
