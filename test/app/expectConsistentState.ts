@@ -17,6 +17,7 @@ export async function expectConsistentState(app: HeadlessApp): Promise<void> {
   ]);
   expect(new Set(files.storedFiles.keys())).toEqual(new Set(referencedPaths));
   expect([...files.temporaryFiles.keys()]).toEqual([]);
+  expect(files.recordingManifest).toBeNull();
 
   expect(database.countRows('analyses')).toBe(analyses.length);
   expect(database.countRows('reports')).toBe(app.state.reportSummaries.length);

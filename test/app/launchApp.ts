@@ -6,7 +6,7 @@ import { FakePhone } from '../fakes/FakePhone';
 import type { AppServices } from '~/services/AppServices';
 import type { Analysis, AnalysisStatus } from '~/services/analysis/types';
 import * as strokeAnalysisModule from '~/services/pose/runStrokeAnalysis';
-import type { VideoMetadata } from '~/services/video/types';
+import type { SourceVideo, VideoMetadata } from '~/services/video/types';
 import { createAppStores } from '~/stores/createAppStores';
 import type { AnalysisState, AppStores } from '~/stores/types';
 import * as logErrorModule from '~/utils/logError';
@@ -16,6 +16,14 @@ export const FOREHAND_SETUP: StrokeSetup = {
   angle: 'side',
   hittingHand: 'right',
   isTwoHanded: false,
+};
+
+/** Differs from FOREHAND_SETUP and from the default settings in every field. */
+export const BACKHAND_SETUP: StrokeSetup = {
+  shotTypeId: 'backhand_drive',
+  angle: 'behind',
+  hittingHand: 'left',
+  isTwoHanded: true,
 };
 
 export interface AnalysisOptions {
@@ -90,6 +98,14 @@ export class HeadlessApp {
     }
     expect(this.getAnalysis(id)).toMatchObject({ status });
     return id;
+  }
+
+  /** Leaves a recording of BACKHAND_SETUP in the camera's directory, before any attempt to save it. */
+  async recordVideo(
+    ...content: Parameters<FakePhone['files']['addCameraVideo']>
+  ): Promise<{ analysisId: string; video: SourceVideo }> {
+    const analysisId = await this.state.prepareRecording(BACKHAND_SETUP);
+    return { analysisId, video: this.phone.files.addCameraVideo(...content) };
   }
 
   async runAnalysis(...parameters: Parameters<AnalysisState['startAnalysis']>): Promise<void> {

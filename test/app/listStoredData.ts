@@ -8,5 +8,6 @@ export function listStoredData({ database, files }: FakePhone): string[] {
     ...TABLES.filter((table) => database.countRows(table) > 0),
     ...files.storedFiles.keys(),
     ...files.temporaryFiles.keys(),
+    ...(files.recordingManifest === null ? [] : ['recordingManifest']),
   ];
 }

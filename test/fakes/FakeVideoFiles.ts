@@ -8,6 +8,7 @@ import type {
 } from '~/services/video/types';
 
 const CACHE_DIRECTORY = 'file:///cache/';
+const CAMERA_DIRECTORY = `${CACHE_DIRECTORY}Camera/`;
 const DEFAULT_METADATA: VideoMetadata = { width: 720, height: 1280, durationMs: 3_000 };
 
 /** A video's metadata, or the error that decoding it gives. */
@@ -22,12 +23,20 @@ export class FakeVideoFiles implements VideoStorage, VideoInspector {
   readonly temporaryFiles = new Map<string, VideoContent | null>();
   /** By path, which is "<analysisId>/<name>". */
   readonly storedFiles = new Map<string, VideoContent | null>();
+  recordingManifest: string | null = null;
   private temporaryFileCount = 0;
 
-  /** Adds a file to the cache, as the camera or the picker does. */
-  addSourceVideo(content: Partial<VideoMetadata> | VideoImportError = {}): SourceVideo {
+  /** Adds a file to the cache, as the picker does. */
+  addSourceVideo(
+    content: Partial<VideoMetadata> | VideoImportError = {},
+    directory = CACHE_DIRECTORY
+  ): SourceVideo {
     const video = content instanceof Error ? content : { ...DEFAULT_METADATA, ...content };
-    return { uri: this.addTemporaryFile('mp4', video) };
+    return { uri: this.addTemporaryFile(directory, 'mp4', video) };
+  }
+
+  addCameraVideo(content?: Partial<VideoMetadata> | VideoImportError): SourceVideo {
+    return this.addSourceVideo(content, CAMERA_DIRECTORY);
   }
 
   async storeVideo(analysisId: string, sourceUri: string): Promise<string> {
@@ -44,6 +53,11 @@ export class FakeVideoFiles implements VideoStorage, VideoInspector {
     return this.storedFiles.has(path) ? this.documentsDirectory + path : null;
   }
 
+  async findVideoPath(analysisId: string): Promise<string | null> {
+    const path = `${analysisId}/video.mp4`;
+    return this.storedFiles.has(path) ? path : null;
+  }
+
   async listAnalysisIds(): Promise<string[]> {
     return [...new Set([...this.storedFiles.keys()].map((path) => path.split('/')[0]))];
   }
@@ -58,7 +72,31 @@ export class FakeVideoFiles implements VideoStorage, VideoInspector {
   }
 
   async purgeTemporaryFiles(): Promise<void> {
-    this.temporaryFiles.clear();
+    [...this.temporaryFiles.keys()]
+      .filter((uri) => !uri.startsWith(CAMERA_DIRECTORY))
+      .forEach((uri) => this.temporaryFiles.delete(uri));
+  }
+
+  async findCameraVideo(): Promise<SourceVideo | null> {
+    const uri = this.listCameraUris().at(0);
+    return uri === undefined ? null : { uri };
+  }
+
+  async deleteCameraVideos(): Promise<void> {
+    this.listCameraUris().forEach((uri) => this.temporaryFiles.delete(uri));
+  }
+
+  async writeRecordingManifest(json: string): Promise<void> {
+    this.assertFreeSpace('the recording manifest');
+    this.recordingManifest = json;
+  }
+
+  async readRecordingManifest(): Promise<string | null> {
+    return this.recordingManifest;
+  }
+
+  async deleteRecordingManifest(): Promise<void> {
+    this.recordingManifest = null;
   }
 
   async inspectVideo(videoUri: string): Promise<VideoMetadata> {
@@ -78,13 +116,27 @@ export class FakeVideoFiles implements VideoStorage, VideoInspector {
   }
 
   private createStill(): Still {
-    const uri = this.addTemporaryFile('jpg', null);
+    const uri = this.addTemporaryFile(CACHE_DIRECTORY, 'jpg', null);
     return { uri, release: () => this.temporaryFiles.delete(uri) };
   }
 
-  private addTemporaryFile(extension: string, content: VideoContent | null): string {
+  private listCameraUris(): string[] {
+    return [...this.temporaryFiles.keys()].filter((uri) => uri.startsWith(CAMERA_DIRECTORY));
+  }
+
+  private assertFreeSpace(fileName: string): void {
+    if (this.isDiskFull) {
+      throw new VideoImportError('storage_full', `No space is left for ${fileName}.`);
+    }
+  }
+
+  private addTemporaryFile(
+    directory: string,
+    extension: string,
+    content: VideoContent | null
+  ): string {
     this.temporaryFileCount += 1;
-    const uri = `${CACHE_DIRECTORY}${this.temporaryFileCount}.${extension}`;
+    const uri = `${directory}${this.temporaryFileCount}.${extension}`;
     this.temporaryFiles.set(uri, content);
     return uri;
   }
@@ -94,9 +146,7 @@ export class FakeVideoFiles implements VideoStorage, VideoInspector {
     if (content === undefined) {
       throw new Error(`No file exists at sourceUri ${sourceUri}.`);
     }
-    if (this.isDiskFull) {
-      throw new VideoImportError('storage_full', `No space is left for ${path}.`);
-    }
+    this.assertFreeSpace(path);
     this.storedFiles.set(path, content);
     return path;
   }

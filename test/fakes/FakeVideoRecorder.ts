@@ -19,7 +19,7 @@ export class FakeVideoRecorder implements VideoRecorder {
     let stop = (): void => {};
     const video = new Promise<void>((resolve) => {
       stop = resolve;
-    }).then((): SourceVideo => this.files.addSourceVideo({ durationMs: Date.now() - startMs }));
+    }).then((): SourceVideo => this.files.addCameraVideo({ durationMs: Date.now() - startMs }));
     this.recording = { video, stop };
     return this.recording;
   }

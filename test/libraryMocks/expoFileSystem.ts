@@ -4,12 +4,14 @@ const PLENTY_OF_BYTES = 10_000_000_000;
 
 class MockDisk {
   readonly sizesByUri = new Map<string, number>();
+  readonly textsByUri = new Map<string, string>();
   readonly directoryUris = new Set<string>();
   availableBytes = PLENTY_OF_BYTES;
   containerUri = 'file:///container/';
 
   reset(): void {
     this.sizesByUri.clear();
+    this.textsByUri.clear();
     this.directoryUris.clear();
     this.availableBytes = PLENTY_OF_BYTES;
     this.containerUri = 'file:///container/';
@@ -66,6 +68,10 @@ export class File {
     return disk.sizesByUri.has(this.uri);
   }
 
+  get name(): string {
+    return this.uri.split('/').at(-1)!;
+  }
+
   get size(): number {
     return disk.sizesByUri.get(this.uri) ?? 0;
   }
@@ -74,6 +80,21 @@ export class File {
     if (!disk.sizesByUri.delete(this.uri)) {
       throw new Error('Unable to delete file or directory: path does not exist');
     }
+  }
+
+  write(content: string): void {
+    if (!disk.directoryUris.has(getParentUri(this.uri))) {
+      throw new Error(`The directory of ${this.uri} does not exist`);
+    }
+    disk.writeFile(this.uri, content.length);
+    disk.textsByUri.set(this.uri, content);
+  }
+
+  async text(): Promise<string> {
+    if (!this.exists) {
+      throw new Error(`The file ${this.uri} does not exist`);
+    }
+    return disk.textsByUri.get(this.uri) ?? '';
   }
 
   async copy(destination: File, { overwrite = false } = {}): Promise<void> {

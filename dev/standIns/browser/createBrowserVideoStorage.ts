@@ -6,8 +6,11 @@ import {
   THUMBNAIL_FILE_NAME,
   getAnalysisFilePath,
   getVideoFileName,
+  selectVideoPath,
 } from '~/services/video/analysisFilePaths';
 import type { VideoStorage } from '~/services/video/types';
+
+const MANIFEST_STORAGE_KEY = 'recordingManifest';
 
 function isDomException(error: unknown, name: string): boolean {
   return error instanceof DOMException && error.name === name;
@@ -27,6 +30,14 @@ async function resolveUnlessMissing<Value>(operation: Promise<Value>): Promise<V
 async function openAnalysesDirectory(): Promise<FileSystemDirectoryHandle> {
   const root = await navigator.storage.getDirectory();
   return root.getDirectoryHandle(ANALYSES_DIRECTORY_NAME, { create: true });
+}
+
+async function listEntryNames(directory: FileSystemDirectoryHandle): Promise<string[]> {
+  const names: string[] = [];
+  for await (const name of directory.keys()) {
+    names.push(name);
+  }
+  return names;
 }
 
 async function openFile(path: string, options: { create: boolean }): Promise<FileSystemFileHandle> {
@@ -52,6 +63,15 @@ async function writeFile(path: string, sourceUri: string): Promise<void> {
 /** Keeps the files in the origin private file system. Temporary files are object URLs. */
 export function createBrowserVideoStorage(): VideoStorage {
   const objectUrlsByPath = new Map<string, string>();
+  /** Stands in for the camera's directory: a video stays here until it is stored or deleted. */
+  let unstoredVideoUri: string | null = null;
+
+  function revokeTemporaryUrl(uri: string): void {
+    URL.revokeObjectURL(uri);
+    if (uri === unstoredVideoUri) {
+      unstoredVideoUri = null;
+    }
+  }
 
   function revokeObjectUrls(pathPrefix: string): void {
     for (const [path, objectUrl] of objectUrlsByPath) {
@@ -71,8 +91,9 @@ export function createBrowserVideoStorage(): VideoStorage {
 
   return {
     async storeVideo(analysisId, sourceUri) {
+      unstoredVideoUri ??= sourceUri;
       const path = await storeFile(analysisId, getVideoFileName(sourceUri), sourceUri);
-      URL.revokeObjectURL(sourceUri);
+      revokeTemporaryUrl(sourceUri);
       return path;
     },
 
@@ -90,13 +111,15 @@ export function createBrowserVideoStorage(): VideoStorage {
       return objectUrl;
     },
 
-    async listAnalysisIds() {
-      const analysisIds: string[] = [];
-      for await (const analysisId of (await openAnalysesDirectory()).keys()) {
-        analysisIds.push(analysisId);
-      }
-      return analysisIds;
+    async findVideoPath(analysisId) {
+      const analysesDirectory = await openAnalysesDirectory();
+      const directory = await resolveUnlessMissing(
+        analysesDirectory.getDirectoryHandle(analysisId)
+      );
+      return directory && selectVideoPath(analysisId, await listEntryNames(directory));
     },
+
+    listAnalysisIds: async () => listEntryNames(await openAnalysesDirectory()),
 
     async deleteAnalysisFiles(analysisId) {
       const analysesDirectory = await openAnalysesDirectory();
@@ -104,11 +127,21 @@ export function createBrowserVideoStorage(): VideoStorage {
       revokeObjectUrls(getAnalysisFilePath(analysisId, ''));
     },
 
-    async deleteTemporaryFile(uri) {
-      URL.revokeObjectURL(uri);
-    },
+    deleteTemporaryFile: async (uri) => revokeTemporaryUrl(uri),
 
     // Object URLs do not outlive the page, so none is left over from an earlier launch.
     purgeTemporaryFiles: () => Promise.resolve(),
+
+    findCameraVideo: async () => (unstoredVideoUri === null ? null : { uri: unstoredVideoUri }),
+
+    async deleteCameraVideos() {
+      if (unstoredVideoUri !== null) {
+        revokeTemporaryUrl(unstoredVideoUri);
+      }
+    },
+
+    writeRecordingManifest: async (json) => localStorage.setItem(MANIFEST_STORAGE_KEY, json),
+    readRecordingManifest: async () => localStorage.getItem(MANIFEST_STORAGE_KEY),
+    deleteRecordingManifest: async () => localStorage.removeItem(MANIFEST_STORAGE_KEY),
   };
 }

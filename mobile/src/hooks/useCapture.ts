@@ -29,7 +29,8 @@ export function useCapture(setup: StrokeSetup): Capture {
   const navigation = useNavigation<StackNavigationProp<RouteParameters>>();
   const isFocused = useIsFocused();
   const { appLifecycle, screenRotation, startSound, videoRecorder } = useAppContext().services;
-  const createDraft = useAnalysisStore((state) => state.createDraft);
+  const prepareRecording = useAnalysisStore((state) => state.prepareRecording);
+  const saveRecording = useAnalysisStore((state) => state.saveRecording);
   const { cameraFacing, countdownSeconds } = useSettingsStore((state) => state.settings);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
 
@@ -37,11 +38,18 @@ export function useCapture(setup: StrokeSetup): Capture {
     createCaptureStore({
       startSound,
       videoRecorder,
-      saveVideo: async (video) => (await createDraft(video, setup)).id,
+      prepareRecording: () => prepareRecording(setup),
+      saveRecording,
     })
   );
   const state = useStore(store);
   const { phase, remountCamera, stop } = state;
+  // An unsaved recording also becomes a draft when the player returns from freeing space.
+  const draftId = useAnalysisStore(({ analyses }) =>
+    phase.status === 'saved' || phase.status === 'unsaved'
+      ? analyses.find(({ id }) => id === phase.analysisId)?.id
+      : undefined
+  );
 
   // Android's back button ends a recording like the stop button, so that it is never lost.
   usePreventRemove(phase.status === 'recording' || phase.status === 'saving', stop);
@@ -68,10 +76,10 @@ export function useCapture(setup: StrokeSetup): Capture {
   }, [isFocused, remountCamera, screenRotation, stop]);
 
   useEffect(() => {
-    if (phase.status === 'saved') {
-      navigation.replace('Trim', { analysisId: phase.analysisId });
+    if (draftId !== undefined) {
+      navigation.replace('Trim', { analysisId: draftId });
     }
-  }, [navigation, phase]);
+  }, [draftId, navigation]);
 
   function saveSettings(changes: Partial<CameraSettings>): void {
     updateSettings(changes).catch((error) => logError('Saving a camera setting failed.', error));

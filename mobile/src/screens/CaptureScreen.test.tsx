@@ -2,6 +2,7 @@ import { act, fireEvent } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
 import { createPhone, waitUntilIdle } from '~test/app/launchApp';
+import { listStoredData } from '~test/app/listStoredData';
 import { renderApp } from '~test/app/renderApp';
 import type { FakePhone } from '~test/fakes/FakePhone';
 
@@ -160,5 +161,55 @@ describe('a recording', () => {
     await press('Record');
 
     expect(screen.getByText('Your phone is almost full')).toBeOnTheScreen();
+  });
+});
+
+describe('a recording that a full disk refuses', () => {
+  const UNSAVED_TITLE = "Your last video isn't saved yet";
+
+  async function recordUnsavedVideo() {
+    const capture = await startRecording();
+    await advanceTime(3_000);
+    phone.database.isDiskFull = true;
+    await capture.press('Stop recording');
+    await capture.screen.findByText(UNSAVED_TITLE);
+    return capture;
+  }
+
+  test('opens Trim after Try again', async () => {
+    const { screen, press } = await recordUnsavedVideo();
+    phone.database.isDiskFull = false;
+
+    await press('Try again');
+
+    expect(await screen.findByRole('button', { name: 'Analyze' })).toBeOnTheScreen();
+  });
+
+  test('says so when Try again fails too', async () => {
+    const { screen, press } = await recordUnsavedVideo();
+
+    await press('Try again');
+
+    expect(await screen.findByText(/still won't save/)).toBeOnTheScreen();
+  });
+
+  test('opens Trim on return from freeing space', async () => {
+    const { screen } = await recordUnsavedVideo();
+    phone.database.isDiskFull = false;
+
+    await act(async () => phone.appLifecycle.setActive(true));
+
+    expect(await screen.findByRole('button', { name: 'Analyze' })).toBeOnTheScreen();
+  });
+
+  test('is deleted by a confirmed Discard, which reopens the camera', async () => {
+    const { screen, press } = await recordUnsavedVideo();
+    phone.database.isDiskFull = false;
+
+    await press('Discard video');
+    await press('Discard');
+
+    expect(await screen.findByLabelText('Camera preview')).toBeOnTheScreen();
+    expect(listStoredData(phone)).toEqual([]);
   });
 });

@@ -1,5 +1,6 @@
 import { expectConsistentState } from '~test/app/expectConsistentState';
 import {
+  BACKHAND_SETUP,
   createPhone,
   FOREHAND_SETUP,
   HeadlessApp,
@@ -25,6 +26,21 @@ function rerunWithWriterFailure({ phone, state }: HeadlessApp, analysisId: strin
   return state.startAnalysis(analysisId);
 }
 
+/** Kills the app after callCount service calls. Resolves with false when the task needed no more. */
+async function runUntilKilled(
+  { phone }: HeadlessApp,
+  callCount: number,
+  startTask: () => Promise<unknown>
+): Promise<boolean> {
+  phone.process.killAfterCalls(callCount);
+  const completion = startTask();
+  await waitUntilIdle();
+  if (!phone.process.isKilled) {
+    await completion;
+  }
+  return phone.process.isKilled;
+}
+
 /**
  * Kills the app before the operation's first service call, then before its second, and so on until
  * it completes. Each SQL statement, file operation and request is one call.
@@ -36,13 +52,7 @@ async function checkEveryKillPoint(
   for (let callCount = 0, isKilled = true; isKilled; callCount += 1) {
     const app = await launchApp();
     const analysisId = await app.addAnalysis();
-    app.phone.process.killAfterCalls(callCount);
-    const completion = operation(app, analysisId);
-    await waitUntilIdle();
-    isKilled = app.phone.process.isKilled;
-    if (!isKilled) {
-      await completion;
-    }
+    isKilled = await runUntilKilled(app, callCount, () => operation(app, analysisId));
 
     const relaunchedApp = await launchApp(app.phone);
     await expectConsistentState(relaunchedApp);
@@ -71,13 +81,77 @@ it.each<[string, Operation]>([
   })
 );
 
+describe('a recording', () => {
+  const RECORDED_DRAFT = { status: 'draft', ...BACKHAND_SETUP };
+
+  /** Checks the next launch after a kill at each step of the task that prepareTask returns. */
+  async function checkRecordingAtEveryKillPoint(
+    prepareTask: (app: HeadlessApp) => Promise<() => Promise<unknown>>,
+    checkRelaunchedApp: (app: HeadlessApp) => void
+  ): Promise<void> {
+    for (let callCount = 0, isKilled = true; isKilled; callCount += 1) {
+      const app = await launchApp();
+      const startTask = await prepareTask(app);
+      isKilled = await runUntilKilled(app, callCount, startTask);
+
+      const relaunchedApp = await launchApp(app.phone);
+      await expectConsistentState(relaunchedApp);
+      checkRelaunchedApp(relaunchedApp);
+      app.phone.database.close();
+    }
+  }
+
+  async function prepareSave(app: HeadlessApp, durationMs = 3_000) {
+    const { analysisId, video } = await app.recordVideo({ durationMs });
+    return () => app.state.saveRecording(analysisId, video);
+  }
+
+  function expectOneDraft({ state }: HeadlessApp): void {
+    expect(state.analyses).toMatchObject([RECORDED_DRAFT]);
+  }
+
+  it('becomes one draft with its setup after a kill at any step of saving it', () =>
+    checkRecordingAtEveryKillPoint(prepareSave, expectOneDraft));
+
+  it('becomes one draft after a kill at any step of the launch that recovers it', () =>
+    checkRecordingAtEveryKillPoint(async (app) => {
+      await app.recordVideo();
+      return new HeadlessApp(app.phone).state.loadAnalyses;
+    }, expectOneDraft));
+
+  it('keeps its own setup after a kill at any step of preparing the next one', () =>
+    checkRecordingAtEveryKillPoint(async (app) => {
+      await app.recordVideo();
+      return () => app.state.prepareRecording(FOREHAND_SETUP);
+    }, expectOneDraft));
+
+  it('that is too short leaves nothing after a kill at any step of rejecting it', () =>
+    checkRecordingAtEveryKillPoint(
+      async (app) => {
+        const saveRecording = await prepareSave(app, 999);
+        return () => expect(saveRecording()).rejects.toMatchObject({ reason: 'too_short' });
+      },
+      ({ state }) => expect(state.analyses).toEqual([])
+    ));
+
+  it.each<[string, Operation]>([
+    ['Discard', ({ state }, analysisId) => state.deleteAnalysis(analysisId)],
+    ['Clear all', ({ state }) => state.deleteAllAnalyses()],
+  ])('that is unsaved is whole or absent after a kill at any step of %s', (_name, operation) =>
+    checkRecordingAtEveryKillPoint(
+      async (app) => {
+        const { analysisId } = await app.recordVideo();
+        return () => operation(app, analysisId);
+      },
+      (app) => expect([[], ['draft']]).toContainEqual(app.getStatuses())
+    )
+  );
+});
+
 it('starts after a kill at any step of the first launch', async () => {
   for (let callCount = 0, isKilled = true; isKilled; callCount += 1) {
     const app = new HeadlessApp(await createPhone());
-    app.phone.process.killAfterCalls(callCount);
-    void app.state.loadAnalyses();
-    await waitUntilIdle();
-    isKilled = app.phone.process.isKilled;
+    isKilled = await runUntilKilled(app, callCount, app.state.loadAnalyses);
 
     expect((await launchApp(app.phone)).state.loadStatus).toBe('ready');
   }

@@ -48,6 +48,13 @@ export function createAnalysisStore(dependencies: AnalysisDependencies): StoreAp
     store.setState({ progressById: progress ? { ...others, [analysisId]: progress } : others });
   }
 
+  /** Nothing waits for it, because decoding can wait until the app is in the foreground. */
+  function startRecordingRecovery(): void {
+    files
+      .recoverRecording()
+      .catch((error: unknown) => logError('Recovering the pending recording failed.', error));
+  }
+
   async function runLaunch(): Promise<void> {
     store.setState({ loadStatus: 'loading' });
     await repository.loadRecords(FIRST_PAGE_SIZE);
@@ -61,6 +68,12 @@ export function createAnalysisStore(dependencies: AnalysisDependencies): StoreAp
     await files
       .purgeOrphans()
       .catch((error: unknown) => logError('Purging orphaned files failed.', error));
+    startRecordingRecovery();
+    dependencies.appLifecycle.subscribe((isActive) => {
+      if (isActive) {
+        startRecordingRecovery();
+      }
+    });
   }
 
   async function loadAnalyses(): Promise<void> {
@@ -94,6 +107,10 @@ export function createAnalysisStore(dependencies: AnalysisDependencies): StoreAp
     progressById: {},
     loadAnalyses,
     createDraft: deferUntilLaunched((source, setup) => files.createDraft(source, setup)),
+    prepareRecording: deferUntilLaunched((setup) => files.prepareRecording(setup)),
+    saveRecording: deferUntilLaunched((analysisId, source) =>
+      files.saveRecording(analysisId, source)
+    ),
     startAnalysis: deferUntilLaunched(async (analysisId, changes = {}) => {
       if (!(await dependencies.checkIsMember())) {
         return 'membership_required';
@@ -104,7 +121,11 @@ export function createAnalysisStore(dependencies: AnalysisDependencies): StoreAp
     cancelAnalysis: deferUntilLaunched((analysisId) =>
       repository.applyEvent(analysisId, { type: 'runCancelled' })
     ),
-    deleteAnalysis: deferUntilLaunched((analysisId) => files.deleteAnalysis(analysisId)),
+    deleteAnalysis: deferUntilLaunched(async (analysisId) => {
+      await files.deleteAnalysis(analysisId);
+      // The freed space may be what an unsaved recording lacked.
+      startRecordingRecovery();
+    }),
     deleteAllAnalyses: deferUntilLaunched(() => files.deleteAllAnalyses()),
     loadResults: deferUntilLaunched((analysisId) => repository.loadResults(analysisId)),
     loadTrack: deferUntilLaunched((resultId) => repository.loadTrack(resultId)),

@@ -1,10 +1,10 @@
-import { ANGLES, HANDS, SHOT_TYPE_IDS } from '@sideon/core/catalog/types';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Settings, SettingsState } from './types';
 
+import { strokeSetupSchema } from '~/services/analysis/strokeSetupSchema';
 import type { KeyValueStorage } from '~/services/storage/types';
 import { logError } from '~/utils/logError';
 
@@ -25,14 +25,7 @@ const DEFAULT_SETTINGS: Settings = {
 // Each field falls back by itself, so a value that a release no longer knows resets only itself.
 const settingsSchema = z.object({
   hasCompletedOnboarding: z.boolean().catch(DEFAULT_SETTINGS.hasCompletedOnboarding),
-  lastSetup: z
-    .object({
-      shotTypeId: z.enum(SHOT_TYPE_IDS),
-      angle: z.enum(ANGLES),
-      hittingHand: z.enum(HANDS),
-      isTwoHanded: z.boolean(),
-    })
-    .catch(DEFAULT_SETTINGS.lastSetup),
+  lastSetup: strokeSetupSchema.catch(DEFAULT_SETTINGS.lastSetup),
   countdownSeconds: z.int().nonnegative().catch(DEFAULT_SETTINGS.countdownSeconds),
   cameraFacing: z.enum(['back', 'front']).catch(DEFAULT_SETTINGS.cameraFacing),
 });

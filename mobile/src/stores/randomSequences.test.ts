@@ -3,8 +3,15 @@ import * as fc from 'fast-check';
 
 import { RETRY_INTERVAL_MS } from '~/services/analysis/ReportQueue';
 import type { AnalysisInputs } from '~/services/analysis/types';
+import { RecordingModel } from '~test/app/RecordingModel';
 import { expectConsistentState } from '~test/app/expectConsistentState';
-import { FOREHAND_SETUP, type HeadlessApp, launchApp, waitUntilIdle } from '~test/app/launchApp';
+import {
+  BACKHAND_SETUP,
+  FOREHAND_SETUP,
+  type HeadlessApp,
+  launchApp,
+  waitUntilIdle,
+} from '~test/app/launchApp';
 import type { FakePhone } from '~test/fakes/FakePhone';
 import type { ServerReply } from '~test/fakes/FakeReportServer';
 
@@ -49,7 +56,16 @@ const actionArbitrary = fc.oneof(
     }),
   },
   { weight: 3, arbitrary: fc.record({ type: fc.constantFrom('restart', 'wait', 'background') }) },
-  fc.record({ type: fc.constant('scheduleKill' as const), callCount: fc.nat(40) }),
+  {
+    weight: 4,
+    arbitrary: fc.record({
+      type: fc.constant('record' as const),
+      setup: fc.constantFrom(FOREHAND_SETUP, BACKHAND_SETUP),
+    }),
+  },
+  { weight: 2, arbitrary: fc.record({ type: fc.constant('decoderStall'), isOn: fc.boolean() }) },
+  { weight: 2, arbitrary: fc.record({ type: fc.constantFrom('discard', 'foreground') }) },
+  { weight: 2, arbitrary: fc.record({ type: fc.constant('scheduleKill'), callCount: fc.nat(40) }) },
   fc.record({ type: fc.constant('clearAll' as const) })
 );
 
@@ -65,10 +81,13 @@ class Simulation {
   /** Analyses that had a report and that the user has not asked to delete. */
   readonly reportedIds = new Set<string>();
   readonly errors: unknown[] = [];
+  readonly recordings: RecordingModel;
   private readonly deletedIds = new Set<string>();
   private clearAllCount = 0;
 
-  constructor(public app: HeadlessApp) {}
+  constructor(public app: HeadlessApp) {
+    this.recordings = new RecordingModel(app.phone);
+  }
 
   get phone(): FakePhone {
     return this.app.phone;
@@ -86,6 +105,7 @@ class Simulation {
 
   async restartApp(): Promise<void> {
     this.clearAllCount = 0;
+    this.recordings.isCapturing = false;
     this.app = await launchApp(this.phone);
   }
 
@@ -104,14 +124,21 @@ class Simulation {
         return state.startAnalysis(analysisId, action.changes);
       case 'cancel':
         return state.cancelAnalysis(analysisId);
+      case 'record':
+        return this.clearAllCount > 0 || this.recordings.isCapturing
+          ? undefined
+          : this.recordings.recordVideo(this.app, action.setup);
       case 'delete':
-        this.deletedIds.add(analysisId);
-        this.reportedIds.delete(analysisId);
-        return state.deleteAnalysis(analysisId);
+        return this.deleteAnalysis(analysisId);
+      case 'discard':
+        return this.deleteAnalysis(this.recordings.unsavedId);
       case 'clearAll':
-        this.reportedIds.clear();
-        this.clearAllCount += 1;
-        return state.deleteAllAnalyses().then(() => (this.clearAllCount -= 1));
+        return this.recordings.isCapturing ? undefined : this.deleteAllAnalyses();
+      case 'decoderStall':
+        this.recordings.isDecoderStalled = action.isOn;
+        return;
+      case 'foreground':
+        return phone.appLifecycle.setActive(true);
       case 'network':
         return phone.network.setOnline(action.isOn);
       case 'extractionGate':
@@ -129,6 +156,19 @@ class Simulation {
       case 'scheduleKill':
         return phone.process.killAfterCalls(action.callCount);
     }
+  }
+
+  private deleteAnalysis(analysisId: string): Promise<void> {
+    this.deletedIds.add(analysisId);
+    this.reportedIds.delete(analysisId);
+    return this.recordings.trackDeletion(this.app.state.deleteAnalysis(analysisId), [analysisId]);
+  }
+
+  private async deleteAllAnalyses(): Promise<void> {
+    this.reportedIds.clear();
+    this.clearAllCount += 1;
+    await this.recordings.trackDeletion(this.app.state.deleteAllAnalyses());
+    this.clearAllCount -= 1;
   }
 
   private recordReports(): void {
@@ -149,6 +189,9 @@ class Simulation {
     this.phone.analyzer.gate.open();
     this.phone.server.gate.open();
     this.phone.network.setOnline(true);
+    this.recordings.isDecoderStalled = false;
+    await waitUntilIdle();
+    this.phone.appLifecycle.setActive(true);
     await jest.advanceTimersByTimeAsync(2 * RETRY_INTERVAL_MS);
   }
 }
@@ -175,6 +218,7 @@ it('keeps its guarantees under random sequences of actions, failures and restart
     expect(app.state.reportSummaries.map(({ analysisId }) => analysisId)).toEqual(
       expect.arrayContaining([...simulation.reportedIds])
     );
+    simulation.recordings.expectRecordings(app);
     await expectConsistentState(app);
     expect((await launchApp(phone)).state.analyses).toEqual(app.state.analyses);
     phone.database.close();

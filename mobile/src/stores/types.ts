@@ -29,8 +29,18 @@ export interface AnalysisState {
    * 'failed'.
    */
   loadAnalyses: () => Promise<void>;
-  /** Consumes the source file. Rejects with a VideoImportError. */
+  /** For a picked video. Consumes the source file. Rejects with a VideoImportError. */
   createDraft: (source: SourceVideo, setup: StrokeSetup) => Promise<Analysis>;
+  /**
+   * Call before the camera starts, so that the recording survives a kill. Resolves with the id of
+   * its draft. Rejects with an UnsavedRecordingError while the previous recording cannot be saved.
+   */
+  prepareRecording: (setup: StrokeSetup) => Promise<string>;
+  /**
+   * Saves the prepared recording as a draft. Rejects with a VideoImportError when the video is
+   * unusable and deleted, and with an UnsavedRecordingError when it is kept. A retry omits source.
+   */
+  saveRecording: (analysisId: string, source?: SourceVideo) => Promise<void>;
   /** Analyze, Re-run and corrections. Resolves once the status is 'extracting'. */
   startAnalysis: (
     analysisId: string,
@@ -38,6 +48,7 @@ export interface AnalysisState {
   ) => Promise<'started' | 'membership_required'>;
   /** Restores the status and the results from before the run. */
   cancelAnalysis: (analysisId: string) => Promise<void>;
+  /** Also discards an unsaved recording that has this id. */
   deleteAnalysis: (analysisId: string) => Promise<void>;
   deleteAllAnalyses: () => Promise<void>;
   loadResults: (analysisId: string) => Promise<AnalysisResults>;

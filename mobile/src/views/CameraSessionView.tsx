@@ -2,6 +2,7 @@ import type { StrokeSetup } from '@sideon/core/stroke/types';
 import type { ReactElement } from 'react';
 
 import { CameraProblemView } from './CameraProblemView';
+import { UnsavedRecordingView } from './UnsavedRecordingView';
 import { ViewfinderView } from './ViewfinderView';
 
 import { Button } from '~/atoms/Button';
@@ -16,10 +17,14 @@ interface CameraSessionViewProps {
 export function CameraSessionView({ setup, onClose }: CameraSessionViewProps): ReactElement {
   const capture = useCapture(setup);
 
+  if (capture.phase.status === 'unsaved') {
+    const { analysisId } = capture.phase;
+    return <UnsavedRecordingView analysisId={analysisId} capture={capture} onBack={onClose} />;
+  }
   if (capture.phase.status === 'failed') {
     return (
       <CameraProblemView problem={capture.phase.failure} setup={setup} onBack={onClose}>
-        <Button label="Try again" icon="refresh" onPress={capture.retry} />
+        <Button label="Try again" icon="refresh" onPress={capture.retryCapture} />
       </CameraProblemView>
     );
   }

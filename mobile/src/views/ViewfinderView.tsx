@@ -32,6 +32,7 @@ function getHint(status: CapturePhase['status']): string {
       return 'Keep head and feet inside the corners';
     case 'countdown':
       return 'Walk into position and wait for the beep';
+    case 'preparing':
     case 'waiting_for_camera':
       return 'Starting the camera…';
     default:

@@ -34,6 +34,10 @@ const IMPORT_ERROR_TEXT: Record<VideoImportReason, { title: string; message: str
     title: 'Your phone is out of space',
     message: 'Delete an old shot or free up some space, then try again.',
   },
+  load_timeout: {
+    title: 'That video took too long to open',
+    message: 'Close other apps and try again, or choose another video.',
+  },
   unavailable: {
     title: "We couldn't get that video",
     message: 'If it is kept in the cloud, download it to this phone first, then try again.',

@@ -2,6 +2,7 @@ import type { StrokeSetup } from '@sideon/core/stroke/types';
 import pLimit from 'p-limit';
 
 import type { AnalysisRepository } from './AnalysisRepository';
+import { PendingRecording } from './PendingRecording';
 import { type ImportServices, importVideo } from './importVideo';
 import type { Analysis } from './types';
 
@@ -16,22 +17,28 @@ interface FileDependencies extends ImportServices {
 
 /**
  * The operations that change both rows and files. Files are created before their row and deleted
- * after it, so a crash leaves only files without a row, which the next launch purges. Operations
- * run one at a time, so that a purge never sees a half-finished import. All records must be loaded.
+ * after it, so a crash leaves only files without a row, which the next launch purges unless they
+ * are the pending recording. Operations run one at a time, so that a purge never sees a
+ * half-finished import. All records must be loaded.
  */
 export class AnalysisFiles {
   private readonly limit = pLimit(1);
+  private readonly pendingRecording: PendingRecording;
 
   constructor(
     private readonly repository: AnalysisRepository,
     private readonly dependencies: FileDependencies
-  ) {}
+  ) {
+    this.pendingRecording = new PendingRecording(repository, dependencies);
+  }
 
   createDraft(source: SourceVideo, setup: StrokeSetup): Promise<Analysis> {
     return this.limit(async () => {
       const analysisId = this.dependencies.createId();
       try {
-        const draft = await importVideo(this.dependencies, analysisId, source, setup);
+        const videoPath = await this.dependencies.videoStorage.storeVideo(analysisId, source.uri);
+        const details = { analysisId, createdAt: Date.now(), setup };
+        const draft = await importVideo(this.dependencies, details, videoPath);
         await this.repository.addRecord(draft);
         return draft;
       } catch (error) {
@@ -41,8 +48,26 @@ export class AnalysisFiles {
     });
   }
 
+  prepareRecording(setup: StrokeSetup): Promise<string> {
+    return this.limit(async () => {
+      const analysisId = this.dependencies.createId();
+      await this.pendingRecording.prepareRecording(analysisId, setup);
+      return analysisId;
+    });
+  }
+
+  saveRecording(analysisId: string, source?: SourceVideo): Promise<void> {
+    return this.limit(() => this.pendingRecording.saveRecording(analysisId, source));
+  }
+
+  recoverRecording(): Promise<void> {
+    return this.limit(() => this.pendingRecording.recoverRecording());
+  }
+
   deleteAnalysis(analysisId: string): Promise<void> {
     return this.limit(async () => {
+      // The manifest goes before the row, or a kill would turn the files into a draft again.
+      await this.pendingRecording.removeRecording(analysisId);
       await this.deleteRows([analysisId], () => this.repository.deleteRecord(analysisId));
       await this.deleteFiles([analysisId]);
       await this.repository.eraseDeletedRows();
@@ -51,6 +76,10 @@ export class AnalysisFiles {
 
   deleteAllAnalyses(): Promise<void> {
     return this.limit(async () => {
+      const pendingId = await this.pendingRecording.findAnalysisId();
+      if (pendingId !== null) {
+        await this.pendingRecording.removeRecording(pendingId);
+      }
       await this.deleteRows(this.getListedIds(), () => this.repository.deleteAllRecords());
       await this.deleteUnreferencedData();
     });
@@ -97,7 +126,11 @@ export class AnalysisFiles {
   private async deleteUnreferencedData(): Promise<void> {
     const { videoStorage } = this.dependencies;
     await videoStorage.purgeTemporaryFiles();
-    const referencedIds = new Set(this.getListedIds());
+    const pendingId = await this.pendingRecording.findAnalysisId();
+    if (pendingId === null) {
+      await videoStorage.deleteCameraVideos();
+    }
+    const referencedIds = new Set([...this.getListedIds(), pendingId]);
     const storedIds = await videoStorage.listAnalysisIds();
     await this.deleteFiles(storedIds.filter((analysisId) => !referencedIds.has(analysisId)));
     await this.repository.eraseDeletedRows();

@@ -60,7 +60,9 @@ export class AnalysisRepository {
   addRecord(record: AnalysisRecord): Promise<void> {
     return this.database.runTask(async (connection) => {
       await insertAnalysis(connection, record);
-      this.setRecords([record, ...this.records]);
+      // A recovered recording can be older than a video that was imported in the meantime.
+      const newer = this.records.filter(({ createdAt }) => createdAt > record.createdAt);
+      this.setRecords([...newer, record, ...this.records.slice(newer.length)]);
     });
   }
 

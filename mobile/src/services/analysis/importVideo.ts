@@ -1,26 +1,25 @@
 import type { TimeRange } from '@sideon/core/pose/types';
-import { MAX_WINDOW_MS, MIN_WINDOW_MS, type StrokeSetup } from '@sideon/core/stroke/types';
+import { MAX_WINDOW_MS, MIN_WINDOW_MS } from '@sideon/core/stroke/types';
 
-import type { AnalysisRecord } from './types';
+import type { AnalysisRecord, DraftDetails } from './types';
 
 import type { AppServices } from '~/services/AppServices';
 import { VideoImportError } from '~/services/video/VideoImportError';
-import type { SourceVideo } from '~/services/video/types';
 import { logError } from '~/utils/logError';
 
 const LONG_VIDEO_WINDOW_MS = 10_000;
 
 export type ImportServices = Pick<AppServices, 'videoInspector' | 'videoStorage'>;
 
-/** Stores the video and its thumbnail, and returns a draft that is not saved yet. */
+/**
+ * Inspects a video, stores its thumbnail and returns a draft that is not saved yet. The video must
+ * be stored already, because Android cannot decode a name that needs percent-encoding.
+ */
 export async function importVideo(
   services: ImportServices,
-  analysisId: string,
-  source: SourceVideo,
-  setup: StrokeSetup
+  { analysisId, createdAt, setup }: DraftDetails,
+  videoPath: string
 ): Promise<AnalysisRecord> {
-  // The file is moved first, because Android cannot decode a name that needs percent-encoding.
-  const videoPath = await services.videoStorage.storeVideo(analysisId, source.uri);
   const videoUri = await services.videoStorage.resolveUri(videoPath);
   if (videoUri === null) {
     throw new VideoImportError('unavailable', `No file exists at videoPath ${videoPath}.`);
@@ -33,7 +32,7 @@ export async function importVideo(
   return {
     ...setup,
     id: analysisId,
-    createdAt: Date.now(),
+    createdAt,
     videoPath,
     thumbnailPath: await createThumbnail(services, analysisId, videoUri, durationMs / 2),
     videoSize: { width, height },

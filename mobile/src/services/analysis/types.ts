@@ -36,6 +36,14 @@ export interface Analysis extends AnalysisInputs {
   errorDetails: AnalysisErrorDetails | null;
 }
 
+/** What a draft needs besides its video. It is also the stored format of the recording manifest. */
+export interface DraftDetails {
+  analysisId: string;
+  /** Epoch milliseconds. */
+  createdAt: number;
+  setup: StrokeSetup;
+}
+
 /** The stored output of one run. Its pose frames are loaded separately by id. */
 export interface AnalysisResult {
   id: string;

@@ -2,6 +2,7 @@ import { type StoreApi, createStore } from 'zustand/vanilla';
 
 import type { CameraHandle, Recording } from './types';
 import type { AppServices } from '../AppServices';
+import { UnsavedRecordingError } from '../analysis/UnsavedRecordingError';
 import { VideoImportError } from '../video/VideoImportError';
 import type { SourceVideo } from '../video/types';
 
@@ -14,11 +15,13 @@ export type CaptureFailure =
 
 export type CapturePhase =
   | { status: 'idle' }
+  | { status: 'preparing' }
   | { status: 'countdown'; remainingSeconds: number }
-  | { status: 'waiting_for_camera' }
+  | { status: 'waiting_for_camera'; analysisId: string }
   | { status: 'recording'; startedAt: number }
   | { status: 'saving' }
   | { status: 'saved'; analysisId: string }
+  | { status: 'unsaved'; analysisId: string }
   | { status: 'failed'; failure: CaptureFailure };
 
 export interface CaptureState {
@@ -28,8 +31,10 @@ export interface CaptureState {
   start: (countdownSeconds: number) => void;
   /** Cancels a countdown, or ends a recording and saves it. */
   stop: () => void;
-  /** Leaves the failed phase with a new camera view. */
-  retry: () => void;
+  /** Leaves the failed or unsaved phase with a new camera view. */
+  retryCapture: () => void;
+  /** Saves the recording of the unsaved phase. Rejects when it remains unsaved. */
+  retrySave: () => Promise<void>;
   /** Does nothing during a recording, which a remount would end. */
   remountCamera: () => void;
   setReadyCamera: (camera: CameraHandle) => void;
@@ -37,18 +42,23 @@ export interface CaptureState {
 }
 
 interface CaptureDependencies extends Pick<AppServices, 'startSound' | 'videoRecorder'> {
-  /** Consumes the file and resolves with the id of its draft. */
-  saveVideo: (video: SourceVideo) => Promise<string>;
+  /** Resolves with the id that the recording's draft will have. */
+  prepareRecording: () => Promise<string>;
+  saveRecording: (analysisId: string, video?: SourceVideo) => Promise<void>;
 }
 
-function getFailure(error: unknown): CaptureFailure {
+function getErrorPhase(error: unknown): CapturePhase {
+  if (error instanceof UnsavedRecordingError) {
+    return { status: 'unsaved', analysisId: error.analysisId };
+  }
   const reason = error instanceof VideoImportError ? error.reason : null;
-  return reason === 'storage_full' || reason === 'too_short' ? reason : 'recording_failed';
+  const failure = reason === 'storage_full' || reason === 'too_short' ? reason : 'recording_failed';
+  return { status: 'failed', failure };
 }
 
 /** One visit to the Capture screen. A recording is saved even if the screen has gone. */
 export function createCaptureStore(dependencies: CaptureDependencies): StoreApi<CaptureState> {
-  const { saveVideo, startSound, videoRecorder } = dependencies;
+  const { prepareRecording, saveRecording, startSound, videoRecorder } = dependencies;
   let readyCamera: CameraHandle | null = null;
   let recording: Recording | null = null;
   let countdownTimer: ReturnType<typeof setTimeout> | undefined;
@@ -59,30 +69,58 @@ export function createCaptureStore(dependencies: CaptureDependencies): StoreApi<
       set({ phase });
     }
 
-    async function recordAndSave(camera: CameraHandle): Promise<void> {
+    function handleError(error: unknown): void {
+      logError('The recording failed.', error);
+      setPhase(getErrorPhase(error));
+    }
+
+    async function saveVideo(analysisId: string, video?: SourceVideo): Promise<void> {
+      await saveRecording(analysisId, video);
+      setPhase({ status: 'saved', analysisId });
+    }
+
+    async function recordAndSave(camera: CameraHandle, analysisId: string): Promise<void> {
       try {
         recording = videoRecorder.startRecording(camera);
         setPhase({ status: 'recording', startedAt: Date.now() });
         startSound.play().catch((error) => logError('The start sound failed to play.', error));
         const video = await recording.video;
         setPhase({ status: 'saving' });
-        setPhase({ status: 'saved', analysisId: await saveVideo(video) });
+        await saveVideo(analysisId, video);
       } catch (error) {
-        logError('The recording failed.', error);
-        setPhase({ status: 'failed', failure: getFailure(error) });
+        handleError(error);
       } finally {
         recording = null;
       }
     }
 
-    function countDown(remainingSeconds: number): void {
+    function countDown(remainingSeconds: number, analysisId: string): void {
       if (remainingSeconds > 0) {
         setPhase({ status: 'countdown', remainingSeconds });
-        countdownTimer = setTimeout(() => countDown(remainingSeconds - 1), COUNTDOWN_TICK_MS);
+        countdownTimer = setTimeout(
+          () => countDown(remainingSeconds - 1, analysisId),
+          COUNTDOWN_TICK_MS
+        );
       } else if (readyCamera === null) {
-        setPhase({ status: 'waiting_for_camera' });
+        setPhase({ status: 'waiting_for_camera', analysisId });
       } else {
-        void recordAndSave(readyCamera);
+        void recordAndSave(readyCamera, analysisId);
+      }
+    }
+
+    /** The outcome is dropped when the phase was left, also when a later start has entered it again. */
+    async function prepareAndCountDown(countdownSeconds: number): Promise<void> {
+      const phase: CapturePhase = { status: 'preparing' };
+      setPhase(phase);
+      try {
+        const analysisId = await prepareRecording();
+        if (get().phase === phase) {
+          countDown(countdownSeconds, analysisId);
+        }
+      } catch (error) {
+        if (get().phase === phase) {
+          handleError(error);
+        }
       }
     }
 
@@ -95,7 +133,7 @@ export function createCaptureStore(dependencies: CaptureDependencies): StoreApi<
           return;
         }
         if (videoRecorder.hasFreeStorage()) {
-          countDown(countdownSeconds);
+          void prepareAndCountDown(countdownSeconds);
         } else {
           setPhase({ status: 'failed', failure: 'storage_full' });
         }
@@ -103,7 +141,7 @@ export function createCaptureStore(dependencies: CaptureDependencies): StoreApi<
 
       stop() {
         const { status } = get().phase;
-        if (status === 'countdown' || status === 'waiting_for_camera') {
+        if (status === 'preparing' || status === 'countdown' || status === 'waiting_for_camera') {
           setPhase({ status: 'idle' });
         } else if (status === 'recording') {
           setPhase({ status: 'saving' });
@@ -111,9 +149,24 @@ export function createCaptureStore(dependencies: CaptureDependencies): StoreApi<
         }
       },
 
-      retry() {
+      retryCapture() {
         get().remountCamera();
         setPhase({ status: 'idle' });
+      },
+
+      async retrySave() {
+        const { phase } = get();
+        if (phase.status !== 'unsaved') {
+          return;
+        }
+        try {
+          await saveVideo(phase.analysisId);
+        } catch (error) {
+          if (error instanceof UnsavedRecordingError) {
+            throw error;
+          }
+          handleError(error);
+        }
       },
 
       remountCamera() {
@@ -125,17 +178,18 @@ export function createCaptureStore(dependencies: CaptureDependencies): StoreApi<
 
       setReadyCamera(camera) {
         readyCamera = camera;
-        if (get().phase.status === 'waiting_for_camera') {
-          countDown(0);
+        const { phase } = get();
+        if (phase.status === 'waiting_for_camera') {
+          countDown(0, phase.analysisId);
         }
       },
 
       reportCameraError(error) {
         logError('The camera reported an error.', error);
-        if (recording === null) {
-          setPhase({ status: 'failed', failure: 'camera_unavailable' });
-        } else {
+        if (recording !== null) {
           get().stop();
+        } else if (get().phase.status !== 'saved' && get().phase.status !== 'unsaved') {
+          setPhase({ status: 'failed', failure: 'camera_unavailable' });
         }
       },
     };

@@ -83,9 +83,7 @@ test('keeps the file of a recording that rejects after an interruption', async (
   expect(uri).toMatch(/Camera\/partial\.mov$/);
 });
 
-test('rejects when nothing was written, and never returns an earlier recording', async () => {
-  disk.writeCacheFile('Camera/earlier.mov');
-
+test('rejects when nothing was written', async () => {
   const { video } = recorder.startRecording(createFailingCamera('Camera is not ready'));
 
   await expect(video).rejects.toThrow('Camera is not ready');

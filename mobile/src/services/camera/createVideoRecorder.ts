@@ -1,5 +1,5 @@
 import type { CameraHandle, Recording, VideoRecorder } from './types';
-import { CACHE_DIRECTORY_NAMES, deleteCacheDirectory, findCacheFile } from '../storage/cacheFiles';
+import { CACHE_DIRECTORY_NAMES, findCacheFile } from '../storage/cacheFiles';
 import { BYTES_PER_MEGABYTE, hasFreeBytes, isCausedByFullDisk } from '../storage/diskSpace';
 import { VideoImportError } from '../video/VideoImportError';
 import type { SourceVideo } from '../video/types';
@@ -13,7 +13,6 @@ const MIN_START_BYTES = RESERVED_BYTES + 50 * BYTES_PER_MEGABYTE;
 const POLL_INTERVAL_MS = 500;
 
 async function recordVideo(camera: CameraHandle): Promise<SourceVideo> {
-  deleteCacheDirectory(CACHE_DIRECTORY_NAMES.camera);
   try {
     // No maxDuration and no maxFileSize: the length is unlimited.
     const video = await camera.recordAsync();

@@ -26,7 +26,10 @@ export interface Recording {
 export interface VideoRecorder {
   /** False when the disk is too full to record a shot. */
   hasFreeStorage(): boolean;
-  /** The camera must be ready and must stay mounted until the video settles. */
+  /**
+   * The camera must be ready and must stay mounted until the video settles. Its cache directory must
+   * be empty, which prepareRecording ensures.
+   */
   startRecording(camera: CameraHandle): Recording;
 }
 

@@ -35,5 +35,7 @@ export function deleteCacheDirectory(directoryName: string): void {
 export function findCacheFile(directoryName: string): File | null {
   const directory = new Directory(Paths.cache, directoryName);
   const entries = directory.exists ? directory.list() : [];
-  return entries.find((entry) => entry instanceof File) ?? null;
+  const file = entries.find((entry) => entry instanceof File);
+  // iOS can list a file under /private/var, which isInCache would not match with /var.
+  return file ? new File(directory, file.name) : null;
 }

@@ -6,7 +6,11 @@ export type VideoImportReason =
   | 'undecodable'
   | 'too_short'
   | 'storage_full'
+  | 'load_timeout'
   | 'unavailable';
+
+/** These say nothing about the file, so another attempt may succeed. */
+const TRANSIENT_REASONS: VideoImportReason[] = ['storage_full', 'load_timeout', 'unavailable'];
 
 /** A file that cannot become an analysis. */
 export class VideoImportError extends Error {
@@ -17,4 +21,9 @@ export class VideoImportError extends Error {
     this.name = 'VideoImportError';
     this.reason = reason;
   }
+}
+
+/** True when the file itself is at fault, so that no later attempt can succeed. */
+export function isUnusableVideoError(error: unknown): boolean {
+  return error instanceof VideoImportError && !TRANSIENT_REASONS.includes(error.reason);
 }

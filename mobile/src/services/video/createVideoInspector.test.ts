@@ -59,7 +59,7 @@ describe('inspectVideo', () => {
 
   test('times out on a file that never loads', async () => {
     const inspection = inspector.inspectVideo(mockVideos.addVideo({ content: 'hanging' }));
-    const assertion = expect(inspection).rejects.toMatchObject({ reason: 'corrupt' });
+    const assertion = expect(inspection).rejects.toMatchObject({ reason: 'load_timeout' });
 
     await jest.runAllTimersAsync();
 

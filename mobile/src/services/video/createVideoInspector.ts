@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
+import { TimeoutError } from 'p-timeout';
 
 import { VideoImportError } from './VideoImportError';
 import { type LoadedVideoPlayer, loadVideoPlayer } from './loadVideoPlayer';
@@ -30,6 +31,9 @@ function toStill({ uri }: { uri: string }): Still {
 function toImportError(error: unknown): VideoImportError {
   if (error instanceof VideoImportError) {
     return error;
+  }
+  if (error instanceof TimeoutError) {
+    return new VideoImportError('load_timeout', error.message, { cause: error });
   }
   const reason = isCausedByFullDisk(error) ? 'storage_full' : 'corrupt';
   return new VideoImportError(reason, `The file cannot be decoded: ${error}`, { cause: error });

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import { createVideoStorage } from './createVideoStorage';
 
-import { Paths, disk } from '~test/libraryMocks/expoFileSystem';
+import { Directory, File, Paths, disk } from '~test/libraryMocks/expoFileSystem';
 
 const mockExcludeFromBackup = jest.fn();
 
@@ -100,19 +100,73 @@ test('ignores the deletion of files that are already gone', async () => {
   await expect(storage.deleteTemporaryFile(`${Paths.cache.uri}gone.mp4`)).resolves.toBeUndefined();
 });
 
-test('purges every video and image from the cache, but not the models', async () => {
+test('purges the cache, but not the models and the recording', async () => {
   const modelUri = disk.writeCacheFile('ExponentAsset-hash.tflite');
-  for (const name of [
-    'Camera',
-    'ImagePicker',
-    'VideoThumbnails',
-    'ImageManipulator',
-    'VideoFrames',
-  ]) {
+  const recordingUri = disk.writeCacheFile('Camera/recording.mov');
+  for (const name of ['ImagePicker', 'VideoThumbnails', 'ImageManipulator', 'VideoFrames']) {
     disk.writeCacheFile(`${name}/file`);
   }
 
   await storage.purgeTemporaryFiles();
 
-  expect(disk.listFiles()).toEqual([modelUri]);
+  expect(disk.listFiles()).toEqual([modelUri, recordingUri]);
+});
+
+test('finds the video of an analysis whatever its extension', async () => {
+  await storage.storeThumbnail('a', disk.writeCacheFile('ImageManipulator/still.jpg'));
+  const path = await storage.storeVideo('a', disk.writeCacheFile('Camera/recording.mov'));
+
+  expect(await storage.findVideoPath('a')).toBe(path);
+});
+
+test('finds no video and no manifest on a fresh install', async () => {
+  expect(await storage.findVideoPath('a')).toBeNull();
+  expect(await storage.findCameraVideo()).toBeNull();
+  expect(await storage.readRecordingManifest()).toBeNull();
+});
+
+test("moves the camera's file although iOS lists it under /private", async () => {
+  const uri = disk.writeCacheFile('Camera/recording.mov');
+  const listedFile = new File(uri.replace('file:///', 'file:///private/'));
+  jest.spyOn(Directory.prototype, 'list').mockReturnValueOnce([listedFile]);
+
+  await storage.storeVideo('a', (await storage.findCameraVideo())!.uri);
+
+  expect(disk.listFiles()).toEqual([`${Paths.document.uri}analyses/a/video.mov`]);
+});
+
+test("deletes the camera's files", async () => {
+  disk.writeCacheFile('Camera/recording.mov');
+
+  await storage.deleteCameraVideos();
+
+  expect(disk.listFiles()).toEqual([]);
+});
+
+describe('the recording manifest', () => {
+  beforeEach(() => storage.writeRecordingManifest('{}'));
+
+  test('is read back', async () => {
+    expect(await storage.readRecordingManifest()).toBe('{}');
+  });
+
+  test('is not listed as an analysis', async () => {
+    expect(await storage.listAnalysisIds()).toEqual([]);
+  });
+
+  test('is deleted on a full disk', async () => {
+    disk.availableBytes = 0;
+
+    await storage.deleteRecordingManifest();
+
+    expect(disk.listFiles()).toEqual([]);
+  });
+
+  test('rejects a write with storage_full on a full disk', async () => {
+    disk.availableBytes = 0;
+
+    await expect(storage.writeRecordingManifest('{}')).rejects.toMatchObject({
+      reason: 'storage_full',
+    });
+  });
 });

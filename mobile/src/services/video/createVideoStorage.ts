@@ -6,6 +6,7 @@ import {
   THUMBNAIL_FILE_NAME,
   getAnalysisFilePath,
   getVideoFileName,
+  selectVideoPath,
 } from './analysisFilePaths';
 import type { VideoStorage } from './types';
 import {
@@ -13,10 +14,28 @@ import {
   deleteCacheDirectory,
   deleteCacheFile,
   deleteIfPresent,
+  findCacheFile,
   isInCache,
 } from '../storage/cacheFiles';
 import { createLocalOnlyDirectory } from '../storage/createLocalOnlyDirectory';
 import { isCausedByFullDisk } from '../storage/diskSpace';
+
+/** It is beside the directories of the analyses, where no backup includes it. */
+const MANIFEST_FILE_NAME = 'recording.json';
+
+function getManifestFile(): File {
+  return new File(Paths.document, ANALYSES_DIRECTORY_NAME, MANIFEST_FILE_NAME);
+}
+
+function getAnalysisDirectory(analysisId: string): Directory {
+  return new Directory(Paths.document, ANALYSES_DIRECTORY_NAME, analysisId);
+}
+
+function convertWriteError(error: unknown, fileName: string): unknown {
+  return isCausedByFullDisk(error)
+    ? new VideoImportError('storage_full', `No disk space for ${fileName}`, { cause: error })
+    : error;
+}
 
 async function storeFile(
   analysisId: string,
@@ -29,9 +48,7 @@ async function storeFile(
     directory.create({ idempotent: true });
     await new File(sourceUri)[transfer](new File(directory, fileName), { overwrite: true });
   } catch (error) {
-    throw isCausedByFullDisk(error)
-      ? new VideoImportError('storage_full', `No disk space for ${fileName}`, { cause: error })
-      : error;
+    throw convertWriteError(error, fileName);
   }
   return getAnalysisFilePath(analysisId, fileName);
 }
@@ -52,13 +69,19 @@ export function createVideoStorage(): VideoStorage {
       return file.exists ? file.uri : null;
     },
 
+    async findVideoPath(analysisId) {
+      const directory = getAnalysisDirectory(analysisId);
+      const fileNames = directory.exists ? directory.list().map(({ name }) => name) : [];
+      return selectVideoPath(analysisId, fileNames);
+    },
+
     async listAnalysisIds() {
       const entries = createLocalOnlyDirectory(ANALYSES_DIRECTORY_NAME).list();
       return entries.filter((entry) => entry instanceof Directory).map(({ name }) => name);
     },
 
     async deleteAnalysisFiles(analysisId) {
-      deleteIfPresent(new Directory(Paths.document, ANALYSES_DIRECTORY_NAME, analysisId));
+      deleteIfPresent(getAnalysisDirectory(analysisId));
     },
 
     async deleteTemporaryFile(uri) {
@@ -66,7 +89,36 @@ export function createVideoStorage(): VideoStorage {
     },
 
     async purgeTemporaryFiles() {
-      Object.values(CACHE_DIRECTORY_NAMES).forEach(deleteCacheDirectory);
+      Object.values(CACHE_DIRECTORY_NAMES)
+        .filter((directoryName) => directoryName !== CACHE_DIRECTORY_NAMES.camera)
+        .forEach(deleteCacheDirectory);
+    },
+
+    async findCameraVideo() {
+      const file = findCacheFile(CACHE_DIRECTORY_NAMES.camera);
+      return file && { uri: file.uri };
+    },
+
+    async deleteCameraVideos() {
+      deleteCacheDirectory(CACHE_DIRECTORY_NAMES.camera);
+    },
+
+    async writeRecordingManifest(json) {
+      try {
+        createLocalOnlyDirectory(ANALYSES_DIRECTORY_NAME);
+        getManifestFile().write(json);
+      } catch (error) {
+        throw convertWriteError(error, MANIFEST_FILE_NAME);
+      }
+    },
+
+    async readRecordingManifest() {
+      const file = getManifestFile();
+      return file.exists ? file.text() : null;
+    },
+
+    async deleteRecordingManifest() {
+      deleteIfPresent(getManifestFile());
     },
   };
 }

@@ -41,13 +41,24 @@ export interface VideoStorage {
   storeThumbnail(analysisId: string, sourceUri: string): Promise<string>;
   /** Resolves with null when the file is missing. */
   resolveUri(path: string): Promise<string | null>;
+  /** Resolves with the path of the analysis's video, or with null when it has none. */
+  findVideoPath(analysisId: string): Promise<string | null>;
   listAnalysisIds(): Promise<string[]>;
   /** Does nothing when the analysis has no files. */
   deleteAnalysisFiles(analysisId: string): Promise<void>;
   /** Does nothing when the file is missing or outside the app's cache. */
   deleteTemporaryFile(uri: string): Promise<void>;
-  /** Deletes all picker, camera, thumbnail and frame files from the cache. */
+  /** Deletes all picker, thumbnail and frame files from the cache, but not the camera's. */
   purgeTemporaryFiles(): Promise<void>;
+  /** Resolves with the file that the camera left in the cache, finished or not, or with null. */
+  findCameraVideo(): Promise<SourceVideo | null>;
+  deleteCameraVideos(): Promise<void>;
+  /** Replaces the manifest, of which there is at most one. */
+  writeRecordingManifest(json: string): Promise<void>;
+  /** Resolves with null when there is none. */
+  readRecordingManifest(): Promise<string | null>;
+  /** Does nothing when there is none. It needs no free space. */
+  deleteRecordingManifest(): Promise<void>;
 }
 
 /** Longest side of a list thumbnail in pixels: a 96-point row on a 3x screen, cropped to fill. */
