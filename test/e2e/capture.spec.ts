@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { openCapture, setAppVisibility, waitForRecordingTime } from './support/camera';
 import { expect, test } from './support/fixtures';
 import { getVisibleText, pickFile, tapButton } from './support/newAnalysis';
+import { listStoredFiles } from './support/storedFiles';
 import { getSampleClipPath } from '../../dev/sampleClips/getSampleClipPath';
 import { SAMPLE_CLIPS } from '../../dev/sampleClips/sampleClips';
 
@@ -10,6 +11,12 @@ const CLIP = SAMPLE_CLIPS.dinkSideAfter;
 
 async function expectTrim(page: Page) {
   await expect(page.getByRole('button', { name: 'Analyze', exact: true })).toBeVisible();
+}
+
+async function recordVideo(page: Page) {
+  await tapButton(page, 'Record');
+  await waitForRecordingTime(page, 3);
+  await tapButton(page, 'Stop recording');
 }
 
 test.beforeEach(async ({ launchApp, page }) => {
@@ -75,6 +82,41 @@ test.describe('with the camera permission', () => {
 
     await setAppVisibility(page, 'hidden');
     await setAppVisibility(page, 'visible');
+
+    await expectTrim(page);
+  });
+
+  test('a recording is a draft on Home after the app is killed while saving it', async ({
+    page,
+  }) => {
+    // The decoder never answers, so the save stops between storing the file and inserting the row.
+    const stalledSave = page.evaluate(
+      () =>
+        new Promise<void>((resolve) => {
+          VideoDecoder.isConfigSupported = () => new Promise(() => resolve());
+        })
+    );
+    await recordVideo(page);
+    await stalledSave;
+
+    await page.reload();
+
+    await expect(page.getByRole('button', { name: /^Dink, .*Ready to trim$/ })).toHaveCount(1);
+    expect(await listStoredFiles(page)).toHaveLength(2);
+  });
+
+  test('a recording that a full disk refused is saved by Try again', async ({ page }) => {
+    await page.evaluate(() => {
+      const { createWritable } = FileSystemFileHandle.prototype;
+      FileSystemFileHandle.prototype.createWritable = () => {
+        FileSystemFileHandle.prototype.createWritable = createWritable;
+        return Promise.reject(new DOMException('No space', 'QuotaExceededError'));
+      };
+    });
+    await recordVideo(page);
+    await expect(getVisibleText(page, "Your last video isn't saved yet")).toBeVisible();
+
+    await tapButton(page, 'Try again');
 
     await expectTrim(page);
   });

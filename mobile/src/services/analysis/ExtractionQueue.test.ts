@@ -1,5 +1,8 @@
 import { AnalysisError } from '@sideon/core/stroke/AnalysisError';
 
+import type { AnalysisResult } from './types';
+
+import { getRequestInputs } from '~/utils/getRequestInputs';
 import { type HeadlessApp, launchApp, waitUntilIdle } from '~test/app/launchApp';
 import { listStoredData } from '~test/app/listStoredData';
 
@@ -182,6 +185,35 @@ describe('a re-run', () => {
     await app.runAnalysis(await app.addAnalysis(), changes);
 
     expect(app.phone.analyzer.jobs[1].storedTrack).toBeNull();
+  });
+});
+
+describe('a correction that fails while the first report is queued', () => {
+  let analysisId: string;
+  let firstResult: AnalysisResult;
+
+  beforeEach(async () => {
+    app.phone.network.setOnline(false);
+    analysisId = await app.addAnalysis({ status: 'queued' });
+    firstResult = (await app.state.loadResults(analysisId)).pending!;
+    app.phone.analyzer.error = new AnalysisError('no_swing', 'No swing was found.');
+    await app.runAnalysis(analysisId, { shotTypeId: 'dink' });
+    app.phone.analyzer.error = null;
+  });
+
+  it('keeps the findings of the first run', async () => {
+    app = await launchApp(app.phone);
+
+    expect((await app.state.loadResults(analysisId)).pending).toEqual(firstResult);
+  });
+
+  it('lets Re-run get the first report from the stored frames', async () => {
+    app.phone.network.setOnline(true);
+
+    await app.runAnalysis(analysisId, getRequestInputs(firstResult.request));
+
+    expect(app.phone.analyzer.jobs.at(-1)?.storedTrack).not.toBeNull();
+    expect(app.state.reportSummaries).toMatchObject([{ shotTypeId: 'forehand_drive' }]);
   });
 });
 
