@@ -4,7 +4,9 @@ import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import notices from '../../mobile/licenses/notices.json';
 import { findBundleProblems } from '../bundleCheck/findBundleProblems';
+import { findMissingNotices } from '../bundleCheck/findMissingNotices';
 
 const MOBILE_DIRECTORY = path.join(__dirname, '../../mobile');
 const PLATFORMS = ['ios', 'android'] as const;
@@ -57,7 +59,10 @@ function checkBundles(outputDirectory: string): void {
     const bundlePath = path.join(outputDirectory, bundle);
     const { sources } = readJson<{ sources: string[] }>(`${bundlePath}.map`);
     const assetHashes = assets.map((asset) => path.basename(asset.path));
-    const problems = findBundleProblems({ sourcePaths: sources, assetHashes }, modelHashes);
+    const problems = [
+      ...findBundleProblems({ sourcePaths: sources, assetHashes }, modelHashes),
+      ...findMissingNotices(sources, notices.packages),
+    ];
 
     if (problems.length > 0) {
       problems.forEach((problem) => console.error(`${platform}: ${problem}`));

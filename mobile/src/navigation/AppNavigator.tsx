@@ -16,6 +16,8 @@ import { FaultDetailScreen } from '~/screens/FaultDetailScreen';
 import { FaultListScreen } from '~/screens/FaultListScreen';
 import { HomeScreen } from '~/screens/HomeScreen';
 import { LegalDocumentScreen } from '~/screens/LegalDocumentScreen';
+import { LicenseListScreen } from '~/screens/LicenseListScreen';
+import { LicenseTextScreen } from '~/screens/LicenseTextScreen';
 import { OnboardingScreen } from '~/screens/OnboardingScreen';
 import { PaywallScreen } from '~/screens/PaywallScreen';
 import { ProcessingScreen } from '~/screens/ProcessingScreen';
@@ -69,6 +71,8 @@ export function AppNavigator(): ReactElement {
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
+            <Stack.Screen name="LicenseList" component={LicenseListScreen} />
+            <Stack.Screen name="LicenseText" component={LicenseTextScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -2,6 +2,8 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import type { ShotTypeId } from '@sideon/core/catalog/types';
 import type { StrokeSetup } from '@sideon/core/stroke/types';
 
+import type { LicenseNotice } from '~/utils/text/licenseNotices';
+
 export type RouteParameters = {
   Onboarding: undefined;
   Home: undefined;
@@ -17,7 +19,9 @@ export type RouteParameters = {
   Comparison: { analysisId: string };
   Settings: undefined;
   About: undefined;
-  LegalDocument: { documentId: 'terms' | 'privacy' | 'licences' };
+  LegalDocument: { documentId: 'terms' | 'privacy' };
+  LicenseList: undefined;
+  LicenseText: { notice: LicenseNotice };
 };
 
 export type ScreenProps<Route extends keyof RouteParameters> = StackScreenProps<

@@ -2,7 +2,6 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
 import { AppText } from '~/atoms/AppText';
-import type { IconName } from '~/atoms/Icon';
 import { AnalysisScope } from '~/components/analysis/AnalysisScope';
 import { SwingSequence } from '~/components/figure/SwingSequence';
 import { Screen } from '~/components/layout/Screen';
@@ -10,13 +9,7 @@ import { ScreenHeader } from '~/components/layout/ScreenHeader';
 import { Section } from '~/components/layout/Section';
 import { MenuList } from '~/components/list/MenuList';
 import type { ScreenProps } from '~/navigation/types';
-import { LEGAL_DOCUMENTS, type LegalDocumentId } from '~/utils/text/legalDocuments';
-
-const DOCUMENT_LINKS: { documentId: LegalDocumentId; icon: IconName }[] = [
-  { documentId: 'privacy', icon: 'shield-lock-outline' },
-  { documentId: 'terms', icon: 'file-document-outline' },
-  { documentId: 'licences', icon: 'license' },
-];
+import { LEGAL_DOCUMENTS } from '~/utils/text/legalDocuments';
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
   return (
@@ -40,12 +33,26 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
         </AppText>
       </Section>
       <MenuList
-        items={DOCUMENT_LINKS.map(({ documentId, icon }) => ({
-          label: LEGAL_DOCUMENTS[documentId].title,
-          icon,
-          trailingIcon: 'chevron-right',
-          onPress: () => navigation.navigate('LegalDocument', { documentId }),
-        }))}
+        items={[
+          {
+            label: LEGAL_DOCUMENTS.privacy.title,
+            icon: 'shield-lock-outline',
+            trailingIcon: 'chevron-right',
+            onPress: () => navigation.navigate('LegalDocument', { documentId: 'privacy' }),
+          },
+          {
+            label: LEGAL_DOCUMENTS.terms.title,
+            icon: 'file-document-outline',
+            trailingIcon: 'chevron-right',
+            onPress: () => navigation.navigate('LegalDocument', { documentId: 'terms' }),
+          },
+          {
+            label: 'Licences',
+            icon: 'license',
+            trailingIcon: 'chevron-right',
+            onPress: () => navigation.navigate('LicenseList'),
+          },
+        ]}
       />
       <AppText variant="caption" color="textMuted" isCentered>
         SideOn {Constants.expoConfig?.version}

@@ -1,6 +1,6 @@
 import type { RouteParameters } from '~/navigation/types';
 
-export type LegalDocumentId = RouteParameters['LegalDocument']['documentId'];
+type LegalDocumentId = RouteParameters['LegalDocument']['documentId'];
 
 interface LegalDocument {
   title: string;
@@ -74,35 +74,7 @@ const PRIVACY_DOCUMENT: LegalDocument = {
   ],
 };
 
-const LICENCES_DOCUMENT: LegalDocument = {
-  title: 'Licences',
-  summary: 'SideOn is built on the work of others.',
-  sections: [
-    {
-      heading: 'Pose model',
-      text: 'BlazePose, from MediaPipe by Google. Licensed under the Apache License, Version 2.0 (apache.org/licenses/LICENSE-2.0), and provided without warranties or conditions of any kind.',
-    },
-    {
-      heading: 'Orbitron',
-      text: 'Copyright 2018 The Orbitron Project Authors, with Reserved Font Name "Orbitron". Licensed under the SIL Open Font License, Version 1.1 (openfontlicense.org).',
-    },
-    {
-      heading: 'Poppins',
-      text: 'Copyright 2020 The Poppins Project Authors. Licensed under the SIL Open Font License, Version 1.1 (openfontlicense.org).',
-    },
-    {
-      heading: 'Icons',
-      text: 'Material Design Icons by Pictogrammers. Licensed under the Apache License, Version 2.0.',
-    },
-    {
-      heading: 'Software',
-      text: 'React Native, Expo and their community libraries (MIT License), LiteRT (Apache License, Version 2.0), Skia (BSD 3-Clause License) and SQLite (public domain).',
-    },
-  ],
-};
-
 export const LEGAL_DOCUMENTS: Record<LegalDocumentId, LegalDocument> = {
   terms: TERMS_DOCUMENT,
   privacy: PRIVACY_DOCUMENT,
-  licences: LICENCES_DOCUMENT,
 };
