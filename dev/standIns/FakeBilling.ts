@@ -9,6 +9,7 @@ export const FAKE_BILLING_STATES = [
   'expired',
   'refused',
   'network_error',
+  'unresponsive',
   'cancelled',
   'pending',
   'trial_ineligible',
@@ -42,7 +43,7 @@ export class FakeBilling implements Billing {
   }
 
   async getOffer(): Promise<Offer> {
-    this.assertReachable();
+    await this.connectToStore();
     return {
       displayPrice: DISPLAY_PRICE,
       trialDayCount: this.isTrialEligible() ? TRIAL_DAY_COUNT : null,
@@ -50,7 +51,7 @@ export class FakeBilling implements Billing {
   }
 
   async purchase(): Promise<PurchaseOutcome> {
-    this.assertReachable();
+    await this.connectToStore();
     if (this.state === 'refused' || this.state === 'cancelled' || this.state === 'pending') {
       return this.state;
     }
@@ -63,7 +64,7 @@ export class FakeBilling implements Billing {
   }
 
   async getEntitlement(): Promise<Entitlement> {
-    this.assertReachable();
+    await this.connectToStore();
     switch (this.state) {
       case 'trial':
         return { active: true, inTrial: true, expiresAt: getTimeAfterDays(TRIAL_DAY_COUNT) };
@@ -77,7 +78,7 @@ export class FakeBilling implements Billing {
   }
 
   async openSubscriptionManagement(): Promise<void> {
-    this.assertReachable();
+    await this.connectToStore();
   }
 
   subscribeToUpdates(listener: () => void): () => void {
@@ -89,9 +90,13 @@ export class FakeBilling implements Billing {
     return !TRIAL_INELIGIBLE_STATES.includes(this.state);
   }
 
-  private assertReachable(): void {
+  /** Rejects in the state network_error, and never settles in the state unresponsive. */
+  private async connectToStore(): Promise<void> {
     if (this.state === 'network_error') {
       throw new Error('The store is unreachable: the FakeBilling state is network_error.');
+    }
+    if (this.state === 'unresponsive') {
+      await new Promise(() => undefined);
     }
   }
 }

@@ -20,6 +20,10 @@ async function renderPaywall(billingState: FakeBillingState, prepare?: (phone: F
   return { phone, pressButton };
 }
 
+function suspendOffer(phone: FakePhone) {
+  jest.spyOn(phone.billing, 'getOffer').mockReturnValue(new Promise(() => {}));
+}
+
 function expectReturnToSettings() {
   expect(screen.getByRole('button', { name: 'Clear all data' })).toBeOnTheScreen();
 }
@@ -42,11 +46,17 @@ describe('offer', () => {
   });
 
   test('nothing can be bought before the price is known', async () => {
-    await renderPaywall('none', (phone) =>
-      jest.spyOn(phone.billing, 'getOffer').mockReturnValue(new Promise(() => {}))
-    );
+    await renderPaywall('none', suspendOffer);
 
-    expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'One moment' })).toBeDisabled();
+  });
+
+  test('Try again is offered after 15 s without an answer from the store', async () => {
+    await renderPaywall('none', suspendOffer);
+
+    await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeEnabled();
   });
 
   test('Try again loads the offer once the store is reachable', async () => {

@@ -15,7 +15,11 @@ import { usePaywall } from '~/hooks/usePaywall';
 import type { ScreenProps } from '~/navigation/types';
 import { spacing } from '~/theme/layout';
 import { LEGAL_DOCUMENTS } from '~/utils/text/legalDocuments';
-import { describeRenewal, STORE_OUTCOME_MESSAGES } from '~/utils/text/membershipText';
+import {
+  describeRenewal,
+  getPurchaseLabel,
+  STORE_OUTCOME_MESSAGES,
+} from '~/utils/text/membershipText';
 
 const MEMBERSHIP_BENEFITS = [
   'Analyze every shot you film',
@@ -28,7 +32,7 @@ const LINKED_DOCUMENT_IDS = ['terms', 'privacy'] as const;
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
   const { offer, outcome, purchase, restore } = usePaywall();
   const isCompact = useIsCompactHeight();
-  const hasTrial = offer.status === 'ready' && offer.value.trialDayCount !== null;
+  const loadedOffer = offer.status === 'ready' ? offer.value : null;
 
   const footer = (
     <>
@@ -44,7 +48,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
           <Button label="Try again" icon="refresh" onPress={offer.retryLoad} />
         ) : (
           <Button
-            label={hasTrial ? 'Start free trial' : 'Subscribe'}
+            label={getPurchaseLabel(loadedOffer)}
             isDisabled={offer.status === 'loading' || restore.isRunning}
             isBusy={purchase.isRunning}
             onPress={purchase.run}
@@ -83,11 +87,9 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
       </View>
       <PlanCard offer={offer} />
       <View>
-        {offer.status === 'ready' && (
-          <AppText variant="caption" color="textMuted" isCentered>
-            {describeRenewal(offer.value)}
-          </AppText>
-        )}
+        <AppText variant="caption" color="textMuted" isCentered>
+          {describeRenewal(loadedOffer)}
+        </AppText>
         <View style={styles.links}>
           {LINKED_DOCUMENT_IDS.map((documentId) => (
             <Button

@@ -11,7 +11,7 @@ import { spacing } from '~/theme/layout';
 import { describePrice } from '~/utils/text/membershipText';
 
 const STATUS_TEXT = {
-  loading: 'Getting the price from the store',
+  loading: 'Getting the price',
   failed: "We couldn't reach the store. Check your connection.",
 };
 

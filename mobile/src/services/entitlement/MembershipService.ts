@@ -10,6 +10,9 @@ import { logError } from '~/utils/logError';
 /** Analyze waits for the store, so a store that hangs must give way to the cache. */
 const ENTITLEMENT_TIMEOUT_MS = 4_000;
 
+/** After this time the paywall offers Try again instead of a spinner. */
+const OFFER_TIMEOUT_MS = 15_000;
+
 /** What a completed purchase proves when the store gives no details afterwards. */
 const PURCHASED_ENTITLEMENT: Entitlement = { active: true, inTrial: false, expiresAt: null };
 
@@ -45,7 +48,9 @@ export class MembershipService {
   }
 
   async loadOffer(): Promise<Offer> {
-    const offer = await this.queryStore('getOffer', () => this.services.billing.getOffer());
+    const offer = await this.queryStore('getOffer', () =>
+      pTimeout(this.services.billing.getOffer(), OFFER_TIMEOUT_MS)
+    );
     if (offer === null) {
       throw new Error('The store could not be reached for getOffer.');
     }

@@ -16,12 +16,22 @@ export function describePrice({ displayPrice, trialDayCount }: Offer): string {
   return trialDayCount === null ? price : `${trialDayCount} days free, then ${price}`;
 }
 
-export function describeRenewal({ displayPrice, trialDayCount }: Offer): string {
-  const firstCharge = trialDayCount === null ? 'now' : 'when the trial ends';
-  return (
-    `Your store account is charged ${displayPrice} ${firstCharge}, and again each year, ` +
-    'unless you cancel in the store at least 24 hours before.'
-  );
+/** offer is null until the store has answered. */
+export function getPurchaseLabel(offer: Offer | null): string {
+  if (offer === null) {
+    return 'One moment';
+  }
+  return offer.trialDayCount === null ? 'Subscribe' : 'Start free trial';
+}
+
+/** offer is null until the store has answered. */
+export function describeRenewal(offer: Offer | null): string {
+  const condition = 'unless you cancel in the store at least 24 hours before.';
+  if (offer === null) {
+    return `You see the price before you buy. The membership renews each year, ${condition}`;
+  }
+  const firstCharge = offer.trialDayCount === null ? 'now' : 'when the trial ends';
+  return `Your store account is charged ${offer.displayPrice} ${firstCharge}, and again each year, ${condition}`;
 }
 
 export function describeMembership(entitlement: Entitlement | null): {
