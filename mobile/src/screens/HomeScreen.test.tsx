@@ -1,6 +1,6 @@
 import { getFault } from '@sideon/core/catalog/catalog';
 import { AnalysisError } from '@sideon/core/stroke/AnalysisError';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { type AnalysisOptions, createPhone, launchApp, waitUntilIdle } from '~test/app/launchApp';
 import { renderApp } from '~test/app/renderApp';
@@ -87,6 +87,21 @@ describe('history', () => {
     await user.press(screen.getByRole('button', { name: 'Back' }));
 
     expect(getRow()).toHaveAccessibleName(new RegExp(`${expectedLabel}$`));
+  });
+
+  test('a row shows the same progress as Processing', async () => {
+    const { user, phone } = await renderHome({ status: 'draft' });
+    phone.analyzer.gate.close();
+
+    await user.press(getRow());
+    await user.press(await screen.findByRole('button', { name: 'Analyze' }));
+    await act(waitUntilIdle);
+    const expectedPercent = screen.getByRole('progressbar').props['aria-valuenow'];
+    await user.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(within(getRow()).getByRole('progressbar')).toHaveAccessibilityValue({
+      now: expectedPercent,
+    });
   });
 
   test('a long history mounts only its first rows', async () => {

@@ -2,6 +2,8 @@ import { getShotType } from '@sideon/core/catalog/catalog';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
+import { ExtractionProgressBar } from './ExtractionProgressBar';
+
 import { AppText } from '~/atoms/AppText';
 import { Icon, type IconName } from '~/atoms/Icon';
 import { ShotFigure } from '~/components/figure/ShotFigure';
@@ -50,6 +52,7 @@ export function AnalysisRow({ analysis, onPress, onDelete }: AnalysisRowProps): 
           {badge.label}
         </AppText>
       </View>
+      {analysis.status === 'extracting' && <ExtractionProgressBar analysisId={analysis.id} />}
     </ListRow>
   );
 }
