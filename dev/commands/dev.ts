@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import concurrently from 'concurrently';
+import { detectPort } from 'detect-port';
 import path from 'node:path';
 
 import { startPoseAssetServer } from '../standIns/pose/startPoseAssetServer';
@@ -25,7 +26,26 @@ SideOn is starting. The first page load takes about a minute.
 `);
 }
 
-async function runDevServers(options: DevOptions): Promise<void> {
+/** With its port in use the backend would exit, and the app would send reports to another program. */
+async function exitIfPortIsInUse(
+  command: Command,
+  port: number,
+  optionName: string
+): Promise<void> {
+  if ((await detectPort(port)) !== port) {
+    command.error(
+      `Port ${port} is in use. Choose another with "npm run dev -- ${optionName} PORT".`
+    );
+  }
+}
+
+async function runDevServers(options: DevOptions, command: Command): Promise<void> {
+  const backendPort = Number(options.backendPort);
+  const fixedReportPort = backendPort + 1;
+  await exitIfPortIsInUse(command, Number(options.port), '--port');
+  await exitIfPortIsInUse(command, backendPort, '--backend-port');
+  await exitIfPortIsInUse(command, fixedReportPort, '--backend-port');
+
   const poseAssetServer = await startPoseAssetServer();
   const env = {
     SERVER_HOST: options.lan ? '0.0.0.0' : '127.0.0.1',
@@ -33,7 +53,7 @@ async function runDevServers(options: DevOptions): Promise<void> {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_PUBLIC_BACKEND_PORT: options.backendPort,
-    EXPO_PUBLIC_FIXED_REPORT_PORT: String(Number(options.backendPort) + 1),
+    EXPO_PUBLIC_FIXED_REPORT_PORT: String(fixedReportPort),
     EXPO_PUBLIC_POSE_ASSET_URL: poseAssetServer.url,
   };
   printAddresses(options);
