@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { getShotType } from '@sideon/core/catalog/catalog';
 import type { StrokeSetup } from '@sideon/core/stroke/types';
 
+import { selectDevOption } from './devMenu';
 import { getSampleClipPath } from '../../../dev/sampleClips/getSampleClipPath';
 import type { SampleClip } from '../../../dev/sampleClips/sampleClips';
 
@@ -74,4 +75,14 @@ export async function analyzeClip(page: Page, clip: ClipInput) {
   await importClip(page, clip);
   await tapButton(page, 'Analyze');
   await waitForReport(page);
+}
+
+/** Goes offline, then from Home to the queued state of Processing. Needs a membership too. */
+export async function queueClip(page: Page, clip: ClipInput) {
+  await selectDevOption(page, 'Network', 'offline');
+  await importClip(page, clip);
+  await tapButton(page, 'Analyze');
+  await expect(page.getByRole('heading', { name: 'Waiting for a connection' })).toBeVisible({
+    timeout: ANALYSIS_TIMEOUT_MS,
+  });
 }

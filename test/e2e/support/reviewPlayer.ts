@@ -91,3 +91,7 @@ export async function getSkeletonPixels(page: Page, color: keyof typeof COLOR_MA
     y: (stageBox.y + y - videoBox.y) / videoBox.height,
   }));
 }
+
+export async function countSkeletonPixels(page: Page, color: keyof typeof COLOR_MASKS) {
+  return (await getSkeletonPixels(page, color)).length;
+}
