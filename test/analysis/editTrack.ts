@@ -1,4 +1,10 @@
-import type { PoseFrame, PoseTrack, TimeRange, TrackedJoint } from '@sideon/core/pose/types';
+import type {
+  Point3D,
+  PoseFrame,
+  PoseTrack,
+  TimeRange,
+  TrackedJoint,
+} from '@sideon/core/pose/types';
 
 const WHOLE_TRACK: TimeRange = { startMs: -Infinity, endMs: Infinity };
 
@@ -22,6 +28,21 @@ export function editJoints(
 ): PoseTrack {
   return editFrames(track, range, ({ joints }) =>
     joints.map((joint) => (namePattern.test(joint.name) ? { ...joint, ...changes } : joint))
+  );
+}
+
+/** Overrides coordinates of the 3D output for the joints whose names match. */
+export function editWorldPositions(
+  track: PoseTrack,
+  namePattern: RegExp,
+  getChanges: (world: Point3D, tMs: number) => Partial<Point3D>
+): PoseTrack {
+  return editFrames(track, WHOLE_TRACK, ({ joints, tMs }) =>
+    joints.map((joint) =>
+      namePattern.test(joint.name)
+        ? { ...joint, world: { ...joint.world, ...getChanges(joint.world, tMs) } }
+        : joint
+    )
   );
 }
 

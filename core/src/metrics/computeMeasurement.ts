@@ -25,6 +25,8 @@ export interface MeasurementContext {
   swing: SwingCandidate;
   camera: CameraEstimate;
   setupMismatch: SetupMismatch | null;
+  /** True when the pose shows both hands on the paddle and setup.isTwoHanded is false. */
+  isSecondHandUndeclared: boolean;
   /** True when the player chose the contact frame. */
   isContactConfirmed: boolean;
 }
@@ -48,13 +50,13 @@ function listAlternativeViews(context: MeasurementContext): StrokeView[] {
   ];
 }
 
-/** Returns a cause when a plausible camera or contact error would reverse a finding. */
+/** Returns a cause when the grip, or a plausible camera or contact error, would reverse a finding. */
 function findUncertaintyCause(
   name: MeasurementName,
   value: number,
   context: MeasurementContext
 ): HiddenCause | null {
-  const { setup, view, camera } = context;
+  const { setup, view, camera, isSecondHandUndeclared } = context;
   const rules = getFaultRulesForShot(setup.shotTypeId).filter(
     ({ measurement }) => measurement === name
   );
@@ -63,6 +65,15 @@ function findUncertaintyCause(
   }
 
   const { margin } = MEASUREMENT_DEFINITIONS[name];
+  const isFaultPresent = (rule: FaultRule, isTwoHanded: boolean): boolean =>
+    (getThresholdExcess(rule, value, isTwoHanded) ?? 0) > margin;
+  if (
+    isSecondHandUndeclared &&
+    rules.some((rule) => isFaultPresent(rule, false) && !isFaultPresent(rule, true))
+  ) {
+    return 'wrong_grip';
+  }
+
   const measure = MEASUREMENT_FORMULAS[name];
   const getExcess = (rule: FaultRule, measuredValue: number): number =>
     getThresholdExcess(rule, measuredValue, setup.isTwoHanded) ?? 0;

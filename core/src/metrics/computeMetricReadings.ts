@@ -19,6 +19,7 @@ import type { StrokeReading } from '../stroke/types';
 /** Causes that the player can remove by placing the phone or correcting the setup. */
 const SETUP_CAUSES: readonly (HiddenCause | null)[] = [
   'wrong_hand',
+  'wrong_grip',
   'wrong_angle',
   'oblique_view',
   'camera_motion',

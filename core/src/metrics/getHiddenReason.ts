@@ -18,6 +18,8 @@ const ANGLE_REASONS: Record<Angle, Partial<Record<Metric, string>>> = {
 const REASONS: Record<Exclude<HiddenCause, 'angle'>, string> = {
   wrong_hand:
     'The swing looks like it came from your other hand. Correct the paddle hand to have this read.',
+  wrong_grip:
+    'The swing looks two-handed, and you chose one hand. Correct the hands on the paddle to have this read.',
   wrong_angle:
     'The clip looks filmed from a different angle than the one you chose. Correct the angle, or film again from the one you meant.',
   oblique_view:

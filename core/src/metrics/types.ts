@@ -46,6 +46,7 @@ export interface HiddenMetric {
 export const HIDDEN_CAUSES = [
   'angle',
   'wrong_hand',
+  'wrong_grip',
   'wrong_angle',
   'oblique_view',
   'camera_motion',

@@ -1,5 +1,6 @@
 import { AnalysisError } from './AnalysisError';
 import { findAngleMismatch } from './findAngleMismatch';
+import { isTwoHandedSwing } from './isTwoHandedSwing';
 import type { LocatedSwing } from './locateSwing';
 import type { SetupMismatch, StrokeReading, StrokeRequest } from './types';
 import type { Hand } from '../catalog/types';
@@ -29,10 +30,8 @@ function createMeasurementContext(
   { selected, swingingHand }: LocatedSwing
 ): MeasurementContext {
   const timing = findPhases(selected, setup.shotTypeId);
-  const motion = createStrokeMotion(
-    selected,
-    selectMeasuredArm(track, swingingHand, setup.isTwoHanded)
-  );
+  const isTwoHanded = isTwoHandedSwing(selected, setup);
+  const motion = createStrokeMotion(selected, selectMeasuredArm(track, swingingHand, isTwoHanded));
   const camera = estimateCamera(motion, timing, selected.timeScale);
   const setupMismatch: SetupMismatch | null =
     swingingHand === setup.hittingHand
@@ -44,6 +43,7 @@ function createMeasurementContext(
     swing: selected,
     camera,
     setupMismatch,
+    isSecondHandUndeclared: isTwoHanded && !setup.isTwoHanded,
     isContactConfirmed: contactSelection?.kind === 'frame',
     view: {
       ...timing,

@@ -1,11 +1,11 @@
 import { createSwingCandidate } from './createSwingCandidate';
+import { getSwingProgress } from './getSwingProgress';
 import { DECLARED_AZIMUTHS_RAD } from './netAzimuth';
 import type { Segment } from './segments';
 import { findRises } from './signal';
 import { SWING_PROFILES } from './swingProfiles';
 import type { SwingCandidate, SwingSearch } from './types';
 import { readWristPath } from './wristPath';
-import { projectOnAzimuth } from '../math/geometry';
 import type { StrokeSetup } from '../stroke/types';
 
 /** A reversal of the wrist by less than this, in torso lengths, is tracking noise. */
@@ -15,11 +15,32 @@ const MIN_RELATIVE_STRENGTH = 0.45;
 /** Nobody hits twice within this interval. */
 const MIN_SWING_INTERVAL_MS = 700;
 
-/** A swing carries the wrist toward the net and, depending on the shot, upward or downward. */
+function listSearches(segment: Segment, setup: StrokeSetup): SwingSearch[] {
+  const { liftWeights, sweepWeights } = SWING_PROFILES[setup.shotTypeId];
+  // Walking, bending down and a moving camera leave the wrist still relative to the shoulders.
+  const wristPath = readWristPath(segment, setup.hittingHand, 'shoulder');
+  // The side's axes are always searched, so that a side clip with a wrong angle is recognized.
+  const axesRad = [
+    ...new Set([...DECLARED_AZIMUTHS_RAD[setup.angle], ...DECLARED_AZIMUTHS_RAD.side]),
+  ];
+  return axesRad.flatMap((axisRad) =>
+    (DECLARED_AZIMUTHS_RAD.side.includes(axisRad) ? [0] : sweepWeights).flatMap((sweepWeight) =>
+      liftWeights.map((liftWeight) => ({
+        setup,
+        segment,
+        wristPath,
+        axisRad,
+        liftWeight,
+        sweepWeight,
+      }))
+    )
+  );
+}
+
 function findCandidates(search: SwingSearch): SwingCandidate[] {
   const progress = search.wristPath.map((wrist) => ({
     tMs: wrist.tMs,
-    value: projectOnAzimuth(wrist, search.axisRad) + search.liftWeight * wrist.y,
+    value: getSwingProgress(search, wrist),
   }));
   return findRises(progress, REVERSAL_TOLERANCE).flatMap(
     (rise) => createSwingCandidate(search, rise) ?? []
@@ -32,20 +53,9 @@ function isSameSwing(first: SwingCandidate, second: SwingCandidate): boolean {
 
 /** Returns the swings of setup.hittingHand in time order. */
 export function detectSwings(segments: readonly Segment[], setup: StrokeSetup): SwingCandidate[] {
-  // The side's axes are always searched, so that a side clip with a wrong angle is recognized.
-  const axesRad = [
-    ...new Set([...DECLARED_AZIMUTHS_RAD[setup.angle], ...DECLARED_AZIMUTHS_RAD.side]),
-  ];
   const candidates = segments
-    .flatMap((segment) => {
-      // Walking, bending down and a moving camera leave the wrist still relative to the shoulders.
-      const wristPath = readWristPath(segment, setup.hittingHand, 'shoulder');
-      return axesRad.flatMap((axisRad) =>
-        SWING_PROFILES[setup.shotTypeId].liftWeights.flatMap((liftWeight) =>
-          findCandidates({ setup, segment, wristPath, axisRad, liftWeight })
-        )
-      );
-    })
+    .flatMap((segment) => listSearches(segment, setup))
+    .flatMap(findCandidates)
     .sort((first, second) => second.strength - first.strength);
 
   return candidates

@@ -28,6 +28,8 @@ const SPEED_PEAK_DEPTH = 0.2;
 const PADDLE_LAG_MS = 40;
 /** Fraction of its downward travel that the wrist of a high-to-low swing has made at contact. */
 const DROP_FRACTION_AT_CONTACT = 0.7;
+/** Fraction of its travel across the body that the wrist has made at contact. */
+const SWEEP_FRACTION_AT_CONTACT = 0.15;
 /** Least fraction of its forward travel that the wrist has made at contact. */
 const MIN_FORWARD_FRACTION_AT_CONTACT = 0.3;
 /** Noise in the model's depth can fake a shorter forward travel than this, in torso lengths. */
@@ -51,10 +53,18 @@ function getForwardCue({ setup }: SwingSearch, swing: UntimedSwing, rise: Signal
   };
 }
 
+/** A wrist that starts to rise early still cannot meet the ball before it swings forward. */
+function getEarliestContactMs(forwardRise: Signal | null): number {
+  return forwardRise && getRiseHeight(forwardRise) >= MIN_RELIABLE_FORWARD_TRAVEL
+    ? getCrossingMs(forwardRise, MIN_FORWARD_FRACTION_AT_CONTACT)
+    : -Infinity;
+}
+
 /** A low-to-high swing meets the ball early on the way up. Every angle shows vertical travel. */
 function findVerticalCue(
   { setup, liftWeight }: SwingSearch,
-  swingPath: JointPath
+  swingPath: JointPath,
+  earliestMs: number
 ): ContactCue | null {
   const rise = findHighestRise(
     swingPath.map(({ tMs, y }) => ({ tMs, value: Math.sign(liftWeight) * y }))
@@ -65,9 +75,17 @@ function findVerticalCue(
       : DROP_FRACTION_AT_CONTACT;
   return (
     rise && {
-      value: getCrossingMs(rise, fraction),
+      value: Math.max(earliestMs, getCrossingMs(rise, fraction)),
       weight: Math.abs(liftWeight) * getRiseHeight(rise),
     }
+  );
+}
+
+/** The wrist's arc points at the net where it is widest, and turns inward from there. */
+function findSweepCue({ sweepWeight }: SwingSearch, swingPath: JointPath): ContactCue | null {
+  const rise = findHighestRise(swingPath.map(({ tMs, x }) => ({ tMs, value: sweepWeight * x })));
+  return (
+    rise && { value: getCrossingMs(rise, SWEEP_FRACTION_AT_CONTACT), weight: getRiseHeight(rise) }
   );
 }
 
@@ -105,15 +123,10 @@ export function estimateContactMs(
   const forwardRise = findHighestRise(
     swingPath.map((wrist) => ({ tMs: wrist.tMs, value: projectOnAzimuth(wrist, search.axisRad) }))
   );
-  const verticalCue = findVerticalCue(search, swingPath);
-  if (!forwardRise) {
-    return verticalCue?.value ?? (startMs + endMs) / 2;
-  }
-
-  const forwardCue = getForwardCue(search, swing, forwardRise);
-  const contactMs = getWeightedMean(verticalCue ? [forwardCue, verticalCue] : [forwardCue]);
-  // A wrist that starts to rise early still cannot meet the ball before it swings forward.
-  return getRiseHeight(forwardRise) >= MIN_RELIABLE_FORWARD_TRAVEL
-    ? Math.max(contactMs, getCrossingMs(forwardRise, MIN_FORWARD_FRACTION_AT_CONTACT))
-    : contactMs;
+  const cues = [
+    forwardRise && getForwardCue(search, swing, forwardRise),
+    findVerticalCue(search, swingPath, getEarliestContactMs(forwardRise)),
+    findSweepCue(search, swingPath),
+  ].filter((cue) => cue !== null);
+  return cues.length > 0 ? getWeightedMean(cues) : (startMs + endMs) / 2;
 }

@@ -12,10 +12,12 @@ const OVERHEAD_BACKSWING_LEAD_MS = 300;
 const PEAK_SPEED_LAG_MS = 200;
 const MAX_FINISH_LAG_MS = 600;
 const SPEED_INTERVAL_MS = 40;
+/** The wrist is almost still within this real-time interval of its turn at the backswing. */
+const BACKSWING_TURN_MS = 100;
 /** The swing has finished when the wrist slows to this fraction of its peak speed. */
 const FINISH_SPEED_FRACTION = 0.2;
 
-/** The backswing is the rearmost position of the wrist. */
+/** The backswing is the rearmost position of the wrist, or a frame close to it that shows it. */
 function findBackswingMs(candidate: SwingCandidate): number {
   const { wristPath, contactMs, timeScale } = candidate;
   const forwardRad = getForwardAzimuthRad(candidate);
@@ -26,7 +28,15 @@ function findBackswingMs(candidate: SwingCandidate): number {
   }
   const rearmost = findMaximum(samples, (wrist) => -projectOnAzimuth(wrist, forwardRad));
   // A segment that starts with the wrist already moving forward does not show the backswing.
-  return rearmost === wristPath[0] ? earliestMs : rearmost.tMs;
+  if (rearmost === wristPath[0]) {
+    return earliestMs;
+  }
+  const visibleSamples = samples.filter(
+    ({ tMs, isVisible }) =>
+      isVisible && Math.abs(tMs - rearmost.tMs) <= BACKSWING_TURN_MS * timeScale
+  );
+  return (visibleSamples.length > 0 ? findNearestInTime(visibleSamples, rearmost.tMs) : rearmost)
+    .tMs;
 }
 
 function findFinishMs({ wristPath, contactMs, timeScale }: SwingCandidate): number {

@@ -22,6 +22,8 @@ export interface SwingSearch {
   axisRad: number;
   /** One of the shot's SwingProfile.liftWeights. */
   liftWeight: number;
+  /** One of the shot's SwingProfile.sweepWeights when axisRad runs along the lens, and otherwise 0. */
+  sweepWeight: number;
 }
 
 /** A movement of the hitting wrist that qualifies as a swing. */
