@@ -1,3 +1,4 @@
+import { InvalidArgumentError } from 'commander';
 import path from 'node:path';
 
 import { formatEvaluation } from '../evaluate/formatEvaluation';
@@ -12,9 +13,17 @@ function parseDataDirectory(value: string): string {
   return path.resolve(manifestPath, '../..');
 }
 
+function parseSeed(value: string): number {
+  if (!/^\d+$/.test(value)) {
+    throw new InvalidArgumentError('Expected a whole number, such as 1.');
+  }
+  return Number(value);
+}
+
 async function runEvaluateCommand(): Promise<void> {
   const command = createCommand('evaluate', 'Measures accuracy against labelled data.')
     .argument('<data_directory>', 'directory with footage/ and ground-truth/', parseDataDirectory)
+    .option('--seed <n>', 'film the generated swings with other cameras and hands', parseSeed, 0)
     .option('--json', 'print one JSON object')
     .parse();
   const cacheDirectory = getCacheDirectory();
@@ -24,7 +33,8 @@ async function runEvaluateCommand(): Promise<void> {
     const evaluation = await runEvaluation(
       command.processedArgs[0],
       cacheDirectory,
-      analyzer.analyzeClip
+      analyzer.analyzeClip,
+      command.opts().seed
     );
     console.log(command.opts().json ? JSON.stringify(evaluation) : formatEvaluation(evaluation));
   } finally {

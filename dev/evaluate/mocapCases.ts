@@ -103,15 +103,22 @@ export function listMocapCases(dataDirectory: string): MocapCase[] {
   );
 }
 
-/** One generated swing for each fault, filmed from the angle that reveals it. */
-export function listGeneratedCases(): MocapCase[] {
+/**
+ * One generated swing for each fault, filmed from the angle that reveals it. Each seed gives other
+ * camera positions, outfits and hands; 0 gives the clips on which the analysis was developed.
+ */
+export function listGeneratedCases(seed: number): MocapCase[] {
   return FAULT_RULES.map(({ faultId, shotTypeId }, faultIndex) =>
     createCase(
-      { id: faultId, skillLevel: 'generated', split: getSplit(faultIndex) },
+      {
+        id: seed === 0 ? faultId : `${seed}_${faultId}`,
+        skillLevel: 'generated',
+        split: getSplit(faultIndex),
+      },
       {
         shotTypeId,
         angle: getFault(faultId).revealingAngle,
-        hittingHand: getHittingHand(faultIndex),
+        hittingHand: getHittingHand(faultIndex + seed),
         faultIds: [faultId],
         margins: REFERENCE_MARGINS,
       }

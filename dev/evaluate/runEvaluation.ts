@@ -48,13 +48,14 @@ function getKeypointScores(dataDirectory: string, cacheDirectory: string): Promi
 export async function runEvaluation(
   dataDirectory: string,
   cacheDirectory: string,
-  analyzeClip: AnalyzeClip
+  analyzeClip: AnalyzeClip,
+  seed: number
 ): Promise<Evaluation> {
   const keypoints = await getKeypointScores(dataDirectory, cacheDirectory);
   const footage = await evaluateFootage(dataDirectory, analyzeClip);
   const variants = await evaluateConsistency(footage, analyzeClip);
   const mocap = await evaluateReferenceCases(listMocapCases(dataDirectory), analyzeClip);
-  const generated = await evaluateReferenceCases(listGeneratedCases(), analyzeClip);
+  const generated = await evaluateReferenceCases(listGeneratedCases(seed), analyzeClip);
 
   return {
     keypoints,
