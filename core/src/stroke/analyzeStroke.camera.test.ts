@@ -176,6 +176,15 @@ describe('a wrong declaration', () => {
     expect(getIssueFaultIds(stroke, setup)).toEqual([]);
   });
 
+  it('does not suggest a hand that is out of the frame for most of its movement', async () => {
+    const range = { startMs: 0, endMs: scene.swing.contactMs };
+    const croppedTrack = editJoints(track, /right_wrist/, { confidence: 0, y: 1 }, range);
+
+    const analysis = analyzeTrack(croppedTrack, { ...scene.setup, hittingHand: 'left' });
+
+    await expect(analysis).rejects.toMatchObject({ code: 'no_swing' });
+  });
+
   it('fails with setup_mismatch when nothing else can be read', async () => {
     const behindScene = createStrokeScene({ angle: 'behind' });
     const croppedTrack = editJoints(createNoisyTrack(behindScene), /ankle/, { confidence: 0 });

@@ -1,5 +1,7 @@
 import type { StrokeSetup } from './types';
 import type { Hand, ShotTypeId } from '../catalog/types';
+import { filterByTime } from '../math/statistics';
+import { findVisibilityCause } from '../metrics/jointVisibility';
 import { detectSwings } from '../swing/detectSwings';
 import { getOppositeHand } from '../swing/jointRoles';
 import type { Segment } from '../swing/segments';
@@ -12,6 +14,9 @@ const MIN_RATIO_WITH_ROTATION = 1.5;
 /** Otherwise it can: it counterbalances a backhand volley, or tosses the ball for a dink. */
 const MIN_RATIO_WITHOUT_ROTATION = 2.3;
 
+/** Real-time interval either side of contact that contains a swing. */
+const HALF_SWING_WINDOW_MS = 700;
+
 export interface HandSwings {
   /** The declared hand, unless the pose plainly shows the other one swinging. */
   swingingHand: Hand;
@@ -23,6 +28,13 @@ function getMinQualityRatio(shotTypeId: ShotTypeId): number {
   return SWING_PROFILES[shotTypeId].rotationSign === 0
     ? MIN_RATIO_WITHOUT_ROTATION
     : MIN_RATIO_WITH_ROTATION;
+}
+
+/** A wrist outside the image is clamped to its edge, and seems to swing when it enters. */
+function isWristCropped({ segment, contactMs, timeScale }: SwingCandidate, hand: Hand): boolean {
+  const halfWindowMs = HALF_SWING_WINDOW_MS * timeScale;
+  const frames = filterByTime(segment.frames, contactMs - halfWindowMs, contactMs + halfWindowMs);
+  return findVisibilityCause('contact_point', frames, hand) === 'arm_out_of_frame';
 }
 
 /**
@@ -40,7 +52,9 @@ export function findSwingingHand(
   }
 
   const otherHand = getOppositeHand(setup.hittingHand);
-  const otherSwings = detectSwings(segments, { ...setup, hittingHand: otherHand });
+  const otherSwings = detectSwings(segments, { ...setup, hittingHand: otherHand }).filter(
+    (swing) => !isWristCropped(swing, otherHand)
+  );
   const minRatio = coarseHand ? 1 : getMinQualityRatio(setup.shotTypeId);
   const minQuality = minRatio * Math.max(0, ...declared.candidates.map(getSwingQuality));
   const isOtherHandStronger = otherSwings.some(
