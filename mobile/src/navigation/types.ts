@@ -2,7 +2,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import type { ShotTypeId } from '@sideon/core/catalog/types';
 import type { StrokeSetup } from '@sideon/core/stroke/types';
 
-import type { LicenseNotice } from '~/utils/text/licenseNotices';
+import type { LicenseNotice } from '../../licenses/types';
 
 export type RouteParameters = {
   Onboarding: undefined;

@@ -1,11 +1,5 @@
 import notices from '../../../licenses/notices.json';
-
-export interface LicenseNotice {
-  name: string;
-  /** An SPDX expression. */
-  licenseId: string;
-  text: string;
-}
+import type { LicenseNotice } from '../../../licenses/types';
 
 export const LICENSE_SECTIONS: { title: string; data: LicenseNotice[] }[] = [
   { title: 'Models, fonts and icons', data: notices.assets },

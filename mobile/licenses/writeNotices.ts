@@ -1,15 +1,18 @@
 // The postinstall script: writes the license texts that the app shows under About, Licences.
-const { execSync } = require('node:child_process');
-const { writeFileSync } = require('node:fs');
-const path = require('node:path');
+import { execSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
 
-const { createPackageNotices, createStandardNotice } = require('./createNotices');
-const { ASSETS, NATIVE_LIBRARIES } = require('./listedWorks');
+import { createPackageNotices, createStandardNotice } from './createNotices';
+import { ASSETS, NATIVE_LIBRARIES } from './listedWorks';
 
 const OUTPUT_PATH = path.join(__dirname, 'notices.json');
 
 // Every direct and indirect dependency: npm cannot tell which of them Metro will bundle.
-const queryOutput = execSync('npm query "#@sideon/mobile *"', { maxBuffer: Infinity });
+const queryOutput = execSync('npm query "#@sideon/mobile *"', {
+  encoding: 'utf8',
+  maxBuffer: Infinity,
+});
 
 const notices = {
   assets: ASSETS.map(createStandardNotice),

@@ -1,6 +1,7 @@
-// Works in the app whose license no npm package declares. Each licenseId is an SPDX identifier.
+// Works in the app whose license no npm package declares.
+import type { ListedWork } from './types';
 
-const ASSETS = [
+export const ASSETS: ListedWork[] = [
   { name: 'BlazePose pose models', licenseId: 'Apache-2.0', copyright: 'The MediaPipe Authors' },
   {
     name: 'Orbitron typeface',
@@ -14,7 +15,7 @@ const ASSETS = [
 const META = 'Meta Platforms, Inc. and affiliates';
 
 /** Linked into the app by the npm packages' Gradle files and podspecs. */
-const NATIVE_LIBRARIES = [
+export const NATIVE_LIBRARIES: ListedWork[] = [
   { name: 'Android Image Cropper', licenseId: 'Apache-2.0', copyright: '2016 Arthur Teplitzki' },
   {
     name: 'AndroidX and Material Components',
@@ -50,5 +51,3 @@ const NATIVE_LIBRARIES = [
   { name: 'Skia', licenseId: 'BSD-3-Clause', copyright: '2011 Google Inc.' },
   { name: 'Zstandard', licenseId: 'BSD-3-Clause', copyright: META },
 ];
-
-module.exports = { ASSETS, NATIVE_LIBRARIES };
