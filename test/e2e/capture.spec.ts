@@ -114,7 +114,7 @@ test.describe('with the camera permission', () => {
       };
     });
     await recordVideo(page);
-    await expect(getVisibleText(page, "Your last video isn't saved yet")).toBeVisible();
+    await expect(getVisibleText(page, "Your video isn't saved yet")).toBeVisible();
 
     await tapButton(page, 'Try again');
 

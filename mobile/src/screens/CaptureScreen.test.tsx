@@ -165,7 +165,7 @@ describe('a recording', () => {
 });
 
 describe('a recording that a full disk refuses', () => {
-  const UNSAVED_TITLE = "Your last video isn't saved yet";
+  const UNSAVED_TITLE = "Your video isn't saved yet";
 
   async function recordUnsavedVideo() {
     const capture = await startRecording();

@@ -23,7 +23,11 @@ export function UnsavedRecordingView({
 }: UnsavedRecordingViewProps): ReactElement {
   const deleteAnalysis = useAnalysisStore((state) => state.deleteAnalysis);
   const [isConfirming, setIsConfirming] = useState(false);
-  const save = useAsyncAction(capture.retrySave, "It still won't save. Your video is safe.");
+  const [hasRetried, setHasRetried] = useState(false);
+  const save = useAsyncAction(async () => {
+    await capture.retrySave();
+    setHasRetried(true);
+  }, "We couldn't save that video. Please try again.");
   const discard = useAsyncAction(async () => {
     setIsConfirming(false);
     await deleteAnalysis(analysisId);
@@ -49,8 +53,8 @@ export function UnsavedRecordingView({
       <MessageState
         icon="content-save-alert-outline"
         color="warning"
-        title="Your last video isn't saved yet"
-        message="Your phone may be out of space. Delete a few old shots, photos or apps, then try again. We'll keep the video even if you leave."
+        title={hasRetried ? "Your video still won't save" : "Your video isn't saved yet"}
+        message="Your phone may be out of space. Delete a few old shots, photos or apps, then try again. We'll keep the last video you filmed until then."
       />
       <ConfirmDialog
         isVisible={isConfirming}

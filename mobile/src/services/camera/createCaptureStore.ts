@@ -33,7 +33,7 @@ export interface CaptureState {
   stop: () => void;
   /** Leaves the failed or unsaved phase with a new camera view. */
   retryCapture: () => void;
-  /** Saves the recording of the unsaved phase. Rejects when it remains unsaved. */
+  /** Saves the recording of the unsaved phase. It never rejects; the phase has the outcome. */
   retrySave: () => Promise<void>;
   /** Does nothing during a recording, which a remount would end. */
   remountCamera: () => void;
@@ -156,16 +156,8 @@ export function createCaptureStore(dependencies: CaptureDependencies): StoreApi<
 
       async retrySave() {
         const { phase } = get();
-        if (phase.status !== 'unsaved') {
-          return;
-        }
-        try {
-          await saveVideo(phase.analysisId);
-        } catch (error) {
-          if (error instanceof UnsavedRecordingError) {
-            throw error;
-          }
-          handleError(error);
+        if (phase.status === 'unsaved') {
+          await saveVideo(phase.analysisId).catch(handleError);
         }
       },
 
