@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '~/atoms/Button';
 import { WithAnalysis } from '~/components/analysis/WithAnalysis';
 import { MessageState } from '~/components/feedback/MessageState';
+import { FooterActions } from '~/components/layout/FooterActions';
 import { Screen } from '~/components/layout/Screen';
 import { ScreenHeader } from '~/components/layout/ScreenHeader';
 import { ScrollContent } from '~/components/layout/ScrollContent';
@@ -41,18 +42,22 @@ function ComparisonContent({ analysis, navigation }: ComparisonContentProps): Re
   const { setup } = review.result.request;
   const shotName = getShotType(setup.shotTypeId).name.toLowerCase();
   return (
-    <ScrollContent>
-      <MessageState
-        icon="compare"
-        setup={setup}
-        title="Nothing to compare with yet"
-        message={`Do the drill, then film another ${shotName} ${ANGLE_PHRASES[setup.angle]}. You will see the two side by side.`}>
+    <>
+      <ScrollContent>
+        <MessageState
+          icon="compare"
+          setup={setup}
+          title="Nothing to compare with yet"
+          message={`Do the drill, then film another ${shotName} ${ANGLE_PHRASES[setup.angle]}. You will see the two side by side.`}
+        />
+      </ScrollContent>
+      <FooterActions>
         <Button
           label="Film it again"
           onPress={() => navigation.navigate('ShotPicker', { setup })}
         />
-      </MessageState>
-    </ScrollContent>
+      </FooterActions>
+    </>
   );
 }
 

@@ -149,6 +149,18 @@ test('tapping one of several players analyzes that player', async () => {
   expect(phone.analyzer.jobs[1].request.playerPoint).toEqual({ x: 0.625, y: 0.5, tMs: 1_500 });
 });
 
+test('a choice of player whose video is missing says that the video is missing', async () => {
+  const phone = await analyzeWithError('multiple_players', {
+    playerCandidates: { tMs: 1_500, boxes: [] },
+  });
+  phone.files.storedFiles.clear();
+
+  await renderApp({ phone });
+  await pressControl(/Couldn't finish$/);
+
+  expect(screen.getByText(FAILURE_CONTENTS.video_missing.title)).toBeOnTheScreen();
+});
+
 test('a contradicted paddle hand is corrected with one tap', async () => {
   const phone = await analyzeWithError('setup_mismatch', {
     setupMismatch: { field: 'hittingHand', suggestedValue: 'left' },

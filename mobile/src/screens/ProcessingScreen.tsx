@@ -48,11 +48,14 @@ function ProcessingContent({ analysis, onLeave }: ProcessingContentProps): React
       <RunProgressView analysis={analysis} videoUri={videoUri} onOpenFindings={openFindings} />
     );
   }
-  if (errorDetails?.playerCandidates && videoUri !== null) {
-    const candidates = errorDetails.playerCandidates;
-    return <PlayerChoiceView analysis={analysis} candidates={candidates} videoUri={videoUri} />;
+  const candidates = errorDetails?.playerCandidates;
+  if (!candidates) {
+    return <FailureView analysis={analysis} errorCode={errorCode} />;
   }
-  return <FailureView analysis={analysis} errorCode={errorCode} />;
+  if (videoUri === null) {
+    return <FailureView analysis={analysis} errorCode="video_missing" />;
+  }
+  return <PlayerChoiceView analysis={analysis} candidates={candidates} videoUri={videoUri} />;
 }
 
 export function ProcessingScreen({ route, navigation }: ScreenProps<'Processing'>): ReactElement {

@@ -17,7 +17,7 @@ const PROBLEM_TEXT: Record<CameraProblem, { icon: IconName; title: string; messa
     icon: 'camera-off-outline',
     title: 'Camera access is off',
     message:
-      'SideOn needs the camera to film your shot. The video never leaves your phone. Turn on Camera in Settings, or import a video you already have.',
+      'SideOn needs the camera to film your shot. The video stays on your phone. Turn on Camera in Settings.',
   },
   camera_unavailable: {
     icon: 'camera-off-outline',
@@ -78,7 +78,7 @@ export function CameraProblemView({
           )}
         </>
       }>
-      <MessageState color="warning" {...PROBLEM_TEXT[problem]} />
+      <MessageState color="warning" setup={setup} {...PROBLEM_TEXT[problem]} />
       <ImportErrorDialog reason={errorReason} onDismiss={dismissError} />
     </Screen>
   );

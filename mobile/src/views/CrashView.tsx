@@ -9,14 +9,15 @@ import { WordmarkHeader } from '~/components/layout/WordmarkHeader';
 /** Resetting the boundary mounts a new navigator, which starts at Home. */
 export function CrashView({ resetErrorBoundary }: FallbackProps): ReactElement {
   return (
-    <Screen header={<WordmarkHeader />}>
+    <Screen
+      header={<WordmarkHeader />}
+      footer={<Button label="Back to my shots" onPress={() => resetErrorBoundary()} />}>
       <MessageState
         icon="alert-outline"
         color="warning"
         title="Something went wrong"
-        message="Your saved shots are safe. If this keeps happening, close SideOn and open it again.">
-        <Button label="Back to my shots" onPress={() => resetErrorBoundary()} />
-      </MessageState>
+        message="Your saved shots are safe. If this keeps happening, close SideOn and open it again."
+      />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { FooterActions } from '~/components/layout/FooterActions';
 import { ScrollContent } from '~/components/layout/ScrollContent';
 import { PlacementDiagram } from '~/components/setup/PlacementDiagram';
 import { useFailureActions } from '~/hooks/useFailureActions';
+import { useIsCompactHeight } from '~/hooks/useIsCompactHeight';
 import type { Analysis } from '~/services/analysis/types';
 import { FAILURE_CONTENTS, type FailureAction } from '~/utils/text/failureContents';
 import { getMismatchPrompt } from '~/utils/text/mismatchPrompt';
@@ -25,6 +26,7 @@ interface FailureViewProps {
 
 export function FailureView({ analysis, errorCode }: FailureViewProps): ReactElement {
   const { handlers, restartAnalysis, isRestarting, hasEarlierReport } = useFailureActions(analysis);
+  const isCompact = useIsCompactHeight();
   const content = FAILURE_CONTENTS[errorCode];
   const setupMismatch = errorCode === 'setup_mismatch' && analysis.errorDetails?.setupMismatch;
   const mismatch = setupMismatch ? getMismatchPrompt(setupMismatch) : null;
@@ -33,14 +35,23 @@ export function FailureView({ analysis, errorCode }: FailureViewProps): ReactEle
   return (
     <>
       <ScrollContent>
-        <MessageState
-          icon={content.icon}
-          color="warning"
-          title={title}
-          message={message}
-          setup={content.isCausedByFraming ? undefined : analysis}
-        />
-        {content.isCausedByFraming && <PlacementDiagram setup={analysis} />}
+        {content.isCausedByFraming ? (
+          <MessageState
+            icon={isCompact ? undefined : content.icon}
+            color="warning"
+            title={title}
+            message={message}>
+            <PlacementDiagram setup={analysis} />
+          </MessageState>
+        ) : (
+          <MessageState
+            icon={content.icon}
+            color="warning"
+            title={title}
+            message={message}
+            setup={{ ...analysis, ...mismatch?.changes }}
+          />
+        )}
       </ScrollContent>
       <FooterActions>
         {mismatch && (

@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     borderColor: colors.accent,
     backgroundColor: colors.surface,
   },
-  note: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  note: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginTop: spacing.sm },
 });

@@ -2,25 +2,23 @@ import type { StrokeSetup } from '@sideon/core/stroke/types';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '~/atoms/AppText';
-import { Icon, type IconName } from '~/atoms/Icon';
-import { ShotFigure } from '~/components/figure/ShotFigure';
-import { type ColorName, colors } from '~/theme/colors';
-import { radii, spacing } from '~/theme/layout';
+import { StatusPicture } from './StatusPicture';
 
-const BADGE_SIZE = 88;
-const CORNER_BADGE_SIZE = 52;
-const FIGURE_HEIGHT = 170;
-const ICON_TO_BADGE_RATIO = 0.46;
+import { AppText } from '~/atoms/AppText';
+import type { IconName } from '~/atoms/Icon';
+import { useIsCompactHeight } from '~/hooks/useIsCompactHeight';
+import type { ColorName } from '~/theme/colors';
+import { spacing } from '~/theme/layout';
 
 interface MessageStateProps {
-  icon: IconName;
+  /** Without an icon there is no picture. */
+  icon?: IconName;
   color?: ColorName;
   title: string;
   message: string;
-  /** Draws this shot's figure, with the icon at its corner. */
+  /** Adds this shot's figure to the picture. */
   setup?: StrokeSetup;
-  /** Buttons for the next action, unless the screen's footer has them. */
+  /** Follows the message: a diagram, or the next action of a screen without a footer. */
   children?: ReactNode;
 }
 
@@ -33,34 +31,24 @@ export function MessageState({
   setup,
   children,
 }: MessageStateProps): ReactElement {
-  const badgeSize = setup ? CORNER_BADGE_SIZE : BADGE_SIZE;
+  const isCompact = useIsCompactHeight();
 
   return (
-    <View style={styles.container}>
-      <View style={[styles.picture, setup && styles.figurePicture]}>
-        {setup && (
-          <ShotFigure
-            shotTypeId={setup.shotTypeId}
-            hittingHand={setup.hittingHand}
-            height={FIGURE_HEIGHT}
-          />
-        )}
-        <View
-          style={[
-            styles.badge,
-            setup && styles.cornerBadge,
-            { width: badgeSize, height: badgeSize, borderColor: colors[color] },
-          ]}>
-          <Icon name={icon} color={color} size={Math.round(badgeSize * ICON_TO_BADGE_RATIO)} />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      {icon && (
+        <View style={styles.picture}>
+          <StatusPicture icon={icon} color={color} setup={setup} />
         </View>
+      )}
+      <View style={styles.text}>
+        <AppText role="heading" variant="subheading" isCentered>
+          {title}
+        </AppText>
+        <AppText variant={isCompact ? 'body' : 'bodyLarge'} color="textMuted" isCentered>
+          {message}
+        </AppText>
       </View>
-      <AppText role="heading" variant="subheading" isCentered>
-        {title}
-      </AppText>
-      <AppText color="textMuted" isCentered>
-        {message}
-      </AppText>
-      {children && <View style={styles.actions}>{children}</View>}
+      {children}
     </View>
   );
 }
@@ -69,18 +57,10 @@ const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: spacing.xl,
     paddingVertical: spacing.lg,
   },
-  picture: { alignSelf: 'center', marginBottom: spacing.md },
-  figurePicture: { width: FIGURE_HEIGHT + 2 * CORNER_BADGE_SIZE },
-  cornerBadge: { position: 'absolute', top: 0, right: 0 },
-  badge: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    borderWidth: 2,
-    backgroundColor: colors.surface,
-  },
-  actions: { gap: spacing.md, marginTop: spacing.lg },
+  compactContainer: { gap: spacing.md, paddingVertical: 0 },
+  picture: { alignSelf: 'center' },
+  text: { gap: spacing.sm },
 });

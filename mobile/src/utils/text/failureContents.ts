@@ -34,16 +34,15 @@ export const FAILURE_CONTENTS: Record<AnalysisErrorCode, FailureContent> = {
     actions: ['trim', 'film'],
   },
   setup_mismatch: {
-    icon: 'help-circle-outline',
+    icon: 'help',
     title: "The setup doesn't match",
     message: 'The paddle hand or the camera angle you chose does not fit this clip.',
-    actions: ['trim', 'film'],
+    actions: ['film'],
   },
   insufficient_visibility: {
     icon: 'eye-off-outline',
-    title: 'Too much of you was hidden',
-    message:
-      "We couldn't see enough to read the shot, and we won't guess. Move the phone back until your head and feet stay in view.",
+    title: "We couldn't see enough",
+    message: 'Move the phone back until your head and feet stay in view.',
     actions: ['film', 'trim'],
     isCausedByFraming: true,
   },
@@ -66,19 +65,19 @@ export const FAILURE_CONTENTS: Record<AnalysisErrorCode, FailureContent> = {
     actions: ['film'],
   },
   storage_full: {
-    icon: 'harddisk',
+    icon: 'database-alert-outline',
     title: 'Your phone is out of space',
     message: 'Delete a few old shots or other videos, then try again. This clip is safe.',
     actions: ['retry'],
   },
   model_unavailable: {
-    icon: 'alert-circle-outline',
+    icon: 'alert-outline',
     title: "The analysis couldn't start",
     message: 'Your phone may be short of memory. Close other apps, then try again.',
     actions: ['retry'],
   },
   extraction_interrupted: {
-    icon: 'pause-circle-outline',
+    icon: 'timer-alert-outline',
     title: 'The analysis was interrupted',
     message: 'It stopped before it had read every frame. Try again, and keep SideOn open.',
     actions: ['retry', 'trim'],
