@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ReviewFallbackView } from './ReviewFallbackView';
 
+import { AppText } from '~/atoms/AppText';
 import { WithAnalysis } from '~/components/analysis/WithAnalysis';
 import { ChangeList } from '~/components/comparison/ChangeList';
 import { ComparisonPlayer } from '~/components/comparison/ComparisonPlayer';
@@ -78,15 +79,20 @@ export function ComparisonView({
   return (
     <>
       {choices.length > 1 && (
-        <ChoiceChips
-          label="Compare with"
-          options={choices.map((summary) => ({
-            value: summary.analysisId,
-            label: formatDayAndTime(summary.createdAt),
-          }))}
-          value={analysisId}
-          onChange={setChosenId}
-        />
+        <View style={styles.chooser}>
+          <AppText variant="bodyStrong">With</AppText>
+          <View style={styles.choices}>
+            <ChoiceChips
+              label="Compare with"
+              options={choices.map((summary) => ({
+                value: summary.analysisId,
+                label: formatDayAndTime(summary.createdAt),
+              }))}
+              value={analysisId}
+              onChange={setChosenId}
+            />
+          </View>
+        </View>
       )}
       <WithAnalysis key={analysisId} analysisId={analysisId}>
         {(otherAnalysis) => <ReviewPair review={review} otherAnalysis={otherAnalysis} />}
@@ -96,6 +102,8 @@ export function ComparisonView({
 }
 
 const styles = StyleSheet.create({
+  chooser: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.edge },
+  choices: { flex: 1 },
   missingVideo: { paddingHorizontal: spacing.edge },
   changes: { padding: spacing.edge },
 });

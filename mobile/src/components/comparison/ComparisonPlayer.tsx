@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '~/atoms/AppText';
-import { Chip } from '~/atoms/Chip';
 import { IconButton } from '~/atoms/IconButton';
 import { Scrubber } from '~/components/player/Scrubber';
 import { SkeletonStage } from '~/components/player/SkeletonStage';
@@ -12,6 +11,7 @@ import type { AnalysisReview } from '~/hooks/useAnalysisReview';
 import type { VideoPlayback } from '~/hooks/usePlayback';
 import { useReviewPlayback } from '~/hooks/useReviewPlayback';
 import { useStageHeight } from '~/hooks/useStageHeight';
+import { colors } from '~/theme/colors';
 import { spacing } from '~/theme/layout';
 import { getFramesInRange, getPlayerBounds } from '~/utils/overlay/videoGeometry';
 import { formatDay } from '~/utils/text/formatDate';
@@ -33,15 +33,15 @@ function Pane({ review, playback, label }: PaneProps): ReactElement {
 
   return (
     <View style={styles.fill}>
+      <AppText variant="captionStrong" isCentered style={styles.paneLabel}>
+        {label}
+      </AppText>
       <SkeletonStage
         review={review}
         playback={playback}
         focusBox={getPlayerBounds(getFramesInRange(track.frames, swingRange))}
         style={styles.fill}
       />
-      <View style={styles.paneLabel}>
-        <Chip label={label} color="text" isOverVideo />
-      </View>
     </View>
   );
 }
@@ -113,12 +113,6 @@ export function ComparisonPlayer({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   panes: { flexDirection: 'row', gap: 2 },
-  paneLabel: {
-    position: 'absolute',
-    top: spacing.sm,
-    left: spacing.sm,
-    right: spacing.sm,
-    alignItems: 'flex-start',
-  },
+  paneLabel: { paddingVertical: spacing.xs, backgroundColor: colors.surfaceSelected },
   caption: { marginBottom: spacing.md },
 });
