@@ -40,6 +40,12 @@ describe('the report', () => {
     expect(getSection('Issues').getByText('No issues found')).toBeOnTheScreen();
   });
 
+  test('does not number its advice when it has no issues', async () => {
+    await openNewAnalysis();
+
+    expect(getSection('Fix steps').queryByText('1')).toBeNull();
+  });
+
   test('says so when the camera hid nothing', async () => {
     await openNewAnalysis();
 

@@ -2,6 +2,7 @@ import { METRIC_LABELS } from '@sideon/core/catalog/labels';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Callout } from './Callout';
 import { FixStep } from './FixStep';
 import { type IssueActions, IssueList } from './IssueList';
 import { ReportSection } from './ReportSection';
@@ -39,23 +40,26 @@ export function ReportSections({ review, ...issueActions }: ReportSectionsProps)
         icon="alert-circle-outline"
         color={issues.length > 0 ? 'warning' : 'textMuted'}>
         {issues.length === 0 && (
-          <Card>
-            <AppText variant="bodyStrong">No issues found</AppText>
-            <AppText color="textMuted">Nothing in view was clearly off.</AppText>
-          </Card>
+          <Callout
+            icon="check-decagram-outline"
+            color="success"
+            title="No issues found"
+            message="Nothing in view was clearly off."
+          />
         )}
         <IssueList issues={issues} review={review} {...issueActions} />
       </ReportSection>
 
       <ReportSection label="Fix steps" icon="format-list-numbered">
-        {fixSteps.map((text, index) => (
-          <FixStep
-            key={text}
-            stepNumber={index + 1}
-            text={text}
-            isPrimary={index === 0 && issues.length > 0}
-          />
-        ))}
+        {fixSteps.map((text, index) =>
+          issues.length > 0 ? (
+            <FixStep key={text} stepNumber={index + 1} text={text} isPrimary={index === 0} />
+          ) : (
+            <Card key={text}>
+              <AppText>{text}</AppText>
+            </Card>
+          )
+        )}
       </ReportSection>
 
       <ReportSection label="Drill" icon="tennis-ball" color="success">
