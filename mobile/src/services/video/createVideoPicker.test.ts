@@ -1,4 +1,5 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { createVideoPicker } from './createVideoPicker';
 
@@ -11,6 +12,7 @@ const launchPicker = jest.mocked(launchImageLibraryAsync);
 const { pickVideo } = createVideoPicker();
 
 beforeEach(() => disk.reset());
+afterEach(() => jest.restoreAllMocks());
 
 /** Like the library, it copies the file into the cache and reports no name or MIME type. */
 function simulatePick(type: 'video' | 'image') {
@@ -34,15 +36,31 @@ test('returns the copy of the picked video', async () => {
 });
 
 test('offers only videos, including those in iCloud, without an editing step', async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue('27.0.1');
   simulatePick('video');
 
   await pickVideo();
 
   expect(launchPicker).toHaveBeenLastCalledWith({
     mediaTypes: ['videos'],
+    allowsEditing: false,
     shouldDownloadFromNetwork: true,
   });
 });
+
+test.each(['27.1', '27.1.1', '28.0'])(
+  'selects the legacy picker on iOS only, at system version %s',
+  async (systemVersion) => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(systemVersion);
+    simulatePick('video');
+
+    await pickVideo();
+
+    expect(launchPicker).toHaveBeenLastCalledWith(
+      expect.objectContaining({ allowsEditing: Platform.OS === 'ios' })
+    );
+  }
+);
 
 test('resolves with null when cancelled', async () => {
   launchPicker.mockResolvedValue({ canceled: true, assets: null });

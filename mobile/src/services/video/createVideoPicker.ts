@@ -1,9 +1,22 @@
 import { type ImagePickerResult, launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { VideoImportError } from './VideoImportError';
 import type { SourceVideo, VideoPicker } from './types';
 import { CACHE_DIRECTORY_NAMES, deleteCacheDirectory, findCacheFile } from '../storage/cacheFiles';
 import { isCausedByFullDisk } from '../storage/diskSpace';
+
+const FIRST_IOS_VERSION_WITH_PICKER_CRASH = 27.1;
+
+/**
+ * Before 58.0.5, expo-image-picker crashes on iOS 27.1 as it reads any PHPickerViewController
+ * result. With allowsEditing it presents UIImagePickerController, which has a trim step.
+ */
+function needsLegacyPicker(): boolean {
+  return (
+    Platform.OS === 'ios' && parseFloat(Platform.Version) >= FIRST_IOS_VERSION_WITH_PICKER_CRASH
+  );
+}
 
 /**
  * The library copies the file and then rejects if it cannot read the metadata, without saying why.
@@ -29,6 +42,7 @@ async function pickVideo(): Promise<SourceVideo | null> {
     // The system pickers need no permission, and the default options avoid transcoding.
     result = await launchImageLibraryAsync({
       mediaTypes: ['videos'],
+      allowsEditing: needsLegacyPicker(),
       shouldDownloadFromNetwork: true,
     });
   } catch (error) {
