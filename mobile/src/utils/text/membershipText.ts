@@ -26,12 +26,12 @@ export function getPurchaseLabel(offer: Offer | null): string {
 
 /** offer is null until the store has answered. */
 export function describeRenewal(offer: Offer | null): string {
-  const condition = 'unless you cancel in the store at least 24 hours before.';
+  const renewal = 'Renews unless you cancel in the store at least 24 hours before a period ends.';
   if (offer === null) {
-    return `You see the price before you buy. The membership renews each year, ${condition}`;
+    return `${renewal} You see the price before you pay.`;
   }
   const firstCharge = offer.trialDayCount === null ? 'now' : 'when the trial ends';
-  return `Your store account is charged ${offer.displayPrice} ${firstCharge}, and again each year, ${condition}`;
+  return `${renewal} You are charged ${offer.displayPrice} ${firstCharge}, and again each year.`;
 }
 
 export function describeMembership(entitlement: Entitlement | null): {
