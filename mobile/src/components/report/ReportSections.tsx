@@ -41,8 +41,8 @@ export function ReportSections({ review, ...issueActions }: ReportSectionsProps)
         color={issues.length > 0 ? 'warning' : 'textMuted'}>
         {issues.length === 0 && (
           <Callout
-            icon="check-decagram-outline"
-            color="success"
+            icon={hidden.length === 0 ? 'check-decagram-outline' : 'eye-outline'}
+            color={hidden.length === 0 ? 'success' : 'textMuted'}
             title="No issues found"
             message="Nothing in view was clearly off."
           />
