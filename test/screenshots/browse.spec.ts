@@ -83,6 +83,32 @@ test('paywall', async ({ page, launchApp, captureScreen }) => {
   await captureScreen('paywall-offline');
 });
 
+test('a store that does not answer', async ({ page, launchApp, captureScreen }) => {
+  await launchApp({ billingState: 'unresponsive' });
+  await tapButton(page, 'Settings');
+  await captureScreen('settings-membership-unchecked');
+  await tapButton(page, 'See the plan');
+  await expect(getVisibleText(page, 'Getting the price')).toBeVisible();
+  await captureScreen('paywall-loading');
+
+  await selectDevOption(page, 'Billing', 'none');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'See the plan');
+  await expect(page.getByRole('button', { name: 'Start free trial' })).toBeEnabled();
+  await selectDevOption(page, 'Billing', 'unresponsive');
+  await tapButton(page, 'Start free trial');
+  await captureScreen('paywall-purchasing');
+});
+
+test('settings of a paying member', async ({ page, launchApp, captureScreen }) => {
+  await launchApp({ billingState: 'paid' });
+  await tapButton(page, 'Settings');
+  await selectDevOption(page, 'Billing', 'network_error');
+  await tapButton(page, 'Manage subscription');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen('settings-paid-store-error');
+});
+
 test('settings and about', async ({ page, launchApp, captureScreen }) => {
   await launchApp({ billingState: 'none' });
   await tapButton(page, 'Settings');
@@ -97,9 +123,13 @@ test('settings and about', async ({ page, launchApp, captureScreen }) => {
   await tapButton(page, 'Cancel');
   await tapButton(page, 'About SideOn');
   await captureScreen('about');
-  for (const title of ['Privacy notice', 'Terms of use', 'Licences']) {
+  for (const title of ['Privacy notice', 'Terms of use']) {
     await tapButton(page, title);
     await captureScreen(title.toLowerCase().replaceAll(' ', '-'));
     await tapButton(page, 'Back');
   }
+  await tapButton(page, 'Licences');
+  await captureScreen('licenses');
+  await tapButton(page, /^Orbitron typeface/);
+  await captureScreen('license-text');
 });

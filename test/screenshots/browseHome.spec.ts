@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { holdRequests, waitForText } from './support';
 import { type SampleClip, SAMPLE_CLIPS } from '../../dev/sampleClips/sampleClips';
 import { getHistoryRow, openFault, openTab, readFirstIssue } from '../e2e/support/browse';
 import { selectDevOption } from '../e2e/support/devMenu';
@@ -46,6 +47,25 @@ test('home with a row for each status', async ({ page, launchApp, captureScreen 
   await captureScreen('fault-detail-own-shots', () =>
     page.getByRole('button', { name: 'Check my own shot' }).scrollIntoViewIfNeeded()
   );
+});
+
+test('home during a run', async ({ page, launchApp, captureScreen }) => {
+  const modelGate = await holdRequests(page, '**/*heavy.tflite');
+  await holdRequests(page, '**/reports');
+  await launchApp({ billingState: 'trial' });
+  await importClip(page, getClipInput(SAMPLE_CLIPS.dinkSideBefore));
+  await tapButton(page, 'Analyze');
+  await waitForText(page, 'Reading your swing');
+  await captureScreen('processing-refining');
+  await tapButton(page, 'Back');
+  await captureScreen('home-extracting');
+
+  modelGate.open();
+  await getHistoryRow(page, 'Writing your report').waitFor({ timeout: ANALYSIS_TIMEOUT_MS });
+  await captureScreen('home-writing');
+  await getHistoryRow(page, 'Writing your report').tap();
+  const progressButton = page.getByRole('button', { name: 'See progress' });
+  await captureScreen('detail-writing', () => progressButton.scrollIntoViewIfNeeded());
 });
 
 test('deleting a row', async ({ page, launchApp, captureScreen }) => {

@@ -5,7 +5,7 @@ import { test } from './fixtures';
 import { getSampleClipPath } from '../../dev/sampleClips/getSampleClipPath';
 import { SAMPLE_CLIPS, type SampleClip } from '../../dev/sampleClips/sampleClips';
 import { openCapture, waitForRecordingTime } from '../e2e/support/camera';
-import { tapButton } from '../e2e/support/newAnalysis';
+import { getVisibleText, tapButton } from '../e2e/support/newAnalysis';
 
 const CLIP = SAMPLE_CLIPS.dinkSideAfter;
 
@@ -34,6 +34,16 @@ test('Capture without the permission', async ({ captureScreen, page }) => {
   await openCapture(page, CLIP.setup);
   await page.getByRole('button', { name: 'Open settings' }).waitFor();
   await captureScreen('capture-denied');
+});
+
+test('Capture while the permission is requested', async ({ captureScreen, page }) => {
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => new Promise(() => undefined);
+    navigator.permissions.query = () => new Promise(() => undefined);
+  });
+  await openCapture(page, CLIP.setup);
+  await getVisibleText(page, 'Opening the camera').waitFor();
+  await captureScreen('capture-loading');
 });
 
 test.describe('with the camera permission', () => {
@@ -76,7 +86,8 @@ test.describe('with the camera permission', () => {
       navigator.mediaDevices.getUserMedia = () =>
         Promise.reject(new DOMException('Device in use', 'NotReadableError'));
     });
-    await openCapture(page, CLIP.setup);
+    // The overhead has the tallest figure.
+    await openCapture(page, { ...CLIP.setup, shotTypeId: 'overhead' });
     await page.getByRole('button', { name: 'Try again' }).waitFor();
     await captureScreen('capture-camera-unavailable');
   });
@@ -91,6 +102,14 @@ test.describe('with the camera permission', () => {
     await captureScreen('capture-recording-failed');
   });
 
+  test('Capture after a recording that is too short', async ({ captureScreen, page }) => {
+    await openCapture(page, CLIP.setup);
+    await tapButton(page, 'Record');
+    await tapButton(page, 'Stop recording');
+    await getVisibleText(page, 'That was too quick').waitFor();
+    await captureScreen('capture-too-short');
+  });
+
   test('Capture on a full disk', async ({ captureScreen, page }) => {
     await page.evaluate(() => {
       FileSystemFileHandle.prototype.createWritable = () =>
@@ -101,6 +120,8 @@ test.describe('with the camera permission', () => {
     await waitForRecordingTime(page, 2);
     await tapButton(page, 'Stop recording');
     await page.getByRole('button', { name: 'Try again' }).waitFor();
-    await captureScreen('capture-storage-full');
+    await captureScreen('capture-unsaved');
+    await tapButton(page, 'Discard video');
+    await captureScreen('capture-discard-confirmation');
   });
 });

@@ -12,6 +12,16 @@ const SETTLE_DELAY_MS = 450;
 
 const HIDE_DEV_MENU_STYLE = 'button[aria-label="Dev menu"] { visibility: hidden; }';
 
+/** A new size takes one frame each to be measured, rendered, and redrawn by Reanimated and Skia. */
+const SETTLE_FRAME_COUNT = 4;
+
+/** On a busy machine SETTLE_DELAY_MS can pass without a frame being drawn. */
+async function waitForAnimationFrames(page: Page) {
+  for (let frameIndex = 0; frameIndex < SETTLE_FRAME_COUNT; frameIndex += 1) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+}
+
 /** React Native Web has no font scale, so this scales each text node as a phone would. */
 async function scaleFonts(page: Page, scale: number) {
   return page.evaluateHandle((fontScale) => {
@@ -45,6 +55,7 @@ export const test = appTest.extend<ScreenshotFixtures>({
     await provide(async (name, prepareViewport) => {
       async function saveScreenshot(variant: string) {
         await page.waitForTimeout(SETTLE_DELAY_MS);
+        await waitForAnimationFrames(page);
         await prepareViewport?.();
         await page.screenshot({
           path: path.join(outputDirectory, variant, `${name}.png`),

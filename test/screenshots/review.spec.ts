@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
+import { deleteStoredFiles, waitForText } from './support';
 import { getLongRecording } from '../../dev/clipGenerator/getLongRecording';
 import { SAMPLE_CLIPS } from '../../dev/sampleClips/sampleClips';
 import {
@@ -18,6 +19,8 @@ import {
   tapSwitch,
   waitForFrames,
 } from '../e2e/support/reviewPlayer';
+
+const MS_PER_DAY = 86_400_000;
 
 function scrollToSection(page: Page, name: string) {
   return () => scrollToTop(page.getByRole('region', { name }));
@@ -50,6 +53,13 @@ test('a landscape clip from Trim to its report', async ({ page, launchApp, captu
   await tapButton(page, 'Compare');
   await expect(page.getByRole('heading', { name: 'Nothing to compare with yet' })).toBeVisible();
   await captureScreen('comparison-empty');
+});
+
+test("Trim's setup sheet", async ({ page, launchApp, captureScreen }) => {
+  await launchApp();
+  await importClip(page, getClipInput(SAMPLE_CLIPS.dinkSideBefore));
+  await tapButton(page, /^Change: /);
+  await captureScreen('trim-setup-sheet');
 });
 
 test('a long recording with several swings', async ({ page, launchApp, captureScreen }) => {
@@ -99,4 +109,24 @@ test('two portrait dinks, corrected and compared', async ({ page, launchApp, cap
   await expect(page.getByRole('region', { name: 'What changed' })).toBeVisible();
   await captureScreen('comparison', () => waitForFrames(page));
   await captureScreen('comparison-changes', scrollToSection(page, 'What changed'));
+});
+
+test('three dinks on different days', async ({ page, launchApp, captureScreen }) => {
+  test.slow();
+  await launchApp({ billingState: 'paid' });
+  for (const ageDays of [9, 1]) {
+    await page.clock.setSystemTime(Date.now() - ageDays * MS_PER_DAY);
+    await analyzeClip(page, getClipInput(SAMPLE_CLIPS.dinkSideBefore));
+    await tapButton(page, 'Back');
+  }
+  await page.clock.setSystemTime(Date.now());
+  await analyzeClip(page, getClipInput(SAMPLE_CLIPS.dinkSideAfter));
+  await tapButton(page, 'Compare');
+  await expect(page.getByRole('radiogroup', { name: 'Compare with' })).toBeVisible();
+  await captureScreen('comparison-chooser', () => waitForFrames(page));
+
+  await deleteStoredFiles(page);
+  await page.getByRole('radio').last().tap();
+  await waitForText(page, 'A video is no longer on this phone');
+  await captureScreen('comparison-video-missing');
 });

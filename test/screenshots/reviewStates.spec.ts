@@ -1,12 +1,12 @@
-import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
-import { expect, test } from './fixtures';
+import { test } from './fixtures';
+import { deleteStoredFiles, waitForText } from './support';
+import { getCachedClip } from '../../dev/clipGenerator/renderClip';
 import { SAMPLE_CLIPS } from '../../dev/sampleClips/sampleClips';
 import { selectDevOption } from '../e2e/support/devMenu';
 import {
-  ANALYSIS_TIMEOUT_MS,
-  getVisibleText,
+  analyzeClip,
   importClip,
   tapButton,
   getClipInput,
@@ -14,18 +14,42 @@ import {
 } from '../e2e/support/newAnalysis';
 import { waitForFrames } from '../e2e/support/reviewPlayer';
 import { replaceStoredVideo } from '../e2e/support/storedFiles';
+import { createShortScene } from '../pipeline/support/scenes';
 
 const DINK = getClipInput(SAMPLE_CLIPS.dinkSideBefore);
 
 const FAILING_CLIPS = [
   { name: 'no-person', clip: getClipInput(SAMPLE_CLIPS.emptyCourt), heading: 'No player in view' },
   { name: 'no-swing', clip: getClipInput(SAMPLE_CLIPS.noSwing), heading: 'No swing in this part' },
-  {
-    name: 'tap-yourself',
-    clip: getClipInput(SAMPLE_CLIPS.twoPlayers),
-    heading: 'Which one is you?',
-  },
 ];
+
+const CROPPED_SCENES = [
+  {
+    name: 'insufficient-visibility',
+    // Head and shoulders only, and the swing comes after the clip's end.
+    sceneOptions: {
+      angle: 'front',
+      contactTimesMs: [10_000],
+      camera: { distance: 1.3, height: 1.7, target: { x: 0, y: 1.7, z: 0 } },
+    },
+    declaredSetup: {},
+    heading: "We couldn't see enough",
+  },
+  {
+    name: 'setup-mismatch',
+    sceneOptions: {
+      angle: 'behind',
+      camera: { distance: 2.2, height: 1.3, target: { x: 0, y: 1.3, z: 0.1 } },
+    },
+    declaredSetup: { hittingHand: 'left' },
+    heading: 'Is the paddle in your right hand?',
+  },
+] as const;
+
+const WRONG_SETUPS = [
+  { name: 'hand', changes: { hittingHand: 'right' }, actionLabel: 'Use left hand' },
+  { name: 'angle', changes: { angle: 'front' }, actionLabel: 'Use side angle' },
+] as const;
 
 const DAMAGED_VIDEOS = [
   { name: 'unreadable', content: Buffer.alloc(64), heading: "We couldn't read this video" },
@@ -41,17 +65,6 @@ const FAILING_WRITER_MODES = [
   { mode: '503', heading: "The report writer isn't answering" },
 ];
 
-async function waitForText(page: Page, text: string | RegExp) {
-  await expect(getVisibleText(page, text)).toBeVisible({ timeout: ANALYSIS_TIMEOUT_MS });
-}
-
-async function deleteStoredFiles(page: Page) {
-  await page.evaluate(async () => {
-    const root = await navigator.storage.getDirectory();
-    await root.removeEntry('analyses', { recursive: true });
-  });
-}
-
 for (const { name, clip, heading } of FAILING_CLIPS) {
   test(`Processing: ${name}`, async ({ page, launchApp, captureScreen }) => {
     await launchApp({ billingState: 'trial' });
@@ -59,6 +72,26 @@ for (const { name, clip, heading } of FAILING_CLIPS) {
     await tapButton(page, 'Analyze');
     await waitForText(page, heading);
     await captureScreen(`processing-${name}`, () => waitForFrames(page));
+  });
+}
+
+test('Processing: two players', async ({ page, launchApp, captureScreen }) => {
+  await launchApp({ billingState: 'trial' });
+  await importClip(page, getClipInput(SAMPLE_CLIPS.twoPlayers));
+  await tapButton(page, 'Analyze');
+  await waitForText(page, 'Which one is you?');
+  await captureScreen('processing-tap-yourself', () => waitForFrames(page));
+});
+
+for (const { name, sceneOptions, declaredSetup, heading } of CROPPED_SCENES) {
+  test(`Processing: ${name}`, async ({ page, launchApp, captureScreen }) => {
+    const scene = createShortScene(sceneOptions);
+    const filePath = await getCachedClip(name, scene);
+    await launchApp({ billingState: 'trial' });
+    await importClip(page, { filePath, setup: { ...scene.setup, ...declaredSetup } });
+    await tapButton(page, 'Analyze');
+    await waitForText(page, heading);
+    await captureScreen(`processing-${name}`);
   });
 }
 
@@ -106,14 +139,14 @@ test('Processing: the models cannot be loaded', async ({ page, launchApp, captur
   await captureScreen('processing-model-unavailable');
 });
 
-test('a clip declared with the wrong hand', async ({ page, launchApp, captureScreen }) => {
-  await launchApp({ billingState: 'trial' });
-  await importClip(page, { ...DINK, setup: { ...DINK.setup, hittingHand: 'right' } });
-  await tapButton(page, 'Analyze');
-  await waitForText(page, 'Is the paddle in your left hand?');
-  const correctionButton = page.getByRole('button', { name: 'Use left hand' });
-  await captureScreen('wrong-hand', () => correctionButton.scrollIntoViewIfNeeded());
-});
+for (const { name, changes, actionLabel } of WRONG_SETUPS) {
+  test(`a clip declared with the wrong ${name}`, async ({ page, launchApp, captureScreen }) => {
+    await launchApp({ billingState: 'trial' });
+    await analyzeClip(page, { ...DINK, setup: { ...DINK.setup, ...changes } });
+    const correctionButton = page.getByRole('button', { name: actionLabel });
+    await captureScreen(`wrong-${name}`, () => correctionButton.scrollIntoViewIfNeeded());
+  });
+}
 
 test('a report that is queued, refused and written', async ({ page, launchApp, captureScreen }) => {
   await launchApp({ billingState: 'trial', writerMode: '400' });
@@ -146,8 +179,16 @@ test('a report that is queued, refused and written', async ({ page, launchApp, c
   await tapButton(page, 'Try again');
   await waitForReport(page);
 
+  await selectDevOption(page, 'Network', 'offline');
+  await tapButton(page, 'Re-run');
+  await tapButton(page, 'See the findings');
+  const earlierButton = page.getByRole('button', { name: 'Show earlier report' });
+  await captureScreen('detail-rerun-queued', () => earlierButton.scrollIntoViewIfNeeded());
+
   await tapButton(page, 'Delete');
   await captureScreen('detail-delete');
+  await tapButton(page, 'Cancel');
+  await selectDevOption(page, 'Network', 'online');
   await deleteStoredFiles(page);
   await page.reload();
   await tapButton(page, /^Dink, /);
