@@ -48,6 +48,19 @@ test('hides stance, weight transfer and balance when the legs are outside the fr
   );
 });
 
+test('fails with insufficient_visibility when only the head and shoulders are in the frame', async ({
+  analyzeScene,
+}) => {
+  const scene = createShortScene({
+    angle: 'front',
+    camera: { distance: 1.3, height: 1.7, target: { x: 0, y: 1.7, z: 0 } },
+  });
+
+  const analysis = analyzeScene(scene, scene.setup);
+
+  await expect(analysis).rejects.toMatchObject({ code: 'insufficient_visibility' });
+});
+
 test('reports no fault in a sound swing whose hitting arm is behind the body', async ({
   analyzeScene,
 }) => {

@@ -91,6 +91,15 @@ describe('visibility', () => {
     );
   });
 
+  it('fails with insufficient_visibility when the wrist swings outside the frame', async () => {
+    const range = { startMs: 0, endMs: scene.swing.finishMs };
+    const croppedTrack = editJoints(track, /right_wrist/, { confidence: 0, y: 1 }, range);
+
+    await expect(analyzeTrack(croppedTrack, scene.setup)).rejects.toMatchObject({
+      code: 'insufficient_visibility',
+    });
+  });
+
   it('fails with insufficient_visibility when no joint is visible', async () => {
     const analysis = analyzeTrack(editJoints(track, /./, { confidence: 0.3 }), scene.setup);
 
@@ -177,7 +186,7 @@ describe('a wrong declaration', () => {
   });
 
   it('does not suggest a hand that is out of the frame for most of its movement', async () => {
-    const range = { startMs: 0, endMs: scene.swing.contactMs };
+    const range = { startMs: 0, endMs: scene.swing.finishMs };
     const croppedTrack = editJoints(track, /right_wrist/, { confidence: 0, y: 1 }, range);
 
     const analysis = analyzeTrack(croppedTrack, { ...scene.setup, hittingHand: 'left' });

@@ -3,6 +3,7 @@ import type { Hand, ShotTypeId } from '../catalog/types';
 import { filterByTime } from '../math/statistics';
 import { findVisibilityCause } from '../metrics/jointVisibility';
 import { detectSwings } from '../swing/detectSwings';
+import { samplePath } from '../swing/jointPath';
 import { getOppositeHand } from '../swing/jointRoles';
 import type { Segment } from '../swing/segments';
 import { getSwingQuality } from '../swing/selectSwing';
@@ -30,11 +31,19 @@ function getMinQualityRatio(shotTypeId: ShotTypeId): number {
     : MIN_RATIO_WITH_ROTATION;
 }
 
-/** A wrist outside the image is clamped to its edge, and seems to swing when it enters. */
-function isWristCropped({ segment, contactMs, timeScale }: SwingCandidate, hand: Hand): boolean {
+/** A wrist outside the image is clamped to its edge, so its travel there is not a swing. */
+function isWristCropped(swing: SwingCandidate, hand: Hand): boolean {
+  const { segment, wristPath, contactMs, timeScale } = swing;
   const halfWindowMs = HALF_SWING_WINDOW_MS * timeScale;
   const frames = filterByTime(segment.frames, contactMs - halfWindowMs, contactMs + halfWindowMs);
-  return findVisibilityCause('contact_point', frames, hand) === 'arm_out_of_frame';
+  return (
+    !samplePath(wristPath, contactMs).isVisible &&
+    findVisibilityCause('contact_point', frames, hand) === 'arm_out_of_frame'
+  );
+}
+
+function detectSwingsInFrame(segments: readonly Segment[], setup: StrokeSetup): SwingCandidate[] {
+  return detectSwings(segments, setup).filter((swing) => !isWristCropped(swing, setup.hittingHand));
 }
 
 /**
@@ -46,15 +55,16 @@ export function findSwingingHand(
   setup: StrokeSetup,
   coarseHand: Hand | null
 ): HandSwings {
-  const declared = { swingingHand: setup.hittingHand, candidates: detectSwings(segments, setup) };
+  const declared = {
+    swingingHand: setup.hittingHand,
+    candidates: detectSwingsInFrame(segments, setup),
+  };
   if (coarseHand === setup.hittingHand) {
     return declared;
   }
 
   const otherHand = getOppositeHand(setup.hittingHand);
-  const otherSwings = detectSwings(segments, { ...setup, hittingHand: otherHand }).filter(
-    (swing) => !isWristCropped(swing, otherHand)
-  );
+  const otherSwings = detectSwingsInFrame(segments, { ...setup, hittingHand: otherHand });
   const minRatio = coarseHand ? 1 : getMinQualityRatio(setup.shotTypeId);
   const minQuality = minRatio * Math.max(0, ...declared.candidates.map(getSwingQuality));
   const isOtherHandStronger = otherSwings.some(
