@@ -19,7 +19,14 @@ export function CameraSessionView({ setup, onClose }: CameraSessionViewProps): R
 
   if (capture.phase.status === 'unsaved') {
     const { analysisId } = capture.phase;
-    return <UnsavedRecordingView analysisId={analysisId} capture={capture} onBack={onClose} />;
+    return (
+      <UnsavedRecordingView
+        analysisId={analysisId}
+        setup={setup}
+        capture={capture}
+        onBack={onClose}
+      />
+    );
   }
   if (capture.phase.status === 'failed') {
     return (

@@ -1,3 +1,4 @@
+import type { StrokeSetup } from '@sideon/core/stroke/types';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '~/atoms/Button';
@@ -11,6 +12,7 @@ import { useAnalysisStore } from '~/hooks/useStores';
 
 interface UnsavedRecordingViewProps {
   analysisId: string;
+  setup: StrokeSetup;
   capture: Capture;
   onBack: () => void;
 }
@@ -18,6 +20,7 @@ interface UnsavedRecordingViewProps {
 /** A recording that is kept because saving it failed. No other can start until it is resolved. */
 export function UnsavedRecordingView({
   analysisId,
+  setup,
   capture,
   onBack,
 }: UnsavedRecordingViewProps): ReactElement {
@@ -53,6 +56,7 @@ export function UnsavedRecordingView({
       <MessageState
         icon="content-save-alert-outline"
         color="warning"
+        setup={setup}
         title={hasRetried ? "Your video still won't save" : "Your video isn't saved yet"}
         message="Your phone may be out of space. Delete a few old shots, photos or apps, then try again. We'll keep the last video you filmed until then."
       />
